@@ -2732,6 +2732,13 @@ components:
         areDatesFree:
           type: boolean
           description: Present while the booking is requested.
+        approvalHoldMinutes:
+          type: integer
+          description: How long the guest has to pay after approval. Present while the booking is requested.
+        reviewDeadline:
+          type: string
+          format: date-time
+          description: Present while the caller may review the booking.
         payment: { $ref: '#/components/schemas/Payment' }
         refund: { $ref: '#/components/schemas/Refund' }
         review: { $ref: '#/components/schemas/BookingReview' }
