@@ -1,0 +1,1 @@
+error.listing_unavailable: Listing unavailable
