@@ -1,0 +1,60 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { colors, sizes, spacing } from '@/constants/theme';
+import { useBarOffset } from '@/hooks/use-bottom-inset';
+
+import { Column, Row } from './stack';
+import { Text } from './text';
+
+interface ActionBarProps {
+  children: ReactNode;
+  title?: string;
+  subtitle?: string;
+  isVertical?: boolean;
+}
+
+/** The footer of a screen or sheet. In a row, the summary and each child have equal widths. */
+export function ActionBar({
+  children,
+  title,
+  subtitle,
+  isVertical = false,
+}: ActionBarProps): ReactElement {
+  const barStyle = [styles.bar, { paddingBottom: useBarOffset() }];
+
+  if (isVertical) {
+    return (
+      <Column gap="sm" style={barStyle}>
+        {children}
+      </Column>
+    );
+  }
+  return (
+    <Row gap="md" style={barStyle}>
+      {title ? (
+        <Column isFlexible aria-live="polite">
+          <Text variant="subheading" weight="bold">
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" color="secondary">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+      ) : null}
+      {Children.map(children, (child) => child && <Column isFlexible>{child}</Column>)}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    borderTopWidth: sizes.hairline,
+    borderTopColor: colors.border,
+    backgroundColor: colors.background,
+  },
+});

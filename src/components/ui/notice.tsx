@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { colors, radii, sizes, spacing, tones, type Tone } from '@/constants/theme';
+
+import { Icon, type IconName } from './icon';
+import { LinkButton } from './link-button';
+import { Column, Row } from './stack';
+import { Text } from './text';
+
+interface NoticeProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  actionLabel?: string;
+  onAction?: () => void;
+  end?: ReactNode;
+}
+
+export function Notice({
+  message,
+  title,
+  tone = 'primary',
+  icon = tone === 'danger' ? 'warning' : 'info',
+  actionLabel,
+  onAction,
+  end,
+}: NoticeProps): ReactElement {
+  const { foreground, background } = tones[tone];
+  const border = tone === 'warning' ? 'warningBorder' : background;
+  return (
+    <Row
+      gap="md"
+      style={[styles.notice, { backgroundColor: colors[background], borderColor: colors[border] }]}
+    >
+      <Icon name={icon} color={foreground} />
+      <Column
+        accessible
+        role={tone === 'danger' ? 'alert' : 'status'}
+        aria-live="polite"
+        isFlexible
+        style={styles.text}
+      >
+        {title ? (
+          <Text weight="semibold" color={foreground}>
+            {title}
+          </Text>
+        ) : null}
+        <Text variant={title ? 'caption' : 'label'} color={foreground}>
+          {message}
+        </Text>
+      </Column>
+      {actionLabel && onAction ? (
+        <LinkButton label={actionLabel} color={foreground} isUnderlined onPress={onAction} />
+      ) : null}
+      {end}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.lg, borderRadius: radii.row, borderWidth: sizes.hairline },
+  text: { paddingVertical: spacing.md },
+});

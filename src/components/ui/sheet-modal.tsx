@@ -1,0 +1,94 @@
+import { BottomSheetModal, type BottomSheetModalProps } from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, spacing, springs } from '@/constants/theme';
+import { useSheetPresentation } from '@/hooks/use-sheet-presentation';
+
+import { IconButton } from './icon-button';
+import { IsInSheetContext } from './sheet-context';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './sheet-parts';
+import { Row } from './stack';
+import { Text } from './text';
+
+interface SheetModalProps extends Pick<
+  BottomSheetModalProps,
+  'snapPoints' | 'handleComponent' | 'backgroundStyle'
+> {
+  isOpen: boolean;
+  onClose: () => void;
+  label: string;
+  children: ReactNode;
+}
+
+/** The modal behaviour of a sheet, without its layout. Without `snapPoints` it fits its content. */
+export function SheetModal({
+  isOpen,
+  onClose,
+  label,
+  children,
+  ...modalProps
+}: SheetModalProps): ReactElement {
+  const { modalRef, handleDismiss } = useSheetPresentation(isOpen, onClose);
+  const { top } = useSafeAreaInsets();
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      stackBehavior="push"
+      topInset={top + spacing.sm}
+      enableDynamicSizing={modalProps.snapPoints === undefined}
+      animationConfigs={springs.snappy}
+      keyboardBlurBehavior="restore"
+      enableBlurKeyboardOnGesture
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      // By default the sheet is one accessibility element, which hides its controls from VoiceOver.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      {...modalProps}
+    >
+      <View
+        role="dialog"
+        aria-modal={isOpen}
+        aria-hidden={!isOpen}
+        aria-label={label}
+        onAccessibilityEscape={onClose}
+        style={styles.dialog}
+      >
+        <IsInSheetContext value>{children}</IsInSheetContext>
+      </View>
+    </BottomSheetModal>
+  );
+}
+
+interface SheetHeaderProps {
+  title: string;
+  onClose: () => void;
+}
+
+export function SheetHeader({ title, onClose }: SheetHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row gap="md" style={styles.header}>
+      <Text role="heading" variant="title" style={styles.title}>
+        {title}
+      </Text>
+      <IconButton icon="close" variant="surface" label={t('actions.close')} onPress={onClose} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { flex: 1 },
+  header: {
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.sm,
+    backgroundColor: colors.background,
+  },
+  title: { flex: 1 },
+});

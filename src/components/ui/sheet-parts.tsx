@@ -1,0 +1,52 @@
+import {
+  useBottomSheet,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+
+import { colors, radii, spacing } from '@/constants/theme';
+
+// These replace the library's defaults, which have untranslated accessibility labels.
+
+const HANDLE_WIDTH = 40;
+
+export function SheetBackdrop({ animatedIndex, style }: BottomSheetBackdropProps): ReactElement {
+  const sheet = useBottomSheet();
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1], 'clamp'),
+  }));
+  return (
+    <Animated.View aria-hidden style={[style, styles.backdrop, fadeStyle]}>
+      <Pressable tabIndex={-1} onPress={() => sheet.close()} style={StyleSheet.absoluteFill} />
+    </Animated.View>
+  );
+}
+
+export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, styles.background]} />;
+}
+
+export function SheetHandle(): ReactElement {
+  return <View style={styles.handle} />;
+}
+
+const styles = StyleSheet.create({
+  backdrop: { backgroundColor: colors.scrim },
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: HANDLE_WIDTH,
+    height: spacing.xs,
+    marginVertical: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.handle,
+  },
+});

@@ -1,0 +1,70 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+import { useBarOffset } from '@/hooks/use-bottom-inset';
+
+import { SheetHeader, SheetModal } from './sheet-modal';
+import { Column } from './stack';
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+const STICKY_HEADER_INDICES = [0];
+
+interface SheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  /** Rendered in a portal, outside the screen's navigation and form contexts. */
+  children: ReactNode;
+  footer?: ReactNode;
+  isFullHeight?: boolean;
+}
+
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  children,
+  footer,
+  isFullHeight = false,
+}: SheetProps): ReactElement {
+  const [footerHeight, setFooterHeight] = useState(0);
+  const barOffset = useBarOffset();
+
+  // Dynamic sizing measures only the scroll content, so that content reserves the footer's height
+  // and the footer overlaps it.
+  return (
+    <SheetModal
+      isOpen={isOpen}
+      onClose={onClose}
+      label={title}
+      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+    >
+      <BottomSheetScrollView
+        stickyHeaderIndices={STICKY_HEADER_INDICES}
+        keyboardShouldPersistTaps="handled"
+      >
+        <SheetHeader title={title} onClose={onClose} />
+        <Column
+          gap="lg"
+          style={[styles.content, { marginBottom: footer ? footerHeight : barOffset }]}
+        >
+          {children}
+        </Column>
+      </BottomSheetScrollView>
+      {footer ? (
+        <View
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={{ marginTop: -footerHeight }}
+        >
+          {footer}
+        </View>
+      ) : null}
+    </SheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+});

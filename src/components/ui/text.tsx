@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+
+import { colors, fonts, fontScaleLimits, typography, type ColorName } from '@/constants/theme';
+import { useIsRtl } from '@/hooks/use-is-rtl';
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  weight?: keyof typeof fonts;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  weight,
+  color = 'text',
+  isCentered = false,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const isRtl = useIsRtl();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={fontScaleLimits.flowing}
+      {...textProps}
+      style={[
+        typography[variant],
+        weight && { fontFamily: fonts[weight] },
+        { color: colors[color] },
+        isRtl ? styles.rtl : styles.ltr,
+        isCentered && styles.centered,
+        style,
+      ]}
+    />
+  );
+}
+
+// iOS derives natural alignment from the writing direction, which otherwise follows the system language.
+const styles = StyleSheet.create({
+  ltr: { writingDirection: 'ltr' },
+  rtl: { writingDirection: 'rtl' },
+  centered: { textAlign: 'center' },
+});
