@@ -1,6 +1,9 @@
 package apperror
 
-import "unicode/utf8"
+import (
+	"slices"
+	"unicode/utf8"
+)
 
 // Errors for a single form field.
 var (
@@ -26,6 +29,11 @@ type Fields []FieldError
 // Add records cause at field.
 func (f *Fields) Add(field string, cause *Error) {
 	*f = append(*f, FieldError{Field: field, Cause: cause})
+}
+
+// Contains reports whether field has an error.
+func (f *Fields) Contains(field string) bool {
+	return slices.ContainsFunc(*f, func(recorded FieldError) bool { return recorded.Field == field })
 }
 
 // CheckLength records an error unless text has minLength to maxLength characters.

@@ -3,9 +3,11 @@
 package config
 
 import (
+	"cmp"
 	"encoding/hex"
 	"errors"
 	"fmt"
+	"log/slog"
 	"net/url"
 	"strings"
 	"time"
@@ -25,13 +27,16 @@ type Config struct {
 	// PublicURL is the origin in photo, payment and share links, without a trailing slash.
 	PublicURL      string   `env:"PUBLIC_URL,notEmpty"`
 	TrustedProxies []string `env:"TRUSTED_PROXIES"`
+	// PasskeyDomain is the WebAuthn relying party id. It defaults to the host of PublicURL.
+	PasskeyDomain string `env:"PASSKEY_DOMAIN"`
 
 	// SigningKey signs session tokens and hashes sign-in codes.
 	SigningKey Key `env:"SIGNING_KEY,notEmpty"`
 	// EncryptionKey encrypts bank details.
 	EncryptionKey Key `env:"ENCRYPTION_KEY,notEmpty"`
 
-	SupportEmail string `env:"SUPPORT_EMAIL,notEmpty"`
+	SupportEmail string     `env:"SUPPORT_EMAIL,notEmpty"`
+	LogLevel     slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 
 	HoldDuration         time.Duration `env:"HOLD_DURATION" envDefault:"15m"`
 	ApprovalHoldDuration time.Duration `env:"APPROVAL_HOLD_DURATION" envDefault:"15m"`
@@ -80,6 +85,7 @@ func Load(environment map[string]string) (Config, error) {
 	if err != nil || origin.Host == "" || origin.Path != "" || (origin.Scheme != "http" && origin.Scheme != "https") {
 		return Config{}, fmt.Errorf("PUBLIC_URL %q is not an http or https origin", config.PublicURL)
 	}
+	config.PasskeyDomain = cmp.Or(config.PasskeyDomain, origin.Hostname())
 	if config.HoldDuration <= 0 || config.ApprovalHoldDuration <= 0 {
 		return Config{}, errors.New("HOLD_DURATION and APPROVAL_HOLD_DURATION must be positive")
 	}

@@ -3,7 +3,8 @@ package config
 // Providers holds the settings of the external services, which only the
 // production entry point connects to.
 type Providers struct {
-	Payment Payment
+	Payment  Payment
+	Delivery Delivery
 }
 
 // Payment holds the card processor's settings.

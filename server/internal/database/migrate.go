@@ -8,6 +8,7 @@ import (
 
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
+	"gorm.io/gorm"
 
 	"areesh/server/migrations"
 )
@@ -25,7 +26,11 @@ func Migrate(ctx context.Context, pool *sql.DB) error {
 }
 
 // CheckMigrations fails if the database has pending migrations.
-func CheckMigrations(ctx context.Context, pool *sql.DB) error {
+func CheckMigrations(ctx context.Context, db *gorm.DB) error {
+	pool, err := db.DB()
+	if err != nil {
+		return fmt.Errorf("get connection pool: %w", err)
+	}
 	provider, err := newMigrationProvider(pool)
 	if err != nil {
 		return err

@@ -5,8 +5,6 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgerrcode"
-	"github.com/jackc/pgx/v5/pgconn"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -39,10 +37,4 @@ func FindByID[Row any](db *gorm.DB, id uuid.UUID) (Row, error) {
 // LockByID is FindByID with the ForUpdate lock.
 func LockByID[Row any](tx *gorm.DB, id uuid.UUID) (Row, error) {
 	return FindByID[Row](tx.Clauses(ForUpdate), id)
-}
-
-// IsUniqueViolation reports whether err violates the named unique constraint or index.
-func IsUniqueViolation(err error, constraintName string) bool {
-	pgError, ok := errors.AsType[*pgconn.PgError](err)
-	return ok && pgError.Code == pgerrcode.UniqueViolation && pgError.ConstraintName == constraintName
 }

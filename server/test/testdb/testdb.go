@@ -22,11 +22,10 @@ import (
 	"areesh/server/migrations"
 )
 
-const (
-	defaultDatabaseURL = "postgres://postgres@127.0.0.1:5432/postgres?sslmode=disable"
-	// PostgreSQL allows 100 connections by default, and tests run in parallel.
-	poolSize = 4
-)
+const defaultDatabaseURL = "postgres://postgres@127.0.0.1:5432/postgres?sslmode=disable"
+
+// PoolSize is small because tests run in parallel and PostgreSQL allows 100 connections by default.
+const PoolSize = 4
 
 // StartTime is the initial time of NewClock: Thursday 1 April 2027, 10:00 in Oman.
 var StartTime = time.Date(2027, time.April, 1, 10, 0, 0, 0, model.Muscat).UTC()
@@ -39,7 +38,7 @@ func NewClock() *clockwork.FakeClock {
 // Open connects to a new, migrated database.
 func Open(tb testing.TB, clock clockwork.Clock) *gorm.DB {
 	tb.Helper()
-	db, err := database.Open(CreateDatabase(tb), poolSize, clock)
+	db, err := database.Open(CreateDatabase(tb), PoolSize, clock)
 	require.NoError(tb, err)
 	tb.Cleanup(func() { require.NoError(tb, database.Close(db)) })
 	return db

@@ -1,3 +1,4 @@
+brand.name: عريش
 error.internal_error: حدث خلل من جهتنا. حاول مرة أخرى.
 error.invalid_input: بعض البيانات تحتاج إلى تصحيح. راجعها وحاول مرة أخرى.
 error.unauthenticated: سجّل الدخول للمتابعة.

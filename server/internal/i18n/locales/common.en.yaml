@@ -1,3 +1,4 @@
+brand.name: Areesh
 error.internal_error: Something went wrong on our side. Please try again.
 error.invalid_input: Some details need correcting. Check them and try again.
 error.unauthenticated: Sign in to continue.

@@ -1,0 +1,70 @@
+package auth
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/golang-jwt/jwt/v5"
+	"gorm.io/gorm"
+
+	"areesh/server/internal/apperror"
+	"areesh/server/internal/database"
+	"areesh/server/internal/event"
+	"areesh/server/internal/model"
+)
+
+const sessionLifetime = 90 * 24 * time.Hour
+
+// SignIn is the result of a successful sign-in.
+type SignIn struct {
+	Token string
+	User  model.User
+}
+
+// CreateSession signs in a user whose identity the caller has verified.
+func (s *Service) CreateSession(tx *gorm.DB, user model.User) (SignIn, error) {
+	session := model.Session{ID: model.NewID(), UserID: user.ID, ExpiresAt: s.Clock.Now().Add(sessionLifetime)}
+	if err := tx.Create(&session).Error; err != nil {
+		return SignIn{}, fmt.Errorf("insert session: %w", err)
+	}
+	token, err := jwt.NewWithClaims(jwt.SigningMethodHS256, jwt.RegisteredClaims{
+		ID:        session.ID.String(),
+		Subject:   user.ID.String(),
+		ExpiresAt: jwt.NewNumericDate(session.ExpiresAt),
+	}).SignedString(s.SigningKey)
+	if err != nil {
+		return SignIn{}, fmt.Errorf("sign session token: %w", err)
+	}
+	return SignIn{Token: token, User: user}, nil
+}
+
+// Authenticate returns the session of token. It returns
+// apperror.ErrUnauthenticated if the token is invalid, expired or revoked.
+func (s *Service) Authenticate(ctx context.Context, token string) (model.Session, error) {
+	var claims jwt.RegisteredClaims
+	_, err := jwt.ParseWithClaims(token, &claims,
+		func(*jwt.Token) (any, error) { return s.SigningKey, nil },
+		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}),
+		jwt.WithExpirationRequired(),
+		jwt.WithTimeFunc(s.Clock.Now))
+	if err != nil {
+		return model.Session{}, apperror.ErrUnauthenticated.WithDetail("parse session token: %v", err)
+	}
+	session, err := database.FindOne[model.Session](s.DB.WithContext(ctx).Where("id = ?", claims.ID))
+	if errors.Is(err, apperror.ErrNotFound) {
+		return model.Session{}, apperror.ErrUnauthenticated.WithDetail("session %s is revoked", claims.ID)
+	}
+	return session, err
+}
+
+// SignOut revokes a session and closes its socket. A foreign key removes its push token.
+func (s *Service) SignOut(ctx context.Context, session model.Session) error {
+	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := tx.Delete(&session).Error; err != nil {
+			return fmt.Errorf("delete session %s: %w", session.ID, err)
+		}
+		return s.Outbox.Enqueue(tx, event.NewSessionRevoked(session.UserID, session.ID))
+	})
+}

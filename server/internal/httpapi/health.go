@@ -1,0 +1,35 @@
+package httpapi
+
+import (
+	"context"
+	"net/http"
+	"time"
+
+	"github.com/gin-gonic/gin"
+
+	"areesh/server/api"
+	"areesh/server/internal/apperror"
+	"areesh/server/internal/model"
+)
+
+const readinessTimeout = 2 * time.Second
+
+func serveLiveness(c *gin.Context) {
+	c.JSON(http.StatusOK, gin.H{"status": "ok"})
+}
+
+// serveReadiness ignores Redis, because requests succeed without it.
+func (s *Server) serveReadiness(c *gin.Context) {
+	ctx, cancel := context.WithTimeout(c.Request.Context(), readinessTimeout)
+	defer cancel()
+	if err := s.DB.WithContext(ctx).Exec("SELECT 1").Error; err != nil {
+		respondWithError(c, apperror.ErrUnavailable.WithDetail("query PostgreSQL: %v", err))
+		return
+	}
+	serveLiveness(c)
+}
+
+func (s *Server) GetServerTime(context.Context, api.GetServerTimeRequestObject) (api.GetServerTimeResponseObject, error) {
+	now := s.Clock.Now()
+	return api.GetServerTime200JSONResponse{Now: now.UTC(), Today: model.GetMuscatDate(now)}, nil
+}

@@ -1,0 +1,101 @@
+// Package httpapi serves the operations of api/openapi.yaml and the few pages
+// outside it. Handlers convert between API and domain types and hold no rules.
+package httpapi
+
+import (
+	"fmt"
+
+	"github.com/gin-contrib/gzip"
+	"github.com/gin-gonic/gin"
+	"github.com/jonboulle/clockwork"
+	"gorm.io/gorm"
+
+	"areesh/server/api"
+	"areesh/server/internal/apperror"
+	"areesh/server/internal/config"
+)
+
+// A smaller response fits in one packet without compression.
+const minCompressedLength = 1400
+
+// Services holds everything that handlers call.
+type Services struct {
+	AccountServices
+	BookingServices
+	DeliveryServices
+	ListingServices
+}
+
+// Server implements the operations of the contract.
+type Server struct {
+	api.StrictServerInterface
+	Services
+
+	Config config.Config
+	Clock  clockwork.Clock
+	DB     *gorm.DB
+}
+
+// routeGroups holds the routers for the paths outside the contract.
+type routeGroups struct {
+	// Raw routes are only logged. They suit files and long-lived connections.
+	Raw gin.IRoutes
+	// Pages are compressed, and limited in duration, body size and rate.
+	Pages gin.IRoutes
+}
+
+func init() {
+	gin.SetMode(gin.ReleaseMode)
+}
+
+// NewRouter returns the handler of every route.
+func NewRouter(server *Server) (*gin.Engine, error) {
+	operations, err := loadOperations()
+	if err != nil {
+		return nil, err
+	}
+	engine := gin.New()
+	engine.ContextWithFallback = true
+	engine.RemoteIPHeaders = []string{"X-Forwarded-For"}
+	if err := engine.SetTrustedProxies(server.Config.TrustedProxies); err != nil {
+		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
+	}
+	engine.Use(logRequest, negotiateLocale, server.setCommonHeaders)
+	engine.NoRoute(func(c *gin.Context) { respondWithError(c, apperror.ErrNotFound) })
+
+	// Recovery runs inside compression, which would otherwise commit a 200 response first.
+	compressed := engine.Group("", gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedLength)), recoverPanic)
+	groups := routeGroups{
+		Raw:   engine.Group("", recoverPanic),
+		Pages: compressed.Group("", server.admitPageRequest),
+	}
+	server.registerPlatformRoutes(groups)
+	server.registerBookingRoutes(groups)
+	server.registerDeliveryRoutes(groups)
+	server.registerListingRoutes(groups)
+	server.registerOperations(compressed.Group(api.BasePath, server.admitOperationRequest(operations)))
+	return engine, nil
+}
+
+// registerOperations replaces the generated error handlers, which send err.Error() to the client.
+func (s *Server) registerOperations(router gin.IRouter) {
+	respondWithBindingError := func(c *gin.Context, err error) {
+		respondWithError(c, apperror.ErrInvalidInput.WithDetail("bind request: %T", err))
+	}
+	handler := api.NewStrictHandlerWithOptions(s, []api.StrictMiddlewareFunc{detachContext}, api.StrictGinServerOptions{
+		RequestErrorHandlerFunc:  respondWithBindingError,
+		HandlerErrorFunc:         respondWithError,
+		ResponseErrorHandlerFunc: respondWithError,
+	})
+	api.RegisterHandlersWithOptions(router, handler, api.GinServerOptions{
+		ErrorHandler: func(c *gin.Context, err error, _ int) { respondWithBindingError(c, err) },
+	})
+}
+
+// detachContext makes a handler's ctx safe to pass to services. Gin reuses its
+// own context for the next request, while database/sql may still be reading it.
+func detachContext(next api.StrictHandlerFunc, _ string) api.StrictHandlerFunc {
+	return func(c *gin.Context, request any) (any, error) {
+		return next(c.Copy(), request)
+	}
+}
