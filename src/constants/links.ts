@@ -1,0 +1,2 @@
+/** Matches `scheme` in app.config.ts. */
+export const APP_LINK_PREFIX = 'areesh://';

@@ -1,0 +1,17 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import { APP_LINK_PREFIX } from '@/constants/links';
+
+import type { RootStackParamList } from './types';
+
+/** Opens `areesh://p/{id}`, and the share links that the server at `apiUrl` issues. */
+export function createLinking(apiUrl: string): LinkingOptions<RootStackParamList> {
+  return {
+    prefixes: [APP_LINK_PREFIX, apiUrl],
+    config: {
+      // A link that launches the app still has the tabs to go back to.
+      initialRouteName: 'Tabs',
+      screens: { PropertyDetail: 'p/:propertyId' },
+    },
+  };
+}

@@ -1,0 +1,4 @@
+export * from './api-error';
+export { api } from './cache-rules';
+export * from './generated';
+export * from './paged-lists';

@@ -1,0 +1,3 @@
+import { i18n } from '@/i18n';
+
+beforeEach(() => i18n.changeLanguage('en'));
