@@ -11,4 +11,5 @@ module.exports = {
   tag: true,
   encodePathParams: true,
   useUnknown: true,
+  prettierConfigFile: './.prettierrc.json',
 };

@@ -76,11 +76,7 @@ const injectedRtkApi = api
         providesTags: ['Me'],
       }),
       updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
-        query: (queryArg) => ({
-          url: `/me`,
-          method: 'PATCH',
-          body: queryArg.userUpdate,
-        }),
+        query: (queryArg) => ({ url: `/me`, method: 'PATCH', body: queryArg.userUpdate }),
         invalidatesTags: ['Me'],
       }),
       deleteMe: build.mutation<DeleteMeApiResponse, DeleteMeApiArg>({
@@ -125,11 +121,7 @@ const injectedRtkApi = api
         invalidatesTags: ['Passkey'],
       }),
       registerPushToken: build.mutation<RegisterPushTokenApiResponse, RegisterPushTokenApiArg>({
-        query: (queryArg) => ({
-          url: `/me/push-token`,
-          method: 'PUT',
-          body: queryArg.pushToken,
-        }),
+        query: (queryArg) => ({ url: `/me/push-token`, method: 'PUT', body: queryArg.pushToken }),
         invalidatesTags: ['PushToken'],
       }),
       getNotificationSettings: build.query<
@@ -278,9 +270,7 @@ const injectedRtkApi = api
         providesTags: ['Search'],
       }),
       getProperty: build.query<GetPropertyApiResponse, GetPropertyApiArg>({
-        query: (queryArg) => ({
-          url: `/properties/${encodeURIComponent(String(queryArg.id))}`,
-        }),
+        query: (queryArg) => ({ url: `/properties/${encodeURIComponent(String(queryArg.id))}` }),
         providesTags: ['Property'],
       }),
       getAvailability: build.query<GetAvailabilityApiResponse, GetAvailabilityApiArg>({
@@ -375,17 +365,11 @@ const injectedRtkApi = api
         providesTags: ['Booking'],
       }),
       createBooking: build.mutation<CreateBookingApiResponse, CreateBookingApiArg>({
-        query: (queryArg) => ({
-          url: `/bookings`,
-          method: 'POST',
-          body: queryArg.bookingInput,
-        }),
+        query: (queryArg) => ({ url: `/bookings`, method: 'POST', body: queryArg.bookingInput }),
         invalidatesTags: ['Booking'],
       }),
       getBooking: build.query<GetBookingApiResponse, GetBookingApiArg>({
-        query: (queryArg) => ({
-          url: `/bookings/${encodeURIComponent(String(queryArg.id))}`,
-        }),
+        query: (queryArg) => ({ url: `/bookings/${encodeURIComponent(String(queryArg.id))}` }),
         providesTags: ['Booking'],
       }),
       createPayment: build.mutation<CreatePaymentApiResponse, CreatePaymentApiArg>({
@@ -478,9 +462,7 @@ const injectedRtkApi = api
         invalidatesTags: ['Conversation'],
       }),
       getConversation: build.query<GetConversationApiResponse, GetConversationApiArg>({
-        query: (queryArg) => ({
-          url: `/conversations/${encodeURIComponent(String(queryArg.id))}`,
-        }),
+        query: (queryArg) => ({ url: `/conversations/${encodeURIComponent(String(queryArg.id))}` }),
         providesTags: ['Conversation'],
       }),
       listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
@@ -530,11 +512,7 @@ const injectedRtkApi = api
         invalidatesTags: ['Ticket'],
       }),
       uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
-        query: (queryArg) => ({
-          url: `/media`,
-          method: 'POST',
-          body: queryArg.body,
-        }),
+        query: (queryArg) => ({ url: `/media`, method: 'POST', body: queryArg.body }),
         invalidatesTags: ['Media'],
       }),
       getAddress: build.query<GetAddressApiResponse, GetAddressApiArg>({
@@ -718,9 +696,7 @@ const injectedRtkApi = api
         providesTags: ['Payout'],
       }),
       getPayout: build.query<GetPayoutApiResponse, GetPayoutApiArg>({
-        query: (queryArg) => ({
-          url: `/owner/payouts/${encodeURIComponent(String(queryArg.id))}`,
-        }),
+        query: (queryArg) => ({ url: `/owner/payouts/${encodeURIComponent(String(queryArg.id))}` }),
         providesTags: ['Payout'],
       }),
     }),

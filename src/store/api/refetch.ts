@@ -2,7 +2,12 @@ import type { AppThunk } from '@/store/create-store';
 
 import { api } from './cache-rules';
 
-type QueryName = Parameters<typeof api.util.prefetch>[0];
+// TypeScript cannot pair a cache entry's endpoint name with the type of its argument.
+const prefetchQuery = api.util.prefetch as (
+  endpointName: string,
+  arg: unknown,
+  options: { force: boolean },
+) => AppThunk;
 
 /**
  * Refetches the queries of mounted screens. The `refetchOnFocus` and `refetchOnReconnect` options
@@ -13,8 +18,7 @@ export function refetchSubscribedQueries(): AppThunk {
     const middlewareState = dispatch(api.util.getMiddlewareState());
     for (const entry of api.util.selectAllQueryEntries(getState())) {
       if (middlewareState?.getSubscriptionCount(entry.queryCacheKey)) {
-        const endpointName = entry.endpointName as QueryName;
-        void dispatch(api.util.prefetch(endpointName, entry.originalArgs, { force: true }));
+        dispatch(prefetchQuery(entry.endpointName, entry.originalArgs, { force: true }));
       }
     }
   };
