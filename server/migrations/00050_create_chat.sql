@@ -24,7 +24,7 @@ CREATE TABLE messages (
     is_read         boolean     NOT NULL,
     created_at      timestamptz NOT NULL,
     UNIQUE (conversation_id, created_at),
-    UNIQUE (sender_id, conversation_id, client_id)
+    CONSTRAINT messages_client_id_key UNIQUE (sender_id, conversation_id, client_id)
 );
 
 CREATE INDEX messages_unread_idx ON messages (recipient_id, conversation_id) WHERE NOT is_read;

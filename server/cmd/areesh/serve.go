@@ -52,5 +52,8 @@ func newDependencies(_ context.Context, providers config.Providers) (app.Depende
 			WebhookSecret: providers.Payment.WebhookSecret,
 		},
 	}
+	if err := addDeliveryProviders(providers.Delivery, &dependencies); err != nil {
+		return app.Dependencies{}, err
+	}
 	return dependencies, nil
 }

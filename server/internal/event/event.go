@@ -15,11 +15,11 @@ import (
 type Event struct {
 	UserIDs []uuid.UUID `json:"userIds"`
 
-	MessageCreated      *model.Message      `json:"messageCreated,omitempty"`
-	ConversationRead    *ConversationRead   `json:"conversationRead,omitempty"`
-	NotificationCreated *model.Notification `json:"notificationCreated,omitempty"`
-	BookingChanged      *BookingChanged     `json:"bookingChanged,omitempty"`
-	SessionRevoked      *SessionRevoked     `json:"sessionRevoked,omitempty"`
+	MessageCreated      *model.Message       `json:"messageCreated,omitempty"`
+	ConversationRead    *ConversationRead    `json:"conversationRead,omitempty"`
+	NotificationCreated *NotificationCreated `json:"notificationCreated,omitempty"`
+	BookingChanged      *BookingChanged      `json:"bookingChanged,omitempty"`
+	SessionRevoked      *SessionRevoked      `json:"sessionRevoked,omitempty"`
 }
 
 // Kind implements outbox.Task.
@@ -31,6 +31,12 @@ type ConversationRead struct {
 	ReaderID         uuid.UUID `json:"readerId"`
 	MessageID        uuid.UUID `json:"messageId"`
 	MessageCreatedAt time.Time `json:"messageCreatedAt"`
+}
+
+// NotificationCreated reports a new inbox entry. Locale is the recipient's language.
+type NotificationCreated struct {
+	Notification model.Notification `json:"notification"`
+	Locale       model.Locale       `json:"locale"`
 }
 
 // BookingChanged reports that cached copies of a booking are stale.

@@ -1,10 +1,25 @@
 package httpapi
 
-import "areesh/server/internal/ratelimit"
+import (
+	"net/http"
 
-// DeliveryServices holds the services of the delivery area.
+	"areesh/server/internal/chat"
+	"areesh/server/internal/model"
+	"areesh/server/internal/notification"
+	"areesh/server/internal/payout"
+	"areesh/server/internal/ratelimit"
+)
+
+// DeliveryServices holds the services for notifications, chat and payouts.
 type DeliveryServices struct {
-	Limiter *ratelimit.Limiter
+	Limiter       *ratelimit.Limiter
+	Notifications *notification.Service
+	Chat          *chat.Service
+	Payouts       *payout.Service
+	// ServeSocket is realtime.Server.ServeSocket.
+	ServeSocket func(http.ResponseWriter, *http.Request, model.Session) error
 }
 
-func (s *Server) registerDeliveryRoutes(routeGroups) {}
+func (s *Server) registerDeliveryRoutes(routes routeGroups) {
+	routes.Raw.GET("/socket.io/", s.serveSocketHandshake)
+}

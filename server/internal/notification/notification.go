@@ -56,7 +56,10 @@ func (s *Service) Notify(tx *gorm.DB, input Input) error {
 		return err
 	}
 
-	tasks := []outbox.Task{event.Event{UserIDs: []uuid.UUID{user.ID}, NotificationCreated: &notification}}
+	tasks := []outbox.Task{event.Event{
+		UserIDs:             []uuid.UUID{user.ID},
+		NotificationCreated: &event.NotificationCreated{Notification: notification, Locale: user.Locale},
+	}}
 	if input.Template.category.isEnabled(settings) {
 		pushTasks, err := buildPushTasks(tx, notification)
 		if err != nil {

@@ -25,7 +25,7 @@ func TestNotificationIsPublishedAsALiveEvent(t *testing.T) {
 
 	events := h.events.ListMessages()
 	require.Len(t, events, 1)
-	assert.Equal(t, h.listInbox(t)[0].ID, events[0].NotificationCreated.ID)
+	assert.Equal(t, h.listInbox(t)[0].ID, events[0].NotificationCreated.Notification.ID)
 }
 
 func TestTimeCriticalNotificationIsAlsoSentBySMS(t *testing.T) {
