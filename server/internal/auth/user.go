@@ -63,8 +63,8 @@ func (s *Service) ErasePersonalData(tx *gorm.DB, userID uuid.UUID) error {
 		}
 	}
 	err := tx.Model(&model.User{ID: userID}).
-		Select("auth_id", "display_name", "phone", "deleted_at").
-		Updates(model.User{AuthID: rand.Text(), DeletedAt: new(s.Clock.Now())}).Error
+		Select("display_name", "phone", "deleted_at").
+		Updates(model.User{DeletedAt: new(s.Clock.Now())}).Error
 	if err != nil {
 		return fmt.Errorf("anonymise user %s: %w", userID, err)
 	}
