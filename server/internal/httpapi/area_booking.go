@@ -1,6 +1,19 @@
 package httpapi
 
-// BookingServices holds the services of the booking area.
-type BookingServices struct{}
+import (
+	"areesh/server/internal/booking"
+	"areesh/server/internal/calendar"
+	"areesh/server/internal/payment"
+)
 
-func (s *Server) registerBookingRoutes(routeGroups) {}
+// BookingServices holds the services of the booking area.
+type BookingServices struct {
+	Calendar *calendar.Service
+	Payments *payment.Service
+	Bookings *booking.Service
+}
+
+func (s *Server) registerBookingRoutes(routes routeGroups) {
+	routes.Pages.GET(payment.ReturnPath+":paymentId", s.showPaymentReturn)
+	routes.Pages.POST(payment.WebhookPath, s.receivePaymentWebhook)
+}

@@ -128,7 +128,20 @@ func (b Booking) IsOverdue(now time.Time) bool {
 	return b.Status == BookingStatusAwaitingPayment && !now.Before(*b.HoldExpiresAt)
 }
 
+// GetExpectedOwnerEarning returns OwnerEarning or, for an unpaid booking, its value after payment.
+func (b Booking) GetExpectedOwnerEarning() int64 {
+	if b.IsUnpaid() {
+		return b.Subtotal
+	}
+	return b.OwnerEarning
+}
+
+// GetReviewDeadline returns the last instant of the review period.
+func (b Booking) GetReviewDeadline() time.Time {
+	return b.CheckOutAt.Add(ReviewPeriod)
+}
+
 // IsInReviewPeriod reports whether the booking was completed at most ReviewPeriod ago.
 func (b Booking) IsInReviewPeriod(now time.Time) bool {
-	return b.Status == BookingStatusCompleted && !now.After(b.CheckOutAt.Add(ReviewPeriod))
+	return b.Status == BookingStatusCompleted && !now.After(b.GetReviewDeadline())
 }

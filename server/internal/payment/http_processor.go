@@ -116,14 +116,18 @@ func (p HTTPProcessor) sendRequest(ctx context.Context, method, path string, pay
 }
 
 func decodeSession(response *http.Response) (Session, error) {
-	switch response.StatusCode {
-	case http.StatusOK, http.StatusCreated:
-		var session Session
-		err := json.NewDecoder(io.LimitReader(response.Body, maxResponseBytes)).Decode(&session)
-		return session, err
-	case http.StatusNotFound:
+	if response.StatusCode == http.StatusNotFound {
 		return Session{}, ErrSessionNotFound
-	default:
+	}
+	if response.StatusCode != http.StatusOK {
 		return Session{}, fmt.Errorf("unexpected HTTP status %d", response.StatusCode)
 	}
+	var session Session
+	if err := json.NewDecoder(io.LimitReader(response.Body, maxResponseBytes)).Decode(&session); err != nil {
+		return Session{}, fmt.Errorf("decode session: %w", err)
+	}
+	if _, isKnown := paymentStatusBySessionStatus[session.Status]; !isKnown || session.Reference == "" || session.Amount < 1 {
+		return Session{}, fmt.Errorf("invalid session: status %q, reference %q, amount %d", session.Status, session.Reference, session.Amount)
+	}
+	return session, nil
 }
