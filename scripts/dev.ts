@@ -38,7 +38,6 @@ async function printUrlsWhenReady(): Promise<void> {
   await waitOn({
     resources: [`http-get://${HTTP_ADDRESS}/readyz`, `tcp:localhost:${PREVIEW_PORT}`],
     simultaneous: 1,
-    proxy: false,
   });
   console.log(`
 Areesh is running. Press Ctrl+C to stop it.

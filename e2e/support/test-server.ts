@@ -83,7 +83,7 @@ export async function startTestServer({ isSeeded }: { isSeeded: boolean }): Prom
         resources: [`http-get://${address}/readyz`],
         interval: 100,
         window: 0,
-        proxy: false,
+        simultaneous: 1,
         timeout: STARTUP_TIMEOUT_MS,
       }),
       exit.then(() => Promise.reject(new Error(`exit code ${child.exitCode}`))),

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { colors, radii, spacing } from '@/constants/theme';
+import type { BookingRole } from '@/hooks/use-booking';
+import { useRemainingMs } from '@/hooks/use-remaining-ms';
+import type { Booking } from '@/store/api';
+
+const SECOND_MS = 1000;
+
+function formatMinutesAndSeconds(durationMs: number): string {
+  const seconds = Math.floor(durationMs / SECOND_MS);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+interface HoldTimerProps {
+  label: string;
+  startedAt: string;
+  expiresAt: string;
+}
+
+function HoldTimer({ label, startedAt, expiresAt }: HoldTimerProps): ReactElement {
+  const remainingMs = useRemainingMs(expiresAt, SECOND_MS);
+  return (
+    <Column gap="sm" style={styles.panel}>
+      <Row accessible role="timer" gap="sm">
+        <Icon name="clock" color="warning" />
+        <Text variant="label" color="warning" style={styles.label}>
+          {label}
+        </Text>
+        <Text variant="subheading" weight="bold" color="warning">
+          {formatMinutesAndSeconds(remainingMs)}
+        </Text>
+      </Row>
+      <ProgressBar
+        progress={remainingMs / (Date.parse(expiresAt) - Date.parse(startedAt))}
+        label={label}
+        color="warning"
+        trackColor="warningBorder"
+      />
+    </Column>
+  );
+}
+
+interface HoldCountdownProps {
+  booking: Pick<Booking, 'status' | 'holdStartedAt' | 'holdExpiresAt'>;
+  role: BookingRole;
+}
+
+/** Renders nothing unless the booking is awaiting payment. */
+export function HoldCountdown({ booking, role }: HoldCountdownProps): ReactElement | null {
+  const { t } = useTranslation('booking');
+  const { status, holdStartedAt, holdExpiresAt } = booking;
+  if (status !== 'awaiting_payment' || !holdStartedAt || !holdExpiresAt) {
+    return null;
+  }
+  const label = t(`countdown.hold.${role}`);
+  return <HoldTimer label={label} startedAt={holdStartedAt} expiresAt={holdExpiresAt} />;
+}
+
+const styles = StyleSheet.create({
+  panel: { padding: spacing.md, borderRadius: radii.row, backgroundColor: colors.warningTint },
+  label: { flex: 1 },
+});
