@@ -43,9 +43,14 @@ func runServer(ctx context.Context, environment map[string]string, logOutput io.
 	return instance.Serve(ctx, listener)
 }
 
-func newDependencies(_ context.Context, providers config.Providers) (app.Dependencies, error) {
+func newDependencies(ctx context.Context, providers config.Providers) (app.Dependencies, error) {
+	mediaStore, err := newMediaStore(ctx, providers.Media)
+	if err != nil {
+		return app.Dependencies{}, err
+	}
 	dependencies := app.Dependencies{
-		Clock: clockwork.NewRealClock(),
+		Clock:      clockwork.NewRealClock(),
+		MediaStore: mediaStore,
 		Processor: &payment.HTTPProcessor{
 			BaseURL:       providers.Payment.ProcessorURL,
 			APIKey:        providers.Payment.APIKey,

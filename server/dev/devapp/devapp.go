@@ -12,6 +12,7 @@ import (
 	"areesh/server/dev/fake"
 	"areesh/server/internal/app"
 	"areesh/server/internal/config"
+	"areesh/server/internal/media"
 )
 
 // Clock is a clock that POST /dev/clock can move.
@@ -65,11 +66,12 @@ func New(environment map[string]string, clock Clock) (*App, error) {
 		Mail:      &fake.MailSender{},
 	}
 	devApp.App, err = app.New(settings, app.Dependencies{
-		Clock:     clock,
-		Processor: fake.NewProcessorClient(settings.PublicURL),
-		SMS:       devApp.SMS,
-		Push:      devApp.Push,
-		Mail:      devApp.Mail,
+		Clock:      clock,
+		Processor:  fake.NewProcessorClient(settings.PublicURL),
+		SMS:        devApp.SMS,
+		Push:       devApp.Push,
+		Mail:       devApp.Mail,
+		MediaStore: media.DiskStore{Directory: environment["MEDIA_DIRECTORY"]},
 	})
 	if err != nil {
 		return nil, err

@@ -16,6 +16,7 @@ import (
 	"areesh/server/internal/httpapi"
 	"areesh/server/internal/jobs"
 	"areesh/server/internal/mail"
+	"areesh/server/internal/media"
 	"areesh/server/internal/outbox"
 	"areesh/server/internal/payment"
 	"areesh/server/internal/push"
@@ -24,11 +25,12 @@ import (
 
 // Dependencies holds the clock and the external services, which the entry point supplies.
 type Dependencies struct {
-	Clock     clockwork.Clock
-	Processor payment.Processor
-	SMS       sms.Sender
-	Push      push.Sender
-	Mail      mail.Sender
+	Clock      clockwork.Clock
+	Processor  payment.Processor
+	SMS        sms.Sender
+	Push       push.Sender
+	Mail       mail.Sender
+	MediaStore media.Store
 }
 
 // App is one server instance.

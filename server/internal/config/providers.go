@@ -5,6 +5,7 @@ package config
 type Providers struct {
 	Payment  Payment
 	Delivery Delivery
+	Media    Media
 }
 
 // Payment holds the card processor's settings.

@@ -14,6 +14,8 @@ type Property struct {
 	ID      uuid.UUID
 	OwnerID uuid.UUID
 	Status  PropertyStatus
+	// RestoreStatus is the status that lifting a suspension returns to.
+	RestoreStatus PropertyStatus
 
 	Type          PropertyType
 	NameAr        string
@@ -41,6 +43,8 @@ type Property struct {
 	DayUsePriceWeekday *int64
 	DayUsePriceWeekend *int64
 	SecurityDeposit    int64
+	// FromPrice is a generated column: the lower of the weekday and weekend prices.
+	FromPrice int64 `gorm:"->"`
 
 	// Times are "HH:mm" in Asia/Muscat.
 	CheckInTime   string
@@ -74,6 +78,11 @@ func (p Property) GetName(locale Locale) string {
 		return cmp.Or(p.NameAr, p.NameEn)
 	}
 	return cmp.Or(p.NameEn, p.NameAr)
+}
+
+// IsLicenceVerified reports whether staff have checked the current licence number.
+func (p Property) IsLicenceVerified() bool {
+	return p.LicenceVerifiedAt != nil
 }
 
 // OffersDayUse reports whether guests can book a day without a night.

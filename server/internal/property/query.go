@@ -11,17 +11,21 @@ import (
 	"areesh/server/internal/model"
 )
 
+// CardColumns selects the fields of model.Property that a list shows.
+const CardColumns = `id, type, name_ar, name_en, governorate, wilayat, capacity, pricing_unit, from_price,
+	rating_avg, rating_count, licence_verified_at, card_images`
+
 // ErrNotFound reports a property that does not exist or that guests cannot see.
 var ErrNotFound = apperror.New(apperror.NotFound, "listing_unavailable")
 
 // FindPublished returns a property that guests can see, or ErrNotFound.
 func FindPublished(db *gorm.DB, propertyID uuid.UUID) (model.Property, error) {
-	return findListing[model.Property](db.Where("status = ?", model.PropertyStatusPublished), propertyID)
+	return findRow[model.Property](db.Where("status = ?", model.PropertyStatusPublished), propertyID)
 }
 
 // LockProperty locks and returns a property of any status, or returns ErrNotFound.
 func LockProperty(tx *gorm.DB, propertyID uuid.UUID) (model.Property, error) {
-	return findListing[model.Property](tx.Clauses(database.ForUpdate), propertyID)
+	return findRow[model.Property](tx.Clauses(database.ForUpdate), propertyID)
 }
 
 // FindOwned returns a property of ownerID, or apperror.ErrNotFound.
@@ -34,7 +38,7 @@ func LockOwned(tx *gorm.DB, ownerID, propertyID uuid.UUID) (model.Property, erro
 	return FindOwned(tx.Clauses(database.ForUpdate), ownerID, propertyID)
 }
 
-func findListing[Row any](query *gorm.DB, propertyID uuid.UUID) (Row, error) {
+func findRow[Row any](query *gorm.DB, propertyID uuid.UUID) (Row, error) {
 	row, err := database.FindByID[Row](query, propertyID)
 	if errors.Is(err, apperror.ErrNotFound) {
 		return row, ErrNotFound.WithDetail("property %s is unknown or not published", propertyID)

@@ -1,0 +1,87 @@
+package property
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"areesh/server/internal/database"
+	"areesh/server/internal/model"
+)
+
+const listingColumns = `properties.*, (
+	SELECT json_agg(json_build_object('mediaId', media_id, 'blurhash', blurhash) ORDER BY position)
+	FROM photos WHERE property_id = properties.id
+) AS images`
+
+// Listing is a property with all its photos, in display order.
+type Listing struct {
+	model.Property
+
+	Images []model.Image `gorm:"serializer:json"`
+}
+
+// GuestView is a listing as guests see it.
+type GuestView struct {
+	Listing
+
+	OwnerName string
+}
+
+// OwnerView is a listing as its owner edits it.
+type OwnerView struct {
+	Listing
+
+	IsDeletable bool
+}
+
+// GetGuestView returns a published listing, or ErrNotFound. An owner can also
+// preview an unpublished listing that meets the publishing rules. viewerID is
+// uuid.Nil for a viewer who is not signed in.
+func (s *Service) GetGuestView(ctx context.Context, viewerID, propertyID uuid.UUID) (GuestView, error) {
+	query := s.DB.WithContext(ctx).Table("properties").
+		Select(listingColumns+", (SELECT display_name FROM users WHERE users.id = owner_id) AS owner_name").
+		Where("status = ? OR owner_id = ?", model.PropertyStatusPublished, viewerID)
+	view, err := findRow[GuestView](query, propertyID)
+	if err != nil || view.Status == model.PropertyStatusPublished {
+		return view, err
+	}
+	return view, CheckPublishable(view.Listing)
+}
+
+// GetOwnerView returns a listing of ownerID, or apperror.ErrNotFound.
+func (s *Service) GetOwnerView(ctx context.Context, ownerID, propertyID uuid.UUID) (OwnerView, error) {
+	return database.FindByID[OwnerView](selectOwnerViews(s.DB.WithContext(ctx), ownerID), propertyID)
+}
+
+// ListOwnerViews returns the listings of ownerID, newest first.
+func (s *Service) ListOwnerViews(
+	ctx context.Context, ownerID uuid.UUID, page database.PageRequest,
+) (database.Page[OwnerView], error) {
+	return database.FindPage(selectOwnerViews(s.DB.WithContext(ctx), ownerID), page, database.TimeOrder[OwnerView]{
+		TimeColumn: "created_at",
+		IDColumn:   "id",
+		GetKey:     func(view OwnerView) database.TimeKey { return database.TimeKey{Time: view.CreatedAt, ID: view.ID} },
+	})
+}
+
+// LockOwnerView locks a listing of ownerID. It reads the listing in a second statement,
+// which sees the photos and bookings that were committed during the wait for the lock.
+func LockOwnerView(tx *gorm.DB, ownerID, propertyID uuid.UUID) (OwnerView, error) {
+	if _, err := LockOwned(tx, ownerID, propertyID); err != nil {
+		return OwnerView{}, err
+	}
+	return database.FindByID[OwnerView](selectOwnerViews(tx, ownerID), propertyID)
+}
+
+// FindListing returns a listing of any status, or ErrNotFound.
+func FindListing(db *gorm.DB, propertyID uuid.UUID) (Listing, error) {
+	return findRow[Listing](db.Table("properties").Select(listingColumns), propertyID)
+}
+
+func selectOwnerViews(db *gorm.DB, ownerID uuid.UUID) *gorm.DB {
+	return db.Table("properties").
+		Select(listingColumns+", NOT EXISTS (SELECT FROM bookings WHERE property_id = properties.id) AS is_deletable").
+		Where("owner_id = ?", ownerID)
+}
