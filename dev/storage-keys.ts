@@ -5,6 +5,7 @@ export const storageKeys = {
   /** Overrides `EXPO_PUBLIC_API_URL`, so that one exported preview can use many servers. */
   apiUrl: 'areesh.dev.apiUrl',
   token: 'areesh.dev.token',
+  passkey: 'areesh.dev.passkey',
   /** `rtl` or `ltr`. */
   direction: 'areesh.dev.direction',
   /** Each is `granted` or `denied`. If it is absent, the first request grants it. */

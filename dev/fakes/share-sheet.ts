@@ -12,4 +12,5 @@ export const fakeShareSheet: ShareSheet = {
     link.download = fileName;
     link.click();
   },
+  deleteSharedFile() {},
 };

@@ -5,7 +5,7 @@ import { enablePush } from '@/store/push-thunks';
 
 /**
  * Returns a function to call when notifications first matter: after a booking, a message or a
- * published listing. It prompts at most once, and registers the push token if permitted.
+ * published listing. It prompts if the system still allows that, and registers the push token.
  */
 export function useEnablePush(): () => void {
   const dispatch = useAppDispatch();

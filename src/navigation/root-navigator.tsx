@@ -5,7 +5,13 @@ import { type ReactElement, useMemo } from 'react';
 import { colors } from '@/constants/theme';
 import { useIsRtl } from '@/hooks/use-is-rtl';
 import { useServices } from '@/services/context';
+import type { RootState } from '@/store/create-store';
+import { useAppStore } from '@/store/hooks';
+import { selectHasSeenWelcome } from '@/store/preferences-slice';
+import { selectCurrentUser } from '@/store/session-slice';
 
+import { AutomaticNavigation } from './automatic-navigation';
+import type { RootStackParamList } from './types';
 import { accountScreens } from './account-screens';
 import { authScreens } from './auth-screens';
 import { bookingScreens } from './booking-screens';
@@ -26,10 +32,19 @@ function renderScreenLayout({ children }: { children: ReactElement }): ReactElem
   return <BottomSheetModalProvider>{children}</BottomSheetModalProvider>;
 }
 
+function selectInitialRouteName(state: RootState): keyof RootStackParamList {
+  if (selectCurrentUser(state)?.displayName === '') {
+    return 'ProfileSetup';
+  }
+  return selectHasSeenWelcome(state) ? 'Tabs' : 'Welcome';
+}
+
 export function RootNavigator({ onReady }: { onReady: () => void }): ReactElement {
   const { apiUrl } = useServices();
   const linking = useMemo(() => createLinking(apiUrl), [apiUrl]);
   const isRtl = useIsRtl();
+  const store = useAppStore();
+  const [initialRouteName] = useState(() => selectInitialRouteName(store.getState()));
 
   return (
     <NavigationContainer
@@ -39,7 +54,7 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
       linking={linking}
       onReady={onReady}
     >
-      <RootStack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+      <RootStack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
         <RootStack.Screen name="Tabs" component={TabNavigator} />
         {authScreens}
         {accountScreens}
@@ -48,6 +63,7 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
         {ownerScreens}
         {messagingScreens}
       </RootStack.Navigator>
+      <AutomaticNavigation />
     </NavigationContainer>
   );
 }

@@ -55,7 +55,9 @@ export interface Browser {
 
 export interface ShareSheet {
   shareText(text: string): Promise<void>;
+  /** Leaves the file in the app's cache until `deleteSharedFile`. */
   shareJsonFile(fileName: string, content: string): Promise<void>;
+  deleteSharedFile(fileName: string): void;
 }
 
 export interface LayoutDirection {

@@ -30,8 +30,9 @@ export const sessionSlice = createSlice({
       lastUserId: user.id,
       isSignInRequired: false,
     }),
-    /** The session is over, but its data stays in case the same user signs in again. */
-    sessionEnded: (state) => ({ ...initialState, lastUserId: state.lastUserId }),
+    /** Signs out a user without a token. Their data stays, in case they sign in again. */
+    expiredSessionClosed: (state) =>
+      state.token ? state : { ...initialState, lastUserId: state.lastUserId },
   },
   extraReducers: (builder) => {
     builder.addCase(sessionExpired, (state) => {
@@ -56,7 +57,7 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { signedIn, sessionEnded } = sessionSlice.actions;
+export const { expiredSessionClosed, signedIn } = sessionSlice.actions;
 export const {
   selectCurrentUser,
   selectIsSignedIn,

@@ -1,15 +1,23 @@
 import { accountCleared } from './actions';
 import { api, type Session } from './api';
+import { accountApi } from './api/account';
 import { refetchSubscribedQueries } from './api/refetch';
 import type { AppThunk } from './create-store';
-import { selectCurrentUser, selectLastUserId, sessionEnded, signedIn } from './session-slice';
+import { DATA_EXPORT_FILE_NAME } from './data-export';
+import {
+  expiredSessionClosed,
+  selectCurrentUser,
+  selectLastUserId,
+  selectToken,
+  signedIn,
+} from './session-slice';
 
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     // The iOS keychain survives a reinstall, so a token counts only together with a stored user.
     const user = selectCurrentUser(getState());
     const token = await services.tokenStorage.readToken();
-    dispatch(user && token ? signedIn({ token, user }) : sessionEnded());
+    dispatch(user && token ? signedIn({ token, user }) : expiredSessionClosed());
   };
 }
 
@@ -19,27 +27,30 @@ export function clearAccount(): AppThunk<Promise<void>> {
     dispatch(accountCleared());
     dispatch(api.util.resetApiState());
     await Promise.all([services.tokenStorage.deleteToken(), flushStorage()]);
+    services.shareSheet.deleteSharedFile(DATA_EXPORT_FILE_NAME);
   };
 }
 
-export function startSession(session: Session): AppThunk<Promise<{ isDifferentUser: boolean }>> {
-  return async (dispatch, getState, { services }) => {
+export function startSession(session: Session): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services, flushStorage }) => {
     const lastUserId = selectLastUserId(getState());
-    const isDifferentUser = lastUserId !== null && lastUserId !== session.user.id;
-    if (isDifferentUser) {
+    if (lastUserId !== null && lastUserId !== session.user.id) {
       await dispatch(clearAccount());
     }
     await services.tokenStorage.writeToken(session.token);
     dispatch(signedIn(session));
     dispatch(refetchSubscribedQueries());
-    return { isDifferentUser };
+    await flushStorage();
   };
 }
 
-/** Clears the phone even if the server is unreachable and cannot revoke the token. */
+/** Clears the phone first, so that a slow or unreachable server cannot delay that. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    await dispatch(api.endpoints.logOut.initiate());
+  return async (dispatch, getState) => {
+    const token = selectToken(getState());
     await dispatch(clearAccount());
+    if (token) {
+      await dispatch(accountApi.endpoints.revokeToken.initiate(token, { track: false }));
+    }
   };
 }

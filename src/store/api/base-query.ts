@@ -16,6 +16,8 @@ export interface ApiRequest extends Pick<
   url: string;
   params?: object;
   body?: unknown;
+  /** Defaults to the current session's token. */
+  token?: string;
 }
 
 // RootState is inferred from the API, so using it here would make the type circular.
@@ -24,11 +26,11 @@ function selectToken(state: unknown): string | null {
 }
 
 export const axiosBaseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
-  { body, ...request },
+  { body, token: explicitToken, ...request },
   { dispatch, extra, getState, signal, type },
 ) => {
   const { services } = extra as { services: Services };
-  const token = selectToken(getState());
+  const token = explicitToken ?? selectToken(getState());
   try {
     const response = await axios.request<unknown>({
       baseURL: `${services.apiUrl}/v1`,

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { sizes } from '@/constants/theme';
+import { useOpenLegalPage } from '@/hooks/use-open-legal-page';
+
+function LegalLink({ page }: { page: 'terms' | 'privacy' }): ReactElement {
+  const { t } = useTranslation('auth');
+  const openLegalPage = useOpenLegalPage();
+  return (
+    <Touchable role="link" onPress={() => openLegalPage(page)} style={styles.link}>
+      <Text variant="footnote" color="secondary" isCentered style={styles.linkText}>
+        {t(`legal.${page}`)}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** A row instead of nested text, so that each link has a full touch target. */
+export function LegalConsent(): ReactElement {
+  const { t } = useTranslation('auth');
+  return (
+    <Row justify="center" isWrapping>
+      <Text variant="footnote" color="secondary">
+        {t('signIn.consent')}
+      </Text>
+      <LegalLink page="terms" />
+      <Text variant="footnote" color="secondary">
+        {t('signIn.conjunction')}
+      </Text>
+      <LegalLink page="privacy" />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { justifyContent: 'center', minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
+  linkText: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,47 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { showToast } from '@/components/ui/toast';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useServerNow } from '@/hooks/use-server-time';
+import { useRequestOtpMutation } from '@/store/api';
+
+/** The server sends one code per minute to a number. */
+const RESEND_DELAY_SECONDS = 60;
+const SECOND_MS = 1000;
+
+interface ResendCodeProps {
+  phone: string;
+  initialDelaySeconds?: number;
+  onResend: () => void;
+}
+
+export function ResendCode({
+  phone,
+  initialDelaySeconds = RESEND_DELAY_SECONDS,
+  onResend,
+}: ResendCodeProps): ReactElement {
+  const { t } = useTranslation('auth');
+  const [requestOtp] = useRequestOtpMutation();
+  const now = useServerNow(SECOND_MS);
+  // A deadline stays correct while timers are paused and the user reads the SMS in another app.
+  const [deadline, setDeadline] = useState(now + initialDelaySeconds * SECOND_MS);
+
+  const [resendCode, isSending] = useAsyncAction(async () => {
+    await requestOtp({ otpRequest: { phone } }).unwrap();
+    setDeadline(now + RESEND_DELAY_SECONDS * SECOND_MS);
+    showToast(t('code.resent'), 'success');
+    onResend();
+  });
+
+  if (now < deadline) {
+    return (
+      <Text variant="label" color="secondary" isCentered>
+        {t('code.resendIn', { time: formatCountdown(deadline - now) })}
+      </Text>
+    );
+  }
+  return <Button label={t('code.resend')} variant="text" isBusy={isSending} onPress={resendCode} />;
+}
