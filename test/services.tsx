@@ -49,7 +49,11 @@ export function createMockServices() {
       getDeviceToken: jest.fn().mockResolvedValue({ platform: 'ios', token: 'push-token-1' }),
       addTapListener: jest.fn(() => () => {}),
     },
-    shareSheet: { shareText: jest.fn(async () => {}), shareJsonFile: jest.fn(async () => {}), deleteSharedFile: jest.fn() },
+    shareSheet: {
+      shareText: jest.fn(async () => {}),
+      shareJsonFile: jest.fn(async () => {}),
+      deleteSharedFile: jest.fn(),
+    },
     system: { openSettings: jest.fn(async () => {}), reloadApp: jest.fn(async () => {}) },
     tokenStorage: {
       readToken: jest.fn(async () => storedToken),

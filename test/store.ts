@@ -1,3 +1,5 @@
+import './api-mock';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup } from '@testing-library/react-native';
 
@@ -7,7 +9,6 @@ import { api, type Locale, type User } from '@/store/api';
 import { createStore } from '@/store/create-store';
 import { signedIn } from '@/store/session-slice';
 
-import './api-mock';
 import { createMockServices, type MockServices } from './services';
 
 export interface TestStoreOptions {

@@ -8,6 +8,7 @@ import { selectToken } from '@/store/session-slice';
 
 import { useCurrentUser } from './use-current-user';
 import { useIsOnline } from './use-is-online';
+import { useOnForeground } from './use-on-foreground';
 
 /** Refreshes the user, and gives the server the push token and language for its notifications. */
 export function useAccountSync(): void {
@@ -24,6 +25,9 @@ export function useAccountSync(): void {
       void dispatch(registerPushToken());
     }
   }, [dispatch, isOnline, token]);
+
+  // The user may have granted the permission in the phone's settings.
+  useOnForeground(() => token && dispatch(registerPushToken()));
 
   useEffect(() => {
     if (token && isOnline && locale && locale !== serverLocale) {

@@ -1,4 +1,9 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import {
+  CommonActions,
+  type NavigationState,
+  type PartialState,
+  useNavigation,
+} from '@react-navigation/native';
 
 import type { Session } from '@/store/api';
 import { useAppStore } from '@/store/hooks';
@@ -26,7 +31,7 @@ export function useSignInFlow(): SignInFlow {
       const baseRoutes =
         isDifferentUser || otherRoutes.length === 0 ? [{ name: 'Tabs' }] : otherRoutes;
       const routes = isProfileMissing ? [...baseRoutes, { name: 'ProfileSetup' }] : baseRoutes;
-      return CommonActions.reset({ index: routes.length - 1, routes });
+      return CommonActions.reset({ routes } as PartialState<NavigationState>);
     });
   }
 

@@ -1,6 +1,6 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { colors } from '@/constants/theme';
 import { useIsRtl } from '@/hooks/use-is-rtl';
@@ -10,10 +10,9 @@ import { useAppStore } from '@/store/hooks';
 import { selectHasSeenWelcome } from '@/store/preferences-slice';
 import { selectCurrentUser } from '@/store/session-slice';
 
-import { AutomaticNavigation } from './automatic-navigation';
-import type { RootStackParamList } from './types';
 import { accountScreens } from './account-screens';
 import { authScreens } from './auth-screens';
+import { AutomaticNavigation } from './automatic-navigation';
 import { bookingScreens } from './booking-screens';
 import { discoveryScreens } from './discovery-screens';
 import { createLinking } from './linking';
@@ -21,6 +20,7 @@ import { messagingScreens } from './messaging-screens';
 import { navigationRef, RootStack } from './navigators';
 import { ownerScreens } from './owner-screens';
 import { TabNavigator } from './tab-navigator';
+import type { RootStackParamList } from './types';
 
 const navigationTheme: Theme = {
   ...DefaultTheme,
@@ -54,7 +54,11 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
       linking={linking}
       onReady={onReady}
     >
-      <RootStack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+      <RootStack.Navigator
+        initialRouteName={initialRouteName}
+        screenOptions={{ headerShown: false }}
+        screenLayout={renderScreenLayout}
+      >
         <RootStack.Screen name="Tabs" component={TabNavigator} />
         {authScreens}
         {accountScreens}

@@ -7,6 +7,7 @@ import { showToast } from '@/components/ui/toast';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useServerNow } from '@/hooks/use-server-time';
 import { useRequestOtpMutation } from '@/store/api';
+import { formatCountdown } from '@/utils/countdown';
 
 /** The server sends one code per minute to a number. */
 const RESEND_DELAY_SECONDS = 60;

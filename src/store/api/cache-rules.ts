@@ -50,7 +50,7 @@ export const api = pagedApi
       createExternalBooking: { invalidatesTags: BOOKING_TAGS },
       updateExternalBooking: { invalidatesTags: BOOKING_TAGS },
       deleteExternalBooking: { invalidatesTags: BOOKING_TAGS },
-      saveBankAccount: { invalidatesTags: ['Payout', 'Account'] },
+      getDeletionCheck: { providesTags: ['Account', 'Booking', 'Payout'] },
       // After a successful deletion the token is revoked, so a refetch would fail with 401.
       deleteMe: { invalidatesTags: (_result, error) => (error ? ['Account'] : []) },
     },

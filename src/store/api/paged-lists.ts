@@ -1,5 +1,21 @@
-import { type addTagTypes, generatedApi } from './generated';
-import type * as Contract from './generated';
+import {
+  type addTagTypes,
+  generatedApi,
+  type BookingSummary,
+  type Conversation,
+  type ListBookingsApiArg,
+  type ListMessagesApiArg,
+  type ListOwnerBookingsApiArg,
+  type ListReviewsApiArg,
+  type Message,
+  type Notification,
+  type OwnerProperty,
+  type Payout,
+  type PropertyCard,
+  type Review,
+  type SearchPropertiesApiArg,
+  type Ticket,
+} from './generated';
 
 export type Tag = (typeof addTagTypes)[number];
 
@@ -31,41 +47,41 @@ export const pagedApi = generatedApi.injectEndpoints({
     }
 
     return {
-      searchPages: definePages<
-        Contract.PropertyCard,
-        WithoutCursor<Contract.SearchPropertiesApiArg>
-      >('Search', (params) => ({ url: '/properties', params })),
+      searchPages: definePages<PropertyCard, WithoutCursor<SearchPropertiesApiArg>>(
+        'Search',
+        (params) => ({ url: '/properties', params }),
+      ),
 
-      favouritePages: definePages<Contract.PropertyCard>('Favourite', () => ({
+      favouritePages: definePages<PropertyCard>('Favourite', () => ({
         url: '/favourites',
       })),
 
-      reviewPages: definePages<Contract.Review, WithoutCursor<Contract.ListReviewsApiArg>>(
+      reviewPages: definePages<Review, WithoutCursor<ListReviewsApiArg>>(
         'Review',
         ({ id, ...params }) => ({ url: `/properties/${encodeURIComponent(id)}/reviews`, params }),
       ),
 
-      bookingPages: definePages<
-        Contract.BookingSummary,
-        WithoutCursor<Contract.ListBookingsApiArg>
-      >('Booking', (params) => ({ url: '/bookings', params })),
+      bookingPages: definePages<BookingSummary, WithoutCursor<ListBookingsApiArg>>(
+        'Booking',
+        (params) => ({ url: '/bookings', params }),
+      ),
 
-      ownerBookingPages: definePages<
-        Contract.BookingSummary,
-        WithoutCursor<Contract.ListOwnerBookingsApiArg>
-      >('Booking', (params) => ({ url: '/owner/bookings', params })),
+      ownerBookingPages: definePages<BookingSummary, WithoutCursor<ListOwnerBookingsApiArg>>(
+        'Booking',
+        (params) => ({ url: '/owner/bookings', params }),
+      ),
 
-      ownerPropertyPages: definePages<Contract.OwnerProperty>('OwnerProperty', () => ({
+      ownerPropertyPages: definePages<OwnerProperty>('OwnerProperty', () => ({
         url: '/owner/properties',
       })),
 
-      payoutPages: definePages<Contract.Payout>('Payout', () => ({ url: '/owner/payouts' })),
+      payoutPages: definePages<Payout>('Payout', () => ({ url: '/owner/payouts' })),
 
-      conversationPages: definePages<Contract.Conversation>('Conversation', () => ({
+      conversationPages: definePages<Conversation>('Conversation', () => ({
         url: '/conversations',
       })),
 
-      messagePages: definePages<Contract.Message, WithoutCursor<Contract.ListMessagesApiArg>>(
+      messagePages: definePages<Message, WithoutCursor<ListMessagesApiArg>>(
         'Message',
         ({ id, ...params }) => ({
           url: `/conversations/${encodeURIComponent(id)}/messages`,
@@ -73,11 +89,11 @@ export const pagedApi = generatedApi.injectEndpoints({
         }),
       ),
 
-      notificationPages: definePages<Contract.Notification>('Notification', () => ({
+      notificationPages: definePages<Notification>('Notification', () => ({
         url: '/notifications',
       })),
 
-      ticketPages: definePages<Contract.Ticket>('Ticket', () => ({ url: '/support/tickets' })),
+      ticketPages: definePages<Ticket>('Ticket', () => ({ url: '/support/tickets' })),
     };
   },
 });

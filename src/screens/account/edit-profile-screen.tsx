@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ProfileFields } from '@/components/auth/profile-fields';
+import { OfflineBanner } from '@/components/state/offline-banner';
+import { ActionBar } from '@/components/ui/action-bar';
+import { Avatar } from '@/components/ui/avatar';
+import { Button } from '@/components/ui/button';
+import { Header } from '@/components/ui/header';
+import { Screen } from '@/components/ui/screen';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { showToast } from '@/components/ui/toast';
+import { useCurrentUser } from '@/hooks/use-current-user';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useProfileForm } from '@/hooks/use-profile-form';
+import type { RootScreenProps } from '@/navigation/types';
+
+const AVATAR_SIZE = 88;
+
+export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>): ReactElement {
+  const { t } = useTranslation(['account', 'auth', 'common']);
+  const user = useCurrentUser();
+  const isOnline = useIsOnline();
+  const { form, submitProfile } = useProfileForm(() => {
+    showToast(t('profile.saved'), 'success');
+    navigation.goBack();
+  });
+
+  return (
+    <Screen
+      header={<Header title={t('profile.title')} />}
+      footer={
+        <ActionBar>
+          <Button
+            label={t('common:actions.save')}
+            isBusy={form.formState.isSubmitting}
+            disabled={!isOnline}
+            onPress={submitProfile}
+          />
+        </ActionBar>
+      }
+    >
+      <OfflineBanner message={t('offline')} />
+      <Column gap="md" align="center">
+        <Avatar name={user?.displayName ?? ''} size={AVATAR_SIZE} />
+        <Text variant="label" color="secondary" isCentered>
+          {t('auth:profile.subtitle')}
+        </Text>
+      </Column>
+      <ProfileFields form={form} submitProfile={submitProfile} />
+    </Screen>
+  );
+}
