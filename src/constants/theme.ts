@@ -131,4 +131,4 @@ export const shadows = {
 
 export const springs = { snappy: { damping: 30, stiffness: 320, mass: 1 } } as const;
 
-export const durations = { fade: 200, pulse: 800 } as const;
+export const durations = { fade: 200, camera: 500, pulse: 800 } as const;

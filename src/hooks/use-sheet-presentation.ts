@@ -1,6 +1,8 @@
 import type { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type RefObject } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
+
+import { useHardwareBack } from './use-hardware-back';
 
 interface SheetPresentation {
   modalRef: RefObject<BottomSheetModal | null>;
@@ -25,16 +27,7 @@ export function useSheetPresentation(isOpen: boolean, onClose: () => void): Shee
     }
   }, [isOpen]);
 
-  useEffect(() => {
-    if (!isOpen) {
-      return;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isOpen, onClose]);
+  useHardwareBack(isOpen, onClose);
 
   // The modal also reports a dismissal that `isOpen` caused; only a gesture has to reach `onClose`.
   function handleDismiss(): void {

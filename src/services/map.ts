@@ -55,4 +55,6 @@ export interface MapViewProps {
 
 export type MapViewComponent = ComponentType<MapViewProps>;
 
+export const MAP_ZOOM_RANGE = { min: 4, max: 18 };
+
 export const MUSCAT_CAMERA: MapCamera = { center: { lat: 23.588, lng: 58.383 }, zoom: 8.5 };

@@ -7,6 +7,7 @@ import { createPersistedApiReducer } from './api/offline-cache';
 import { chatSlice } from './chat-slice';
 import { connectionSlice } from './connection-slice';
 import { editorSlice } from './editor-slice';
+import { favouritesSlice } from './favourites-slice';
 import { preferencesSlice } from './preferences-slice';
 import { searchSlice } from './search-slice';
 import { sessionSlice } from './session-slice';
@@ -34,6 +35,7 @@ export function createRootReducer() {
     chat: persistState('chat', scopeToAccount(chatSlice.reducer)),
     connection: connectionSlice.reducer,
     editor: persistState('editor', scopeToAccount(editorSlice.reducer)),
+    favourites: scopeToAccount(favouritesSlice.reducer),
     preferences: persistState('preferences', preferencesSlice.reducer),
     search: persistState('search', scopeToAccount(searchSlice.reducer)),
     session: persistState('session', scopeToAccount(sessionSlice.reducer), ['user', 'lastUserId']),

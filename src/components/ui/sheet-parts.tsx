@@ -26,7 +26,7 @@ export function SheetBackdrop({ animatedIndex, style }: BottomSheetBackdropProps
 }
 
 export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <View style={[style, styles.background]} />;
+  return <View style={[styles.background, style]} />;
 }
 
 export function SheetHandle(): ReactElement {

@@ -1,0 +1,123 @@
+import { Camera, MapView, MarkerView, setAccessToken, type MapState } from '@rnmapbox/maps';
+import { useEffect, useImperativeHandle, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { colors, durations, spacing } from '@/constants/theme';
+import {
+  MAP_ZOOM_RANGE,
+  type MapPosition,
+  type MapViewComponent,
+  type MapViewport,
+  type MapViewProps,
+} from '@/services/map';
+
+const STYLE_URL = 'mapbox://styles/mapbox/outdoors-v12';
+const anchors = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
+
+function convertToCoordinate({ lat, lng }: MapPosition): [number, number] {
+  return [lng, lat];
+}
+
+function convertToPosition([lng = 0, lat = 0]: number[]): MapPosition {
+  return { lat, lng };
+}
+
+function convertToViewport({ properties: { center, zoom, bounds } }: MapState): MapViewport {
+  const { lat: north, lng: east } = convertToPosition(bounds.ne);
+  const { lat: south, lng: west } = convertToPosition(bounds.sw);
+  return { center: convertToPosition(center), zoom, bounds: { north, south, east, west } };
+}
+
+function MapboxMapView({
+  ref,
+  initialCamera,
+  markers = [],
+  isInteractive = true,
+  bottomInset = 0,
+  onViewportChange,
+  onPress,
+  onError,
+  style,
+}: MapViewProps): ReactElement {
+  const { i18n } = useTranslation();
+  const cameraRef = useRef<Camera>(null);
+  const isMotionReduced = useReducedMotion();
+  const ornamentOffset = bottomInset + spacing.sm;
+
+  useImperativeHandle(ref, () => ({
+    moveCamera: ({ center, zoom }) =>
+      cameraRef.current?.setCamera({
+        centerCoordinate: convertToCoordinate(center),
+        zoomLevel: zoom,
+        animationDuration: isMotionReduced ? 0 : durations.camera,
+      }),
+  }));
+
+  return (
+    <View style={[styles.frame, style]}>
+      <MapView
+        styleURL={STYLE_URL}
+        localizeLabels={{ locale: i18n.language }}
+        scrollEnabled={isInteractive}
+        zoomEnabled={isInteractive}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        scaleBarEnabled={false}
+        // Android does not clip a SurfaceView to rounded corners.
+        surfaceView={false}
+        requestDisallowInterceptTouchEvent={isInteractive}
+        logoPosition={{ left: spacing.sm, bottom: ornamentOffset }}
+        attributionPosition={{ right: spacing.sm, bottom: ornamentOffset }}
+        onMapIdle={(state) => onViewportChange?.(convertToViewport(state))}
+        onPress={(feature) => onPress?.(convertToPosition(feature.geometry.coordinates))}
+        onMapLoadingError={onError}
+        style={styles.map}
+      >
+        <Camera
+          ref={cameraRef}
+          minZoomLevel={MAP_ZOOM_RANGE.min}
+          maxZoomLevel={MAP_ZOOM_RANGE.max}
+          defaultSettings={{
+            centerCoordinate: convertToCoordinate(initialCamera.center),
+            zoomLevel: initialCamera.zoom,
+          }}
+        />
+        {markers.map(({ id, position, anchor = 'center', isSelected, element }) => (
+          <MarkerView
+            key={id}
+            coordinate={convertToCoordinate(position)}
+            anchor={anchors[anchor]}
+            isSelected={isSelected}
+            allowOverlap
+          >
+            {element}
+          </MarkerView>
+        ))}
+      </MapView>
+    </View>
+  );
+}
+
+function UnavailableMapView({ onError, style }: MapViewProps): ReactElement {
+  useEffect(() => {
+    onError?.();
+  }, [onError]);
+  return <View style={[styles.frame, style]} />;
+}
+
+/** The native view throws without an `accessToken`, so it is then replaced by one that reports an error. */
+export function createMapView(accessToken: string | undefined): MapViewComponent {
+  if (!accessToken) {
+    return UnavailableMapView;
+  }
+  void setAccessToken(accessToken);
+  return MapboxMapView;
+}
+
+const styles = StyleSheet.create({
+  // Android offsets marker views in a right-to-left parent.
+  frame: { direction: 'ltr', overflow: 'hidden', backgroundColor: colors.surface },
+  map: { flex: 1 },
+});

@@ -1,0 +1,19 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { BackHandler } from 'react-native';
+
+/** While `isEnabled` and the screen is focused, Android's back button calls `onBack` and does not navigate. */
+export function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (!isEnabled) {
+        return;
+      }
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isEnabled, onBack]),
+  );
+}

@@ -1,0 +1,44 @@
+import type { MapCamera, MapPosition } from '@/services/map';
+
+const TILE_SIZE = 512;
+const MAX_FITTED_ZOOM = 11;
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** Returns the width of the world in points at `zoom`. */
+export function getWorldSize(zoom: number): number {
+  return TILE_SIZE * 2 ** zoom;
+}
+
+/** Projects `position` to Web Mercator coordinates from 0 to 1. */
+export function projectPosition({ lat, lng }: MapPosition): Point {
+  const mercatorY = Math.asinh(Math.tan((lat * Math.PI) / 180));
+  return { x: lng / 360 + 0.5, y: 0.5 - mercatorY / (2 * Math.PI) };
+}
+
+export function unprojectPoint({ x, y }: Point): MapPosition {
+  const mercatorY = (0.5 - y) * 2 * Math.PI;
+  return { lat: (Math.atan(Math.sinh(mercatorY)) * 180) / Math.PI, lng: (x - 0.5) * 360 };
+}
+
+/** Returns the camera that shows the non-empty `positions` within `size`. */
+export function fitCamera(positions: MapPosition[], size: Size): MapCamera {
+  const points = positions.map(projectPosition);
+  const xValues = points.map((point) => point.x);
+  const yValues = points.map((point) => point.y);
+  const min = { x: Math.min(...xValues), y: Math.min(...yValues) };
+  const max = { x: Math.max(...xValues), y: Math.max(...yValues) };
+  const worldSize = Math.min(size.width / (max.x - min.x), size.height / (max.y - min.y));
+  return {
+    center: unprojectPoint({ x: (min.x + max.x) / 2, y: (min.y + max.y) / 2 }),
+    zoom: Math.min(Math.log2(worldSize / TILE_SIZE), MAX_FITTED_ZOOM),
+  };
+}
