@@ -58,3 +58,12 @@ export type MapViewComponent = ComponentType<MapViewProps>;
 export const MAP_ZOOM_RANGE = { min: 4, max: 18 };
 
 export const MUSCAT_CAMERA: MapCamera = { center: { lat: 23.588, lng: 58.383 }, zoom: 8.5 };
+
+export const OMAN_CAMERA: MapCamera = { center: { lat: 21.3, lng: 56.6 }, zoom: 4.8 };
+
+/** The bounding box of Oman with its territorial waters. */
+export const OMAN_BOUNDS: MapBounds = { north: 27, south: 16, east: 60.5, west: 51.5 };
+
+export function isInsideBounds({ lat, lng }: MapPosition, bounds: MapBounds): boolean {
+  return lat >= bounds.south && lat <= bounds.north && lng >= bounds.west && lng <= bounds.east;
+}

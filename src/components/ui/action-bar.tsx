@@ -34,7 +34,7 @@ export function ActionBar({
     <Row gap="md" style={barStyle}>
       {title ? (
         <Column isFlexible aria-live="polite">
-          <Text variant="subheading" weight="bold">
+          <Text variant="subheading" weight="bold" numberOfLines={2}>
             {title}
           </Text>
           {subtitle ? (

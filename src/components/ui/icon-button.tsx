@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing, type ColorName } from '@/constants/theme';
+import { colors, iconSizes, radii, sizes, spacing, type ColorName } from '@/constants/theme';
 
 import { CountBadge } from './badge';
 import { Icon, type IconName } from './icon';
@@ -21,8 +21,8 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof variants;
-  /** `small` draws a smaller circle inside the same touch target. */
-  size?: 'regular' | 'small';
+  /** `small` and `tiny` draw a smaller circle inside the same touch target. */
+  size?: 'regular' | 'small' | 'tiny';
   color?: ColorName;
   badgeCount?: number;
   disabled?: boolean;
@@ -54,7 +54,11 @@ export function IconButton({
           { backgroundColor: colors[fill], borderColor: colors[border] },
         ]}
       >
-        <Icon name={icon} color={color ?? content} />
+        <Icon
+          name={icon}
+          size={size === 'tiny' ? iconSizes.xs : iconSizes.md}
+          color={color ?? content}
+        />
       </View>
       {badgeCount > 0 && (
         <View style={styles.badge}>
@@ -70,5 +74,6 @@ const styles = StyleSheet.create({
   circle: { borderRadius: radii.full, borderWidth: sizes.hairline },
   regular: { width: sizes.touchTarget, height: sizes.touchTarget },
   small: { width: sizes.smallControl, height: sizes.smallControl },
+  tiny: { width: iconSizes.lg, height: iconSizes.lg },
   badge: { position: 'absolute', top: -spacing.xs, end: -spacing.xs },
 });

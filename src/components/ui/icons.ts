@@ -72,6 +72,8 @@ import { Routing2Icon } from '@solar-icons/react-native/linear/routing-2';
 import { SettingsIcon } from '@solar-icons/react-native/linear/settings';
 import { ShareIcon } from '@solar-icons/react-native/linear/share';
 import { ShieldCheckIcon } from '@solar-icons/react-native/linear/shield-check';
+import { SortFromBottomToTopIcon } from '@solar-icons/react-native/linear/sort-from-bottom-to-top';
+import { SortFromTopToBottomIcon } from '@solar-icons/react-native/linear/sort-from-top-to-bottom';
 import { SortVerticalIcon } from '@solar-icons/react-native/linear/sort-vertical';
 import { StarIcon } from '@solar-icons/react-native/linear/star';
 import { Sun2Icon } from '@solar-icons/react-native/linear/sun-2';
@@ -152,6 +154,8 @@ export const icons = {
   shield: ShieldCheckIcon,
   shieldFilled: ShieldCheckBoldIcon,
   sort: SortVerticalIcon,
+  sortAscending: SortFromBottomToTopIcon,
+  sortDescending: SortFromTopToBottomIcon,
   star: StarIcon,
   starFilled: StarBoldIcon,
   sun: Sun2Icon,

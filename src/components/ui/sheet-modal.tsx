@@ -4,30 +4,35 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, spacing, springs } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import { useSheetPresentation } from '@/hooks/use-sheet-presentation';
 
 import { IconButton } from './icon-button';
 import { IsInSheetContext } from './sheet-context';
-import { SheetBackdrop, SheetBackground, SheetHandle } from './sheet-parts';
+import { commonSheetProps, SheetBackdrop } from './sheet-parts';
 import { Row } from './stack';
 import { Text } from './text';
 
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
 interface SheetModalProps extends Pick<
   BottomSheetModalProps,
-  'snapPoints' | 'handleComponent' | 'backgroundStyle'
+  'handleComponent' | 'backgroundStyle'
 > {
   isOpen: boolean;
   onClose: () => void;
   label: string;
+  /** By default the sheet fits its content. */
+  isFullHeight?: boolean;
   children: ReactNode;
 }
 
-/** The modal behaviour of a sheet, without its layout. Without `snapPoints` it fits its content. */
+/** The modal behaviour of a sheet, without its layout. */
 export function SheetModal({
   isOpen,
   onClose,
   label,
+  isFullHeight = false,
   children,
   ...modalProps
 }: SheetModalProps): ReactElement {
@@ -35,21 +40,16 @@ export function SheetModal({
   const { top } = useSafeAreaInsets();
   return (
     <BottomSheetModal
+      {...commonSheetProps}
       ref={modalRef}
       onDismiss={handleDismiss}
       stackBehavior="push"
       topInset={top + spacing.sm}
-      enableDynamicSizing={modalProps.snapPoints === undefined}
-      animationConfigs={springs.snappy}
+      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      enableDynamicSizing={!isFullHeight}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       backdropComponent={SheetBackdrop}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
-      // By default the sheet is one accessibility element, which hides its controls from VoiceOver.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
       {...modalProps}
     >
       <View

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
-import { colors, radii, spacing } from '@/constants/theme';
+import { colors, radii, spacing, springs } from '@/constants/theme';
 
 // These replace the library's defaults, which have untranslated accessibility labels.
 
@@ -25,13 +25,23 @@ export function SheetBackdrop({ animatedIndex, style }: BottomSheetBackdropProps
   );
 }
 
-export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={[styles.background, style]} />;
 }
 
 export function SheetHandle(): ReactElement {
   return <View style={styles.handle} />;
 }
+
+export const commonSheetProps = {
+  animationConfigs: springs.snappy,
+  backgroundComponent: SheetBackground,
+  handleComponent: SheetHandle,
+  // By default a sheet is one accessibility element, which hides its controls from VoiceOver.
+  accessible: false,
+  accessibilityRole: null,
+  accessibilityLabel: null,
+};
 
 const styles = StyleSheet.create({
   backdrop: { backgroundColor: colors.scrim },

@@ -8,7 +8,6 @@ import { useBarOffset } from '@/hooks/use-bottom-inset';
 import { SheetHeader, SheetModal } from './sheet-modal';
 import { Column } from './stack';
 
-const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const STICKY_HEADER_INDICES = [0];
 
 interface SheetProps {
@@ -27,7 +26,7 @@ export function Sheet({
   title,
   children,
   footer,
-  isFullHeight = false,
+  isFullHeight,
 }: SheetProps): ReactElement {
   const [footerHeight, setFooterHeight] = useState(0);
   const barOffset = useBarOffset();
@@ -35,12 +34,7 @@ export function Sheet({
   // Dynamic sizing measures only the scroll content, so that content reserves the footer's height
   // and the footer overlaps it.
   return (
-    <SheetModal
-      isOpen={isOpen}
-      onClose={onClose}
-      label={title}
-      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-    >
+    <SheetModal isOpen={isOpen} onClose={onClose} label={title} isFullHeight={isFullHeight}>
       <BottomSheetScrollView
         stickyHeaderIndices={STICKY_HEADER_INDICES}
         keyboardShouldPersistTaps="handled"

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ChipRow } from '@/components/ui/chip';
+import { Seal } from '@/components/ui/seal';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { propertyTypeIcons } from '@/constants/property-icons';
+import { getAccentTone, sizes, spacing } from '@/constants/theme';
+import { propertyTypes } from '@/constants/vocabulary';
+import type { PropertyType } from '@/store/api';
+
+import { FullBleed } from '@/components/ui/full-bleed';
+
+export function TypeShortcuts({
+  onSelect,
+}: {
+  onSelect: (type: PropertyType) => void;
+}): ReactElement {
+  const { t } = useTranslation('vocabulary');
+  return (
+    <FullBleed>
+      <ChipRow gap="md">
+        {propertyTypes.map((type, index) => (
+          <Touchable
+            key={type}
+            aria-label={t(`propertyTypePlural.${type}`)}
+            onPress={() => onSelect(type)}
+            style={styles.shortcut}
+          >
+            <Seal
+              icon={propertyTypeIcons[type]}
+              tone={getAccentTone(index)}
+              variant="tinted"
+              size={sizes.header}
+            />
+            <Text variant="footnote" weight="medium">
+              {t(`propertyTypePlural.${type}`)}
+            </Text>
+          </Touchable>
+        ))}
+      </ChipRow>
+    </FullBleed>
+  );
+}
+
+const styles = StyleSheet.create({
+  shortcut: { alignItems: 'center', gap: spacing.xs },
+});

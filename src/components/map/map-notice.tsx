@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OfflineBanner } from '@/components/state/offline-banner';
+import { Notice } from '@/components/ui/notice';
+import { useIsOnline } from '@/hooks/use-is-online';
+import type { QueryResult } from '@/hooks/use-paged-list';
+import { toApiError, type MapPinList } from '@/store/api';
+
+interface MapNoticeProps {
+  pinsQuery: QueryResult<MapPinList>;
+  hasMapError: boolean;
+  onShowOman: () => void;
+}
+
+/** Explains why the map shows no tiles or no pins. */
+export function MapNotice({
+  pinsQuery,
+  hasMapError,
+  onShowOman,
+}: MapNoticeProps): ReactElement | null {
+  const { t } = useTranslation(['search', 'common']);
+  const isOnline = useIsOnline();
+
+  if (!isOnline) {
+    return <OfflineBanner message={t('results.offline')} />;
+  }
+  if (hasMapError) {
+    return (
+      <Notice
+        tone="warning"
+        icon="map"
+        title={t('map.unavailableTitle')}
+        message={t('map.unavailableHint')}
+      />
+    );
+  }
+  if (pinsQuery.error) {
+    return (
+      <Notice
+        tone="danger"
+        message={toApiError(pinsQuery.error).message}
+        actionLabel={t('common:actions.retry')}
+        onAction={pinsQuery.refetch}
+      />
+    );
+  }
+  if (pinsQuery.currentData?.items.length === 0) {
+    return (
+      <Notice message={t('map.empty')} actionLabel={t('map.showOman')} onAction={onShowOman} />
+    );
+  }
+  return null;
+}

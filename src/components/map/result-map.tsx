@@ -1,0 +1,119 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useServices } from '@/services/context';
+import {
+  isInsideBounds,
+  MUSCAT_CAMERA,
+  OMAN_BOUNDS,
+  OMAN_CAMERA,
+  type MapCamera,
+  type MapHandle,
+  type MapViewport,
+} from '@/services/map';
+import type { LocationService } from '@/services/services';
+import { useListMapPinsQuery } from '@/store/api';
+import { playSelectionHaptic } from '@/utils/haptics';
+import { clusterPins, type PinCluster } from '@/utils/pin-clusters';
+import type { SearchCriteria } from '@/utils/search-criteria';
+
+import { MapControls } from './map-controls';
+import { MapNotice } from './map-notice';
+import { PinMarker } from './pin-marker';
+import { PinSheet } from './pin-sheet';
+
+const NEARBY_ZOOM = 9;
+
+/** Moves to the user's position if it is in Oman, without prompting for the permission. */
+async function centerOnUser(location: LocationService, map: MapHandle | null): Promise<void> {
+  const isGranted = (await location.getPermissionStatus()) === 'granted';
+  const position = isGranted ? await location.getCurrentPosition() : null;
+  if (position && isInsideBounds(position, OMAN_BOUNDS)) {
+    map?.moveCamera({ center: position, zoom: NEARBY_ZOOM });
+  }
+}
+
+interface ResultMapProps {
+  criteria: SearchCriteria;
+  /** The initial camera of a search with a location. Otherwise the map starts at the user or Muscat. */
+  resultCamera?: MapCamera;
+}
+
+export function ResultMap({ criteria, resultCamera }: ResultMapProps): ReactElement {
+  const { MapView, location } = useServices();
+  const { bottom } = useSafeAreaInsets();
+  const mapRef = useRef<MapHandle>(null);
+  const [viewport, setViewport] = useState<MapViewport>();
+  const [selectedId, setSelectedId] = useState<string>();
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const [hasMapError, setHasMapError] = useState(false);
+  const bottomInset = selectedId ? sheetHeight : bottom;
+  const hasResultCamera = resultCamera !== undefined;
+
+  // Unlike `currentData`, `data` keeps the previous pins on the map while a new viewport loads.
+  const pinsQuery = useListMapPinsQuery(viewport ? { ...criteria, ...viewport.bounds } : skipToken);
+  const pins = pinsQuery.data?.items;
+  const zoom = viewport?.zoom;
+  const clusters = useMemo(() => (pins && zoom ? clusterPins(pins, zoom) : []), [pins, zoom]);
+
+  useEffect(() => {
+    if (!hasResultCamera) {
+      void centerOnUser(location, mapRef.current);
+    }
+  }, [hasResultCamera, location]);
+
+  function openCluster(cluster: PinCluster): void {
+    playSelectionHaptic();
+    if (cluster.expansionZoom !== undefined) {
+      mapRef.current?.moveCamera({ center: cluster.position, zoom: cluster.expansionZoom });
+      return;
+    }
+    // No zoom level separates pins at one position, so each tap selects the next of them.
+    const selectedIndex = cluster.pins.findIndex((pin) => pin.id === selectedId);
+    setSelectedId(cluster.pins[(selectedIndex + 1) % cluster.pins.length]?.id);
+  }
+
+  const markers = clusters.map((cluster) => {
+    const isSelected = cluster.pins.some((pin) => pin.id === selectedId);
+    const element = (
+      <PinMarker pins={cluster.pins} isSelected={isSelected} onPress={() => openCluster(cluster)} />
+    );
+    return { id: cluster.id, position: cluster.position, isSelected, element };
+  });
+
+  return (
+    <>
+      <MapView
+        ref={mapRef}
+        initialCamera={resultCamera ?? MUSCAT_CAMERA}
+        markers={markers}
+        bottomInset={bottomInset}
+        onViewportChange={setViewport}
+        onPress={() => setSelectedId(undefined)}
+        onError={() => setHasMapError(true)}
+        style={StyleSheet.absoluteFill}
+      />
+      <MapControls
+        bottomInset={bottomInset}
+        notice={
+          <MapNotice
+            pinsQuery={pinsQuery}
+            hasMapError={hasMapError}
+            onShowOman={() => mapRef.current?.moveCamera(OMAN_CAMERA)}
+          />
+        }
+        onLocate={(center) => mapRef.current?.moveCamera({ center, zoom: NEARBY_ZOOM })}
+      />
+      {selectedId && (
+        <PinSheet
+          propertyId={selectedId}
+          criteria={criteria}
+          onClose={() => setSelectedId(undefined)}
+          onHeightChange={setSheetHeight}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { useSearchPropertiesQuery, type Governorate, type PropertyCardList } from '@/store/api';
+import type { Search } from '@/store/search-slice';
+import { getShortcutDates } from '@/utils/date-shortcuts';
+
+import type { QueryResult } from './use-paged-list';
+import { useToday } from './use-server-time';
+
+const FEED_LENGTH = 8;
+const TOP_RATED_MIN_RATING = 4;
+
+export interface HomeFeed {
+  search: Search;
+  query: QueryResult<PropertyCardList>;
+}
+
+function useFeed(search: Search): HomeFeed {
+  const query = useSearchPropertiesQuery({
+    ...search.criteria,
+    ...search.order,
+    limit: FEED_LENGTH,
+  });
+  return { search, query };
+}
+
+/** Loads the first properties of each search that Home previews. */
+export function useHomeFeeds(
+  governorate?: Governorate,
+): Record<'newest' | 'freeThisWeekend' | 'topRated', HomeFeed> {
+  const weekend = getShortcutDates('thisWeekend', useToday());
+  return {
+    newest: useFeed({ criteria: { governorate } }),
+    freeThisWeekend: useFeed({
+      criteria: { governorate, ...weekend },
+      order: { sort: 'price_asc' },
+    }),
+    topRated: useFeed({
+      criteria: { governorate, minRating: TOP_RATED_MIN_RATING },
+      order: { sort: 'rating' },
+    }),
+  };
+}
