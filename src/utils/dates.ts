@@ -10,7 +10,8 @@ export type Instant = string | number | Date;
 
 export const DAYS_PER_WEEK = 7;
 export const FRIDAY = 5;
-export const SATURDAY = 6;
+/** The last bookable date, in days from today. */
+export const MAX_DAYS_AHEAD = 365;
 
 // Asia/Muscat is UTC+4 all year, so no time zone database is needed.
 const MUSCAT_OFFSET_MS = 4 * 60 * 60 * 1000;

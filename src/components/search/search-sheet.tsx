@@ -131,6 +131,6 @@ export function SearchSheet({
 
 const styles = StyleSheet.create({
   // The switch is part of the sheet, but floats above its background.
-  background: { top: STEP_SWITCH_HEIGHT },
+  background: { marginTop: STEP_SWITCH_HEIGHT },
   content: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
 });

@@ -9,7 +9,7 @@ import {
   type DateSelection,
   type SelectionRules,
 } from '@/utils/date-selection';
-import { addDaysToDate, getToday } from '@/utils/dates';
+import { addDaysToDate, getToday, MAX_DAYS_AHEAD } from '@/utils/dates';
 import { playSelectionHaptic } from '@/utils/haptics';
 
 import { CalendarDay } from './calendar-day';
@@ -17,8 +17,6 @@ import { MonthGrid } from './month-grid';
 import { Scribble } from './scribble';
 import { Column, Row } from './stack';
 import { Text } from './text';
-
-const MAX_DAYS_AHEAD = 365;
 
 function CalendarLegend(): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,9 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,6 +18,7 @@ interface BodyProps {
   gap?: SpacingName;
   onRefresh?: () => void;
   isRefreshing?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 function ScrollableBody({
@@ -25,6 +27,7 @@ function ScrollableBody({
   gap = 'lg',
   onRefresh,
   isRefreshing = false,
+  scrollRef,
 }: BodyProps): ReactElement {
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = useBottomInset();
@@ -34,6 +37,7 @@ function ScrollableBody({
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"
         refreshControl={
