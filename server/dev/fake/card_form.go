@@ -1,10 +1,7 @@
 package fake
 
 import (
-	"bytes"
-	"context"
 	_ "embed"
-	"encoding/json"
 	"html/template"
 	"log/slog"
 	"net/http"
@@ -21,9 +18,6 @@ const (
 	InsufficientFundsCard = "4000000000009995"
 	ExpiredCard           = "4000000000000069"
 )
-
-// Real processors deliver a webhook at least once, so the fake always repeats it.
-const webhookDeliveryCount = 2
 
 var refusalReasonByCard = map[string]string{
 	AuthorisedCard:        "",
@@ -95,40 +89,6 @@ func (p *Processor) chargeCard(request *http.Request, cardNumber string) (proces
 	session.status = payment.SessionAuthorised
 	p.ledger = append(p.ledger, session)
 	return *session, nil
-}
-
-// deliverWebhooks runs without the mutex, because the server reads the session before it responds.
-func (p *Processor) deliverWebhooks(ctx context.Context, session processorSession) {
-	p.mutex.Lock()
-	fault := p.fault
-	p.mutex.Unlock()
-	if fault == FaultLostWebhooks || fault == FaultOutage {
-		return
-	}
-	for range webhookDeliveryCount {
-		if _, err := SendWebhook(ctx, session.WebhookURL, payment.Webhook{PaymentID: session.paymentID}); err != nil {
-			slog.WarnContext(ctx, "deliver webhook", "paymentID", session.paymentID, "error", err)
-		}
-	}
-}
-
-// SendWebhook posts a webhook with the fake processor's signature and returns the HTTP status.
-func SendWebhook(ctx context.Context, url string, webhook payment.Webhook) (int, error) {
-	body, err := json.Marshal(webhook)
-	if err != nil {
-		return 0, err
-	}
-	request, err := http.NewRequestWithContext(ctx, http.MethodPost, url, bytes.NewReader(body))
-	if err != nil {
-		return 0, err
-	}
-	request.Header.Set("Content-Type", "application/json")
-	request.Header.Set(payment.SignatureHeader, payment.SignWebhook(webhookSecret, body))
-	response, err := http.DefaultClient.Do(request)
-	if err != nil {
-		return 0, err
-	}
-	return response.StatusCode, response.Body.Close()
 }
 
 func newCardFormPage(session processorSession) cardFormPage {

@@ -12,12 +12,13 @@ import (
 	"areesh/server/internal/payment"
 )
 
-// ProcessorPath is the path prefix of every route that Processor serves.
-const ProcessorPath = "/dev/processor"
-
 const (
+	// ProcessorPath is the path prefix of every route that Processor serves.
+	ProcessorPath = "/dev/processor"
+	// WebhookSecret signs the webhooks of Processor.
+	WebhookSecret = "fake-processor-webhook-secret"
+
 	processorAPIKey = "fake-processor-api-key" //nolint:gosec // Known only to the fake and its client.
-	webhookSecret   = "fake-processor-webhook-secret"
 	sessionLifetime = 30 * time.Minute
 )
 
@@ -79,7 +80,7 @@ func NewProcessor(clock clockwork.Clock, origin string) *Processor {
 
 // NewProcessorClient returns the production client, configured for a Processor served at origin.
 func NewProcessorClient(origin string) payment.HTTPProcessor {
-	return payment.HTTPProcessor{BaseURL: origin + ProcessorPath, APIKey: processorAPIKey, WebhookSecret: webhookSecret}
+	return payment.HTTPProcessor{BaseURL: origin + ProcessorPath, APIKey: processorAPIKey, WebhookSecret: WebhookSecret}
 }
 
 func (p *Processor) ServeHTTP(writer http.ResponseWriter, request *http.Request) {

@@ -53,7 +53,7 @@ func (p *Processor) writeSession(writer http.ResponseWriter, session *processorS
 		RefusalReason: session.refusalReason,
 	})
 	if err != nil {
-		slog.Warn("write session response", "paymentID", session.paymentID, "error", err)
+		slog.Warn("write session response", "paymentId", session.paymentID, "error", err)
 	}
 }
 
