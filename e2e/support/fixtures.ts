@@ -49,6 +49,7 @@ export const test = base.extend<TestOptions & TestFixtures, WorkerFixtures>({
   format: ({ language }, provide) => provide(getFormatter(language)),
 
   getSharedServer: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
     async ({}, provide) => {
       let server: TestServer | undefined;
       await provide(async () => (server ??= await startTestServer({ isSeeded: true })));

@@ -4,31 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { PagedListFooter } from '@/components/state/paged-list-footer';
 import { QueryState } from '@/components/state/query-state';
-import { Card } from '@/components/ui/card';
-import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
-import { Column, Row } from '@/components/ui/stack';
-import { radii, spacing } from '@/constants/theme';
+import { SkeletonGroup } from '@/components/ui/skeleton';
+import { spacing } from '@/constants/theme';
 import type { BookingRole } from '@/hooks/use-booking';
 import { useListContentStyle } from '@/hooks/use-list-content-style';
 import type { PagedList } from '@/hooks/use-paged-list';
 import type { BookingSummary } from '@/store/api';
 
-import { BOOKING_PHOTO_SIZE, BookingCard } from './booking-card';
-
-export function BookingCardSkeleton(): ReactElement {
-  return (
-    <Card padding="md">
-      <Row gap="md">
-        <Skeleton width={BOOKING_PHOTO_SIZE} aspectRatio={1} radius={radii.row} />
-        <Column gap="md" isFlexible>
-          <Skeleton width="45%" />
-          <Skeleton width="85%" />
-          <Skeleton width="60%" />
-        </Column>
-      </Row>
-    </Card>
-  );
-}
+import { BookingCard } from './booking-card';
+import { BookingCardSkeleton } from './booking-skeleton';
 
 function CardSeparator(): ReactElement {
   return <View style={styles.separator} />;

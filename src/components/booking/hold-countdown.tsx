@@ -10,13 +10,9 @@ import { colors, radii, spacing } from '@/constants/theme';
 import type { BookingRole } from '@/hooks/use-booking';
 import { useRemainingMs } from '@/hooks/use-remaining-ms';
 import type { Booking } from '@/store/api';
+import { formatCountdown } from '@/utils/countdown';
 
 const SECOND_MS = 1000;
-
-function formatMinutesAndSeconds(durationMs: number): string {
-  const seconds = Math.floor(durationMs / SECOND_MS);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
 
 interface HoldTimerProps {
   label: string;
@@ -34,7 +30,7 @@ function HoldTimer({ label, startedAt, expiresAt }: HoldTimerProps): ReactElemen
           {label}
         </Text>
         <Text variant="subheading" weight="bold" color="warning">
-          {formatMinutesAndSeconds(remainingMs)}
+          {formatCountdown(remainingMs)}
         </Text>
       </Row>
       <ProgressBar

@@ -37,6 +37,7 @@ import { CheckCircleIcon } from '@solar-icons/react-native/linear/check-circle';
 import { CheckReadIcon } from '@solar-icons/react-native/linear/check-read';
 import { ClockCircleIcon } from '@solar-icons/react-native/linear/clock-circle';
 import { CloseIcon } from '@solar-icons/react-native/linear/close';
+import { ConfettiMinimalisticIcon } from '@solar-icons/react-native/linear/confetti-minimalistic';
 import { CopyIcon } from '@solar-icons/react-native/linear/copy';
 import { DangerTriangleIcon } from '@solar-icons/react-native/linear/danger-triangle';
 import { DocumentTextIcon } from '@solar-icons/react-native/linear/document-text';
@@ -106,6 +107,7 @@ export const icons = {
   chevronDown: AltArrowDownIcon,
   clock: ClockCircleIcon,
   close: CloseIcon,
+  confetti: ConfettiMinimalisticIcon,
   copy: CopyIcon,
   directions: Routing2Icon,
   document: DocumentTextIcon,

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormError } from '@/components/state/form-error';
+import { ActionBar } from '@/components/ui/action-bar';
+import { Button } from '@/components/ui/button';
+import type { BookingFormMethods } from '@/hooks/use-booking-form';
+import { useCreateBooking } from '@/hooks/use-create-booking';
+import { useFormSubmit } from '@/hooks/use-form-submit';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useRequireSignIn } from '@/hooks/use-require-sign-in';
+import type { StayQuote } from '@/hooks/use-stay-quote';
+import type { Property } from '@/store/api';
+import { hasDates, type StaySelection } from '@/utils/stay';
+
+interface BookingSubmitBarProps {
+  property: Property;
+  stay: StaySelection;
+  stayQuote: StayQuote;
+  form: BookingFormMethods;
+  payerCount: number;
+}
+
+export function BookingSubmitBar({
+  property,
+  stay,
+  stayQuote: { quote, isFetching },
+  form,
+  payerCount,
+}: BookingSubmitBarProps): ReactElement {
+  const { t } = useTranslation(['booking', 'common']);
+  const isOnline = useIsOnline();
+  const requireSignIn = useRequireSignIn();
+  const { isSubmitting } = useFormState({ control: form.control });
+  const { createBooking, hasTimedOut } = useCreateBooking();
+
+  const submitBooking = useFormSubmit(form, async (values) => {
+    if (quote && hasDates(stay)) {
+      const expectedTotal = quote.total;
+      await createBooking(
+        { propertyId: property.id, ...stay, ...values, expectedTotal },
+        payerCount,
+      );
+    }
+  });
+
+  return (
+    <ActionBar isVertical>
+      {/* Without a quote, the page already shows the reason. */}
+      {quote && <FormError control={form.control} />}
+      <Button
+        label={t(hasTimedOut ? 'common:actions.retry' : `form.submit.${property.bookingMode}`)}
+        icon={property.bookingMode === 'instant' ? 'lock' : 'send'}
+        isBusy={isSubmitting}
+        disabled={!isOnline || !quote || isFetching}
+        onPress={() => requireSignIn(submitBooking)}
+      />
+    </ActionBar>
+  );
+}

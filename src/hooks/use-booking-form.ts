@@ -1,0 +1,39 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { parseInteger } from '@/utils/digits';
+import { countCharacters } from '@/utils/text';
+
+const DEFAULT_GUEST_COUNT = 2;
+const MAX_NOTE_LENGTH = 500;
+
+export type BookingFormMethods = UseFormReturn<
+  { guests: string; note: string },
+  unknown,
+  { guests: number; note: string }
+>;
+
+export function useBookingForm(capacity: number, initialGuestCount?: number): BookingFormMethods {
+  const { t } = useTranslation('booking');
+  const schema = z.object({
+    guests: z
+      .string()
+      .transform((text) => parseInteger(text) ?? 0)
+      .refine((count) => count >= 1 && count <= capacity, t('form.guestsInvalid', { capacity })),
+    note: z
+      .string()
+      .trim()
+      .refine(
+        (note) => countCharacters(note) <= MAX_NOTE_LENGTH,
+        t('form.noteTooLong', { max: MAX_NOTE_LENGTH }),
+      ),
+  });
+  const guestCount = Math.min(Number(initialGuestCount) || DEFAULT_GUEST_COUNT, capacity);
+  return useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { guests: String(guestCount), note: '' },
+    mode: 'onTouched',
+  });
+}

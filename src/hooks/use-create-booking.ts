@@ -1,0 +1,41 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/ui/toast';
+import { type BookingInput, toApiError, useCreateBookingMutation } from '@/store/api';
+import { playSuccessHaptic } from '@/utils/haptics';
+
+import { useEnablePush } from './use-enable-push';
+
+interface BookingCreator {
+  /** Opens the payment of a hold, or the detail of a request. Rejects with an `ApiError`. */
+  createBooking: (bookingInput: BookingInput, payerCount?: number) => Promise<void>;
+  isCreating: boolean;
+  hasTimedOut: boolean;
+}
+
+export function useCreateBooking(): BookingCreator {
+  const { t } = useTranslation('booking');
+  const navigation = useNavigation();
+  const enablePush = useEnablePush();
+  const [sendBooking, { error, isLoading }] = useCreateBookingMutation();
+
+  async function createBooking(bookingInput: BookingInput, payerCount?: number): Promise<void> {
+    const { id: bookingId, status } = await sendBooking({ bookingInput }).unwrap();
+    if (status !== 'requested') {
+      navigation.navigate('Payment', { bookingId, payerCount });
+      return;
+    }
+    playSuccessHaptic();
+    showToast(t('form.requestSent'), 'success');
+    enablePush();
+    navigation.dispatch(StackActions.popToTop());
+    navigation.navigate('BookingDetail', { bookingId, payerCount });
+  }
+
+  return {
+    createBooking,
+    isCreating: isLoading,
+    hasTimedOut: toApiError(error).code === 'timeout',
+  };
+}

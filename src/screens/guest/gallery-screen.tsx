@@ -1,0 +1,88 @@
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { CarouselRef } from 'react-native-reanimated-carousel';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { PhotoPager } from '@/components/property-detail/photo-pager';
+import { PhotoStrip } from '@/components/property-detail/photo-strip';
+import { PropertyLoader } from '@/components/property-detail/property-loader';
+import { ZoomablePhoto } from '@/components/property-detail/zoomable-photo';
+import { Header } from '@/components/ui/header';
+import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { colors } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { useFormat } from '@/hooks/use-format';
+import type { RootScreenProps } from '@/navigation/types';
+import type { Property } from '@/store/api';
+
+interface GalleryProps {
+  property: Property;
+  initialIndex: number;
+}
+
+function Gallery({ property, initialIndex }: GalleryProps): ReactElement {
+  const { t } = useTranslation('property');
+  const { formatName } = useFormat();
+  const insetStyle = { paddingTop: useSafeAreaInsets().top, paddingBottom: useBottomInset() };
+  const pagerRef = useRef<CarouselRef>(null);
+  const [activeIndex, setActiveIndex] = useState(initialIndex);
+  const { photos } = property;
+
+  function showPhoto(index: number): void {
+    setActiveIndex(index);
+    pagerRef.current?.scrollTo({ index });
+  }
+
+  return (
+    <Column gap="md" isFlexible style={[styles.gallery, insetStyle]}>
+      <StatusBar style="light" />
+      <Header backIcon="close">
+        <Column isFlexible>
+          <Text role="heading" variant="subheading" color="inverse" isCentered numberOfLines={1}>
+            {formatName(property)}
+          </Text>
+          <Text aria-live="polite" variant="caption" color="inverseMuted" isCentered>
+            {t('gallery.position', { position: activeIndex + 1, total: photos.length })}
+          </Text>
+        </Column>
+      </Header>
+      <PhotoPager
+        ref={pagerRef}
+        photos={photos}
+        initialIndex={initialIndex}
+        onIndexChange={setActiveIndex}
+        renderPhoto={(photo, label) => <ZoomablePhoto photo={photo} label={label} />}
+        style={styles.pager}
+      />
+      <PhotoStrip photos={photos} activeIndex={activeIndex} onSelect={showPhoto} />
+    </Column>
+  );
+}
+
+export function GalleryScreen({ route }: RootScreenProps<'Gallery'>): ReactElement {
+  const { propertyId, photoIndex = 0 } = route.params;
+  const skeleton = (
+    <SkeletonGroup>
+      <Skeleton aspectRatio={1} />
+    </SkeletonGroup>
+  );
+  return (
+    <PropertyLoader propertyId={propertyId} skeleton={skeleton}>
+      {(property) => (
+        <Gallery
+          property={property}
+          initialIndex={Math.min(photoIndex, property.photos.length - 1)}
+        />
+      )}
+    </PropertyLoader>
+  );
+}
+
+const styles = StyleSheet.create({
+  gallery: { backgroundColor: colors.text },
+  pager: { flex: 1 },
+});

@@ -1,0 +1,39 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BookingLoader } from '@/components/booking/booking-loader';
+import { PaymentForm } from '@/components/booking/payment-form';
+import { isUnresolved } from '@/hooks/use-booking';
+import type { RootScreenProps } from '@/navigation/types';
+import { api } from '@/store/api';
+import { useAppDispatch } from '@/store/hooks';
+
+export function PaymentScreen({ navigation, route }: RootScreenProps<'Payment'>): ReactElement {
+  const { t } = useTranslation('booking');
+  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  const { bookingId, payerCount } = route.params;
+  const status = api.endpoints.getBooking.useQueryState({ id: bookingId }).currentData?.status;
+
+  useEffect(() => {
+    if (!isFocused || !status || isUnresolved(status)) {
+      return;
+    }
+    // Polling found the outcome, so no mutation has invalidated the lists and calendars.
+    dispatch(api.util.invalidateTags(['Booking', 'Availability']));
+    // Going back must not lead to the form of a booking that is over.
+    navigation.popToTop();
+    if (status === 'confirmed') {
+      navigation.navigate('BookingConfirmed', { bookingId, payerCount });
+    } else {
+      navigation.navigate('BookingDetail', { bookingId });
+    }
+  }, [bookingId, dispatch, isFocused, navigation, payerCount, status]);
+
+  return (
+    <BookingLoader bookingId={bookingId} title={t('payment.title')}>
+      {(booking) => <PaymentForm booking={booking} />}
+    </BookingLoader>
+  );
+}

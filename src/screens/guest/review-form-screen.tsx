@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BookingLoader } from '@/components/booking/booking-loader';
+import { ReviewForm } from '@/components/review/review-form';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Header } from '@/components/ui/header';
+import { Screen } from '@/components/ui/screen';
+import type { RootScreenProps } from '@/navigation/types';
+import type { Booking } from '@/store/api';
+
+export function ReviewFormScreen({
+  navigation,
+  route,
+}: RootScreenProps<'ReviewForm'>): ReactElement {
+  const { t } = useTranslation(['review', 'booking']);
+  const { bookingId } = route.params;
+
+  function renderContent(booking: Booking): ReactElement {
+    if (booking.allowedActions.includes('review') && booking.reviewDeadline) {
+      return <ReviewForm booking={booking} deadline={booking.reviewDeadline} />;
+    }
+    const reason = booking.review ? 'alreadyReviewed' : 'closed';
+    return (
+      <Screen header={<Header title={t('form.title')} />}>
+        <EmptyState
+          icon="star"
+          title={t(`${reason}.title`)}
+          hint={t(`${reason}.hint`)}
+          actionLabel={t('booking:confirmed.viewBooking')}
+          onAction={() => navigation.popTo('BookingDetail', { bookingId })}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <BookingLoader bookingId={bookingId} title={t('form.title')}>
+      {renderContent}
+    </BookingLoader>
+  );
+}
