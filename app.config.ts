@@ -37,6 +37,7 @@ const config: ExpoConfig = {
   android: {
     package: APP_IDENTIFIER,
     versionCode: buildNumber,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // A backup would copy cached bookings and messages off the phone.
     allowBackup: false,
     adaptiveIcon: {

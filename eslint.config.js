@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const simpleImportSort = require('eslint-plugin-simple-import-sort');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}'];
+const TEST_FILES = ['**/*.test.*'];
 
 /** A directory of `src/` imports values only from its own row and the rows below it. */
 const LAYERS = [

@@ -31,3 +31,16 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
 }));
+
+// The toast's slide animation ends on a timer, which would update React outside `act`.
+jest.mock('react-native-toast-message/lib/src/components/AnimatedContainer', () => ({
+  AnimatedContainer: ({ isVisible, children }) => (isVisible ? children : null),
+}));
+
+// Testing Library recognises a switch only by the name and props of its iOS host component.
+jest.mock('react-native/Libraries/Components/Switch/AndroidSwitchNativeComponent', () => ({
+  __esModule: true,
+  Commands: { setNativeValue: () => {} },
+  default: ({ on, enabled, ...props }) =>
+    require('react').createElement('RCTSwitch', { ...props, value: on, disabled: !enabled }),
+}));

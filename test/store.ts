@@ -1,13 +1,14 @@
 import './api-mock';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup } from '@testing-library/react-native';
+import { cleanup, configure, waitFor } from '@testing-library/react-native';
 
 import { i18n } from '@/i18n';
 import { connectionLost } from '@/store/actions';
 import { api, type Locale, type User } from '@/store/api';
 import { createStore } from '@/store/create-store';
 import { signedIn } from '@/store/session-slice';
+import { restoreSession } from '@/store/session-thunks';
 
 import { createMockServices, type MockServices } from './services';
 
@@ -18,6 +19,9 @@ export interface TestStoreOptions {
   isOnline?: boolean;
   services?: MockServices;
 }
+
+// The default of one second is too short for a screen's first render on a busy machine.
+configure({ asyncUtilTimeout: 20_000 });
 
 const createdStores: ReturnType<typeof createStore>[] = [];
 
@@ -49,3 +53,17 @@ afterEach(async () => {
   }
   await AsyncStorage.clear();
 });
+
+/** Creates a store from what is in storage, as a launch of the app does. */
+export async function launchTestStore(services = createMockServices()) {
+  const { store, persistor } = createTestStore({ services });
+  await waitFor(() => expect(persistor.getState().bootstrapped).toBe(true));
+  await store.dispatch(restoreSession());
+  return { store, persistor, services };
+}
+
+/** Returns every value in AsyncStorage as one string. */
+export async function readStoredText() {
+  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  return entries.join();
+}

@@ -46,7 +46,7 @@ export function SessionGroup(): ReactElement {
         isOpen={isSheetOpen}
         title={t('signOut.title')}
         message={t('signOut.message')}
-        confirmLabel={t('signOut.action')}
+        confirmLabel={t('signOut.confirm')}
         onConfirm={confirmSignOut}
         onClose={() => setIsSheetOpen(false)}
       >
