@@ -1,3 +1,11 @@
+import { OwnerBookingsScreen } from '@/screens/owner/owner-bookings-screen';
+import { OwnerCalendarScreen } from '@/screens/owner/owner-calendar-screen';
+import { OwnerDashboardScreen } from '@/screens/owner/owner-dashboard-screen';
+import { OwnerPropertiesScreen } from '@/screens/owner/owner-properties-screen';
+import { PropertyEditorScreen } from '@/screens/owner/property-editor-screen';
+
+import { RootStack } from './navigators';
+
 export type OwnerParamList = {
   OwnerDashboard: undefined;
   OwnerProperties: undefined;
@@ -6,4 +14,12 @@ export type OwnerParamList = {
   OwnerCalendar: { propertyId?: string } | undefined;
 };
 
-export const ownerScreens = <></>;
+export const ownerScreens = (
+  <>
+    <RootStack.Screen name="OwnerDashboard" component={OwnerDashboardScreen} />
+    <RootStack.Screen name="OwnerProperties" component={OwnerPropertiesScreen} />
+    <RootStack.Screen name="OwnerBookings" component={OwnerBookingsScreen} />
+    <RootStack.Screen name="PropertyEditor" component={PropertyEditorScreen} />
+    <RootStack.Screen name="OwnerCalendar" component={OwnerCalendarScreen} />
+  </>
+);

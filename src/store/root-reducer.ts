@@ -11,6 +11,7 @@ import { favouritesSlice } from './favourites-slice';
 import { preferencesSlice } from './preferences-slice';
 import { searchSlice } from './search-slice';
 import { sessionSlice } from './session-slice';
+import { uploadsSlice } from './uploads-slice';
 
 /** Keeps the state across restarts: all of its fields, or only those in `whitelist`. */
 function persistState<State>(
@@ -39,5 +40,6 @@ export function createRootReducer() {
     preferences: persistState('preferences', preferencesSlice.reducer),
     search: persistState('search', scopeToAccount(searchSlice.reducer)),
     session: persistState('session', scopeToAccount(sessionSlice.reducer), ['user', 'lastUserId']),
+    uploads: scopeToAccount(uploadsSlice.reducer),
   });
 }

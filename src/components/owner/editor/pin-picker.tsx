@@ -1,0 +1,87 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FieldRow } from '@/components/owner/field-row';
+import { Button } from '@/components/ui/button';
+import { FieldError } from '@/components/ui/field-error';
+import { Notice } from '@/components/ui/notice';
+import { Column } from '@/components/ui/stack';
+import { useServices } from '@/services/context';
+import type { MapPosition } from '@/services/map';
+import { playSelectionHaptic } from '@/utils/haptics';
+
+import { CoordinatesSheet } from './coordinates-sheet';
+import { PinMap, type PinMapHandle } from './pin-map';
+
+interface PinPickerProps {
+  pin: MapPosition | null;
+  error?: string;
+  onChange: (position: MapPosition) => void;
+}
+
+/** Sets the pin by a tap on the map, from the phone's position, or from typed coordinates. */
+export function PinPicker({ pin, error, onChange }: PinPickerProps): ReactElement {
+  const { t } = useTranslation(['editor', 'common']);
+  const { location, system } = useServices();
+  const mapRef = useRef<PinMapHandle>(null);
+  const [locationStatus, setLocationStatus] = useState<'pending' | 'failed'>();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function movePin(position: MapPosition): void {
+    playSelectionHaptic();
+    setLocationStatus(undefined);
+    onChange(position);
+  }
+
+  function movePinAndCamera(position: MapPosition): void {
+    movePin(position);
+    mapRef.current?.showPosition(position);
+  }
+
+  async function locatePhone(): Promise<void> {
+    setLocationStatus('pending');
+    const position = await location.getCurrentPosition();
+    if (position) {
+      movePinAndCamera(position);
+    } else {
+      setLocationStatus('failed');
+    }
+  }
+
+  return (
+    <Column gap="sm">
+      <PinMap ref={mapRef} pin={pin} onPress={movePin} />
+      <FieldError message={error} />
+      <FieldRow>
+        <Button
+          label={t('location.myLocation')}
+          icon="locate"
+          variant="tinted"
+          size="small"
+          isBusy={locationStatus === 'pending'}
+          onPress={locatePhone}
+        />
+        <Button
+          label={t('location.coordinates')}
+          icon="edit"
+          variant="tinted"
+          size="small"
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </FieldRow>
+      {locationStatus === 'failed' && (
+        <Notice
+          tone="warning"
+          message={t('location.locationFailed')}
+          actionLabel={t('common:actions.openSettings')}
+          onAction={system.openSettings}
+        />
+      )}
+      <CoordinatesSheet
+        isOpen={isSheetOpen}
+        onConfirm={movePinAndCamera}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </Column>
+  );
+}

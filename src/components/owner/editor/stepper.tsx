@@ -1,0 +1,96 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '@/components/ui/icon';
+import { Seal } from '@/components/ui/seal';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { colors, sizes, spacing } from '@/constants/theme';
+import type { OwnerProperty } from '@/store/api';
+import { type EditorStep, editorSteps, getStepStatus, type StepStatus } from '@/utils/editor-steps';
+
+export const STEP_SEAL_SIZE = 36;
+
+export const stepIcons: Record<EditorStep, IconName> = {
+  basics: 'homeFilled',
+  location: 'pinFilled',
+  amenities: 'starFilled',
+  prices: 'walletFilled',
+  photos: 'galleryFilled',
+  rules: 'documentFilled',
+};
+
+const sealsByStatus: Record<StepStatus, ComponentProps<typeof Seal>> = {
+  current: { tone: 'primary' },
+  complete: { tone: 'green', icon: 'check' },
+  incomplete: { tone: 'orange', icon: 'warningFilled', variant: 'tinted' },
+  upcoming: { tone: 'neutral', variant: 'tinted' },
+};
+
+/** Half of the line that leaves a step with `status`. It is invisible without a status. */
+function Connector({ status }: { status?: StepStatus }): ReactElement {
+  return (
+    <View
+      style={[styles.connector, status && styles.pending, status === 'complete' && styles.complete]}
+    />
+  );
+}
+
+interface StepperProps {
+  currentStep: EditorStep;
+  property: OwnerProperty | undefined;
+  onSelect: (step: EditorStep) => void;
+}
+
+export function Stepper({ currentStep, property, onSelect }: StepperProps): ReactElement {
+  const { t } = useTranslation('editor');
+  const items = editorSteps.map((step) => ({
+    step,
+    status: getStepStatus(step, currentStep, property),
+  }));
+
+  return (
+    <Row role="tablist" style={styles.stepper}>
+      {items.map(({ step, status }, index) => {
+        const isCurrent = status === 'current';
+        return (
+          <Touchable
+            key={step}
+            role="tab"
+            aria-label={t(`steps.${step}`)}
+            aria-selected={isCurrent}
+            accessibilityHint={status === 'incomplete' ? t('steps.incomplete') : undefined}
+            onPress={() => onSelect(step)}
+            style={styles.step}
+          >
+            <Row>
+              <Connector status={items[index - 1]?.status} />
+              <Seal icon={stepIcons[step]} size={STEP_SEAL_SIZE} {...sealsByStatus[status]} />
+              <Connector status={items[index + 1] && status} />
+            </Row>
+            <Text
+              variant="footnote"
+              weight={isCurrent ? 'semibold' : 'regular'}
+              color={isCurrent ? 'primary' : 'secondary'}
+              isCentered
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {t(`steps.${step}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { paddingHorizontal: spacing.sm, paddingVertical: spacing.sm },
+  step: { flex: 1, gap: spacing.xxs },
+  connector: { flex: 1, height: sizes.outline },
+  pending: { backgroundColor: colors.border },
+  complete: { backgroundColor: colors.green },
+});

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { reportSuccess } from '@/components/owner/outcome';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { type OwnerProperty, toApiError, useUnpublishPropertyMutation } from '@/store/api';
+
+interface UnpublishSheetProps {
+  propertyId: string;
+  isOpen: boolean;
+  onUnpublished: (property: OwnerProperty) => void;
+  onClose: () => void;
+}
+
+export function UnpublishSheet({
+  propertyId,
+  isOpen,
+  onUnpublished,
+  onClose,
+}: UnpublishSheetProps): ReactElement {
+  const { t } = useTranslation('editor');
+  const [unpublishProperty, { error, isLoading }] = useUnpublishPropertyMutation();
+
+  async function confirmUnpublishing(): Promise<void> {
+    const { data: draft } = await unpublishProperty({ id: propertyId });
+    if (draft) {
+      onUnpublished(draft);
+      reportSuccess(t('unpublish.done'));
+      onClose();
+    }
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen={isOpen}
+      title={t('unpublish.title')}
+      message={t('unpublish.message')}
+      confirmLabel={t('unpublish.confirm')}
+      error={error && toApiError(error).message}
+      isDestructive
+      isBusy={isLoading}
+      onConfirm={confirmUnpublishing}
+      onClose={onClose}
+    />
+  );
+}

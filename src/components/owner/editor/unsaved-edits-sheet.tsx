@@ -1,0 +1,70 @@
+import {
+  type NavigationAction,
+  useIsFocused,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionBar } from '@/components/ui/action-bar';
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { useIsOnline } from '@/hooks/use-is-online';
+import type { PropertyEditorState } from '@/hooks/use-property-editor';
+
+/** Asks what to do with unsaved edits before the close button or a back gesture leaves them. */
+export function UnsavedEditsSheet({ editor }: { editor: PropertyEditorState }): ReactElement {
+  const { t } = useTranslation('editor');
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const [preventedAction, setPreventedAction] = useState<NavigationAction>();
+  const { discardEdits, hasUnsavedEdits, isDraft, submitEdits } = editor;
+
+  usePreventRemove(isFocused && hasUnsavedEdits, ({ data }) => setPreventedAction(data.action));
+
+  function closeSheet(): void {
+    setPreventedAction(undefined);
+  }
+
+  function leaveEditor(): void {
+    if (preventedAction) {
+      navigation.dispatch(preventedAction);
+    }
+  }
+
+  function saveAndLeave(): void {
+    closeSheet();
+    void submitEdits('save', leaveEditor);
+  }
+
+  function discardAndLeave(): void {
+    discardEdits();
+    leaveEditor();
+  }
+
+  const onlineMessage = t(isDraft ? 'leave.draftMessage' : 'leave.listingMessage');
+  const footer = (
+    <ActionBar isVertical>
+      {isOnline ? (
+        <Button label={t('leave.save')} onPress={saveAndLeave} />
+      ) : (
+        <Button label={t('leave.keep')} onPress={leaveEditor} />
+      )}
+      <Button label={t('leave.discard')} variant="dangerOutline" onPress={discardAndLeave} />
+    </ActionBar>
+  );
+
+  return (
+    <Sheet
+      isOpen={preventedAction !== undefined}
+      onClose={closeSheet}
+      title={t('leave.title')}
+      footer={footer}
+    >
+      <Text color="secondary">{isOnline ? onlineMessage : t('leave.offlineMessage')}</Text>
+    </Sheet>
+  );
+}
