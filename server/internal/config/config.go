@@ -54,8 +54,8 @@ type Database struct {
 // Apps identifies the phone apps, for app links and passkeys.
 type Apps struct {
 	URLScheme string `env:"APP_URL_SCHEME" envDefault:"areesh"`
-	// IOSAppID is the team id and the bundle identifier, joined by a dot.
-	IOSAppID                string        `env:"IOS_APP_ID"`
+	// Each of IOSAppIDs is a team id and a bundle identifier, joined by a dot.
+	IOSAppIDs               []string      `env:"IOS_APP_IDS"`
 	AndroidPackage          string        `env:"ANDROID_PACKAGE" envDefault:"om.areesh.app"`
 	AndroidCertFingerprints []Fingerprint `env:"ANDROID_CERT_FINGERPRINTS"`
 	AppStoreURL             string        `env:"APP_STORE_URL"`
@@ -119,8 +119,8 @@ func (f *Fingerprint) UnmarshalText(text []byte) (err error) {
 	return err
 }
 
-func (f *Fingerprint) String() string {
-	return strings.ReplaceAll(fmt.Sprintf("% X", []byte(*f)), " ", ":")
+func (f Fingerprint) String() string {
+	return strings.ReplaceAll(fmt.Sprintf("% X", []byte(f)), " ", ":")
 }
 
 func decode256Bits(text string) ([]byte, error) {
