@@ -60,5 +60,6 @@ func runServer(shouldSeed bool) (err error) {
 	if err := app.Processor.RestoreCharges(ctx, app.DB); err != nil {
 		return err
 	}
+	app.SMSOutput = os.Stdout
 	return app.Serve(ctx, listener)
 }

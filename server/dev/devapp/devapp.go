@@ -3,6 +3,7 @@
 package devapp
 
 import (
+	"io"
 	"maps"
 	"strings"
 	"time"
@@ -30,6 +31,8 @@ type App struct {
 	SMS       *fake.SMSSender
 	Push      *fake.PushSender
 	Mail      *fake.MailSender
+	// SMSOutput receives a line for each SMS.
+	SMSOutput io.Writer
 }
 
 // ApplyDefaults returns environment with a development value for each missing
@@ -64,11 +67,12 @@ func New(environment map[string]string, clock Clock) (*App, error) {
 		SMS:       &fake.SMSSender{},
 		Push:      &fake.PushSender{},
 		Mail:      &fake.MailSender{},
+		SMSOutput: io.Discard,
 	}
 	devApp.App, err = app.New(settings, app.Dependencies{
 		Clock:      clock,
 		Processor:  fake.NewProcessorClient(settings.PublicURL),
-		SMS:        devApp.SMS,
+		SMS:        printingSMSSender{app: devApp},
 		Push:       devApp.Push,
 		Mail:       devApp.Mail,
 		MediaStore: media.DiskStore{Directory: environment["MEDIA_DIRECTORY"]},

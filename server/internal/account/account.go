@@ -32,6 +32,7 @@ type Service struct {
 	Auth          *auth.Service
 	Bookings      *booking.Service
 	Chat          *chat.Service
+	Favourites    *favourite.Service
 	Notifications *notification.Service
 	Payouts       *payout.Service
 	Publishing    *publishing.Service
@@ -60,7 +61,7 @@ func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
 		s.Publishing.EraseOwnerListings,
 		s.refuseIfBlocked,
 
-		favourite.ErasePersonalData,
+		s.Favourites.ErasePersonalData,
 		s.Bookings.ErasePersonalData,
 		s.Chat.ErasePersonalData,
 		s.Support.ErasePersonalData,

@@ -49,6 +49,7 @@ func (a *App) wireAccounts() error {
 		Auth:          a.Auth,
 		Bookings:      a.Bookings,
 		Chat:          a.Chat,
+		Favourites:    a.Favourites,
 		Notifications: a.Notifications,
 		Payouts:       a.Payouts,
 		Publishing:    a.Publishing,
