@@ -89,6 +89,9 @@ func Load(environment map[string]string) (Config, error) {
 	if config.HoldDuration <= 0 || config.ApprovalHoldDuration <= 0 {
 		return Config{}, errors.New("HOLD_DURATION and APPROVAL_HOLD_DURATION must be positive")
 	}
+	if config.Database.PoolSize < 1 {
+		return Config{}, fmt.Errorf("DATABASE_POOL_SIZE %d is less than 1", config.Database.PoolSize)
+	}
 	return config, nil
 }
 
