@@ -49,6 +49,14 @@ const (
 	PricingUnitEvent PricingUnit = "event"
 )
 
+// NewStay returns the stay that the unit sells from startDate: nightCount nights, or one event.
+func (u PricingUnit) NewStay(startDate Date, nightCount int) Stay {
+	if u == PricingUnitEvent {
+		return Stay{StayType: StayTypeEvent, StartDate: startDate, EndDate: startDate}
+	}
+	return Stay{StayType: StayTypeOvernight, StartDate: startDate, EndDate: startDate.AddDays(nightCount)}
+}
+
 // BookingMode decides whether a booking needs the owner's approval.
 type BookingMode string
 

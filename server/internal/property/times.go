@@ -40,11 +40,11 @@ func hasDifferentTimes(original, edited model.Property) bool {
 func checkAdjacentStays(property model.Property, bookings []model.Booking, today model.Date) error {
 	for _, booking := range bookings {
 		occupied := booking.GetOccupiedRange()
-		_, previousCheckOutAt, err := getShortestStay(property, occupied.FromDate.AddDays(-1)).GetPeriod(property)
+		_, previousCheckOutAt, err := property.PricingUnit.NewStay(occupied.FromDate.AddDays(-1), 1).GetPeriod(property)
 		if err != nil {
 			return err
 		}
-		nextCheckInAt, _, err := getShortestStay(property, occupied.ToDate.AddDays(1)).GetPeriod(property)
+		nextCheckInAt, _, err := property.PricingUnit.NewStay(occupied.ToDate.AddDays(1), 1).GetPeriod(property)
 		if err != nil {
 			return err
 		}
@@ -58,12 +58,4 @@ func checkAdjacentStays(property model.Property, bookings []model.Booking, today
 		}
 	}
 	return nil
-}
-
-// getShortestStay returns the night or event that occupies only date.
-func getShortestStay(property model.Property, date model.Date) model.Stay {
-	if property.PricingUnit == model.PricingUnitEvent {
-		return model.Stay{StayType: model.StayTypeEvent, StartDate: date, EndDate: date}
-	}
-	return model.Stay{StayType: model.StayTypeOvernight, StartDate: date, EndDate: date.AddDays(1)}
 }

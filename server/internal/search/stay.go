@@ -11,7 +11,7 @@ import (
 )
 
 // stayJoinTemplate finds a property's first bookable stay and prices it, or
-// drops the property. It is the SQL form of calendar.QuoteStay, and tests
+// drops the property. It is the SQL form of calendar.LoadQuote, and tests
 // compare the two. datePrice is the only SQL expression of a date's price.
 const stayJoinTemplate = `JOIN LATERAL (
 	SELECT min(day.date) AS start_date, sum(date_price)::bigint AS subtotal, round(avg(date_price))::bigint AS price
@@ -72,14 +72,10 @@ func (f Filter) getNightCount() int {
 
 // getStay returns the stay from startDate at a property with pricingUnit.
 func (f Filter) getStay(pricingUnit model.PricingUnit, startDate model.Date) model.Stay {
-	switch {
-	case f.StayType == model.StayTypeDayUse:
+	if f.StayType == model.StayTypeDayUse {
 		return model.Stay{StayType: model.StayTypeDayUse, StartDate: startDate, EndDate: startDate}
-	case pricingUnit == model.PricingUnitEvent:
-		return model.Stay{StayType: model.StayTypeEvent, StartDate: startDate, EndDate: startDate}
-	default:
-		return model.Stay{StayType: model.StayTypeOvernight, StartDate: startDate, EndDate: startDate.AddDays(f.getNightCount())}
 	}
+	return pricingUnit.NewStay(startDate, f.getNightCount())
 }
 
 // getPriceSQL returns the price that cards show, and that filters and sorts use.
