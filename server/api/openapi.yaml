@@ -2353,7 +2353,7 @@ components:
         address:
           type: string
           description: At most 200 characters.
-        capacity: { $ref: '#/components/schemas/GuestCount' }
+        capacity: { type: integer, minimum: 1, maximum: 5000, nullable: true }
         bedroomCount: { type: integer, minimum: 0, maximum: 100, nullable: true }
         bathroomCount: { type: integer, minimum: 0, maximum: 100, nullable: true }
         amenities: { type: array, items: { $ref: '#/components/schemas/Amenity' } }

@@ -29,7 +29,7 @@ type Input struct {
 	// AddressLocale is the language of an address that is filled in.
 	AddressLocale model.Locale
 
-	Capacity      *int
+	Capacity      nullable.Nullable[int]
 	BedroomCount  nullable.Nullable[int]
 	BathroomCount nullable.Nullable[int]
 	Amenities     *[]string
@@ -66,7 +66,7 @@ func (input Input) applyTo(property *model.Property) {
 
 	input.applyLocation(property)
 
-	setValue(&property.Capacity, input.Capacity)
+	setClearable(&property.Capacity, input.Capacity)
 	setOptional(&property.BedroomCount, input.BedroomCount)
 	setOptional(&property.BathroomCount, input.BathroomCount)
 	if input.Amenities != nil {

@@ -1880,7 +1880,7 @@ export type PropertyInput = {
   lng?: Longitude;
   /** At most 200 characters. */
   address?: string;
-  capacity?: GuestCount;
+  capacity?: number | null;
   bedroomCount?: number | null;
   bathroomCount?: number | null;
   amenities?: Amenity[];
