@@ -1,6 +1,7 @@
 import './api-mock';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { UnknownAction } from '@reduxjs/toolkit';
 import { cleanup, configure, waitFor } from '@testing-library/react-native';
 
 import { i18n } from '@/i18n';
@@ -18,6 +19,8 @@ export interface TestStoreOptions {
   locale?: Locale;
   isOnline?: boolean;
   services?: MockServices;
+  /** Dispatched before the first render. */
+  actions?: UnknownAction[];
 }
 
 // The default of one second is too short for a screen's first render on a busy machine.
@@ -30,6 +33,7 @@ export function createTestStore({
   locale = 'en',
   isOnline = true,
   services = createMockServices(),
+  actions = [],
 }: TestStoreOptions = {}) {
   void i18n.changeLanguage(locale);
   const { store, persistor } = createStore(services);
@@ -40,6 +44,7 @@ export function createTestStore({
   if (!isOnline) {
     store.dispatch(connectionLost());
   }
+  actions.forEach((action) => store.dispatch(action));
   return { store, persistor, services };
 }
 

@@ -37,7 +37,7 @@ export function OwnerCard(): ReactElement {
     <Card variant="tinted" padding="sm" onPress={() => requireSignIn(openOwnerArea)}>
       <Row gap="md" style={styles.content}>
         <Image
-          alt=""
+          accessibilityLabel=""
           source={require('@assets/images/owner-invitation.jpg')}
           style={styles.picture}
         />

@@ -52,7 +52,7 @@ export function SignInLayout({
       {isFocused && <StatusBar style="light" />}
       <View style={[styles.picture, { paddingTop: top }]}>
         <Image
-          alt=""
+          accessibilityLabel=""
           source={require('@assets/images/welcome.jpg')}
           contentPosition="top"
           style={StyleSheet.absoluteFill}
