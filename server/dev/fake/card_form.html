@@ -8,8 +8,9 @@
   :root {
     --primary: #035df9; --text: #111827; --secondary: #5b6472; --border: #e5e7eb; --surface: #f8fafc;
     --success: #15803d; --success-tint: #f0fdf4; --warning: #b45309; --warning-tint: #fffbeb;
-    --danger: #b91c1c; --danger-tint: #fef2f2;
+    --danger: #b91c1c; --danger-tint: #fef2f2; --start-edge: left; --end-edge: right;
   }
+  :root[dir="rtl"] { --start-edge: right; --end-edge: left; }
   * { box-sizing: border-box; margin: 0; }
   body { color: var(--text); font: 16px/1.5 "IBM Plex Sans Arabic", system-ui, sans-serif; }
   main { display: grid; gap: 20px; max-width: 440px; margin: auto; padding: 16px 20px 32px; }
@@ -27,15 +28,15 @@
   .hint { color: var(--secondary); font-size: 14px; }
   .summary {
     padding: 20px; border-radius: 20px; color: #fff;
-    background: radial-gradient(circle at 100% 0, #ffffff1f 96px, transparent 97px),
-      radial-gradient(circle at 100% 0, #ffffff14 156px, transparent 157px), var(--primary);
+    background: radial-gradient(circle at var(--end-edge) top, #ffffff1f 96px, transparent 97px),
+      radial-gradient(circle at var(--end-edge) top, #ffffff14 156px, transparent 157px), var(--primary);
   }
   .summary strong { display: block; font-size: 32px; line-height: 1.3; }
   .summary footer { display: flex; justify-content: space-between; margin-top: 12px; padding-top: 12px; border-top: 1px dashed #ffffff66; font-size: 14px; }
   form { display: grid; grid-template-columns: 1fr 1fr; gap: 16px 12px; }
   form > .wide { grid-column: 1 / -1; }
   label { display: block; margin-bottom: 4px; font-size: 14px; font-weight: 600; }
-  input { width: 100%; height: 52px; padding: 0 16px; border: 1px solid #8b94a3; border-radius: 12px; font-variant-numeric: tabular-nums; }
+  input { width: 100%; height: 52px; padding: 0 16px; border: 1px solid #8b94a3; border-radius: 12px; text-align: var(--start-edge); font-variant-numeric: tabular-nums; }
   input:focus { outline: 2px solid var(--primary); outline-offset: -1px; }
   input[aria-invalid] { border-color: var(--danger); }
   [role="alert"] { margin-top: 4px; color: var(--danger); font-size: 14px; }
@@ -45,13 +46,13 @@
   .test-cards { padding: 16px 16px 4px; border: 1px solid var(--border); border-radius: 20px; background: var(--surface); }
   .test-cards .hint { margin-bottom: 8px; }
   .test-cards button { display: flex; align-items: center; justify-content: space-between; width: 100%; min-height: 44px; padding: 0; border: 0; border-top: 1px solid var(--border); background: none; font-size: 15px; font-variant-numeric: tabular-nums; }
-  .result { display: grid; justify-items: center; gap: 8px; padding: 24px 0 8px; text-align: center; }
+  .result { display: grid; justify-items: center; gap: 8px; padding: 24px 0 8px; text-align: center; text-wrap: balance; }
   .result .icon { width: 72px; height: 72px; padding: 18px; border-radius: 50%; }
   .result h2 { font-size: 20px; }
 </style>
 </head>
 <body>
-{{define "lock"}}<svg class="icon" viewBox="0 0 24 24" aria-hidden="true"><rect x="4" y="10" width="16" height="11" rx="3"/><path d="M8 10V7a4 4 0 0 1 8 0v3M12 14.500v2"/></svg>{{end}}
+{{define "lock"}}<svg class="icon" viewBox="0 0 24 24" aria-hidden="true"><rect x="4" y="10" width="16" height="11" rx="3"/><path d="M8 10V7a4 4 0 0 1 8 0v3M12 14.5v2"/></svg>{{end}}
 <main>
   <header>
     {{template "lock"}}

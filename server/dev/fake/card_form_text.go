@@ -30,7 +30,7 @@ var cardFormTextByLocale = map[string]cardFormText{
 		Pay:               "Pay",
 		Return:            "Back to Areesh",
 		TestCards:         "Test cards",
-		TestCardsHint:     "Tap one to fill in the form. No real money moves.",
+		TestCardsHint:     "Tap one to use it. Nothing is really charged.",
 		Authorised:        "Accepted",
 		Refused:           "Declined",
 		InsufficientFunds: "No funds",

@@ -2,7 +2,6 @@ package booking
 
 import (
 	"context"
-	"crypto/rand"
 	"fmt"
 	"time"
 
@@ -18,7 +17,6 @@ import (
 )
 
 const (
-	refLength       = 8
 	maxNoteLength   = 500
 	maxHoldCount    = 3
 	maxRequestCount = 10
@@ -122,7 +120,7 @@ func (s *Service) buildBooking(tx *gorm.DB, listing model.Property, input Input)
 	}
 	return model.Booking{
 		ID:              model.NewID(),
-		Ref:             rand.Text()[:refLength],
+		Ref:             model.NewBookingRef(),
 		PropertyID:      listing.ID,
 		GuestID:         input.GuestID,
 		OwnerID:         listing.OwnerID,

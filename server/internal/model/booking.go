@@ -1,6 +1,7 @@
 package model
 
 import (
+	"crypto/rand"
 	"time"
 
 	"github.com/google/uuid"
@@ -113,6 +114,18 @@ type Booking struct {
 	// ReminderDueAt is when to send the arrival reminder. Sending clears it.
 	ReminderDueAt *time.Time
 	CreatedAt     time.Time
+}
+
+// NewBookingRef returns a random reference of eight characters. It has no 0, 1, I or O,
+// which users confuse when they copy a reference.
+func NewBookingRef() string {
+	const alphabet = "23456789ABCDEFGHJKLMNPQRSTUVWXYZ"
+	ref := make([]byte, 8)
+	rand.Read(ref)
+	for index, randomByte := range ref {
+		ref[index] = alphabet[int(randomByte)%len(alphabet)]
+	}
+	return string(ref)
 }
 
 // IsUnpaid reports whether the booking is an open request or an unpaid hold.
