@@ -18,7 +18,7 @@ const (
 	// WebhookSecret signs the webhooks of Processor.
 	WebhookSecret = "fake-processor-webhook-secret"
 
-	processorAPIKey = "fake-processor-api-key" //nolint:gosec // Known only to the fake and its client.
+	processorAPIKey = "fake-processor-api-key"
 	sessionLifetime = 30 * time.Minute
 )
 

@@ -45,7 +45,7 @@ func (s *Server) showPaymentReturn(c *gin.Context) {
 	renderPage(c, http.StatusOK, paymentReturnPage, pageView{
 		Locale: locale,
 		Title:  i18n.Translate(locale, "payment.return.title", nil),
-		//nolint:gosec // The link has no part from the request. html/template would replace its custom scheme.
+		// html/template accepts a custom scheme only in a template.URL. No part of it comes from the request.
 		Data: paymentReturnData{BookingRef: bookingRef, AppLink: template.URL(appLink.String())},
 	})
 }
