@@ -1,0 +1,192 @@
+import type { PropertyCardList } from '@/store/api';
+
+import type { Route } from '../support/app-driver';
+import {
+  getCompareBoxes,
+  getPropertyCards,
+  openSearchSheet,
+  searchNextWeekend,
+} from '../support/discovery';
+import { expect, test } from '../support/fixtures';
+import { failRequests, setAirplaneMode } from '../support/network';
+import { captureQueryStates, captureScreen } from './capture';
+
+const resultsRoute: Route = ['Tabs', { screen: 'Search', params: { screen: 'Results' } }];
+const favouritesRoute: Route = ['Tabs', { screen: 'Favourites' }];
+
+test('home', async ({ app, t }) => {
+  await app.launch();
+  await searchNextWeekend(app, 'OM-DA');
+  await expect(getCompareBoxes(app).first()).toBeVisible();
+  await app.getButton(t('actions.back')).click();
+  await captureScreen(app, 'home');
+
+  await app.getButton(t('search:allGovernorates')).click();
+  await captureScreen(app, 'home-governorates');
+
+  await captureQueryStates(app, 'home', {
+    pathPattern: /^\/properties$/,
+    openScreen: () => app.launch(),
+  });
+});
+
+test('search sheet', async ({ app, t }) => {
+  const sheet = app.page.getByRole('dialog');
+  const wilayat = t('vocabulary:wilayat.barka');
+  await app.launch();
+  await openSearchSheet(app);
+  await expect(sheet).toBeVisible();
+  await captureScreen(app, 'search-where');
+
+  await app.getTextField(t('search:home.searchHint')).fill(wilayat.slice(0, 2));
+  await expect(sheet.getByText(wilayat, { exact: true })).toBeVisible();
+  await captureScreen(app, 'search-suggestions');
+
+  await sheet.getByText(wilayat, { exact: true }).click();
+  await sheet.getByRole('checkbox', { name: t('search:sheet.when.nextWeekend') }).click();
+  await captureScreen(app, 'search-when');
+
+  await app.getButton(t('actions.next')).click();
+  await sheet.getByRole('radio').nth(1).click();
+  await captureScreen(app, 'search-who');
+});
+
+test('results', async ({ app, t }) => {
+  await app.launch();
+  await searchNextWeekend(app, 'OM-DA');
+  await expect(getCompareBoxes(app).first()).toBeVisible();
+  await captureScreen(app, 'results');
+
+  await app.getText(t('search:sort.newest')).click();
+  await captureScreen(app, 'results-sort');
+  await app.getButton(t('actions.close')).click();
+
+  await app.getButton(t('search:filters.section.price')).click();
+  await app.getTextField(t('search:filters.maxPrice')).fill('1,500');
+  await captureScreen(app, 'results-price-invalid');
+  await app.getButton(t('actions.close')).click();
+
+  await app.getButton(t('search:filters.title')).click();
+  await app.page.getByRole('checkbox', { name: t('vocabulary:propertyTypePlural.yacht') }).click();
+  await expect(app.getButton(t('search:filters.applyNone'))).toBeVisible();
+  await captureScreen(app, 'results-filters');
+
+  await app.getButton(t('search:filters.applyNone')).click();
+  await expect(app.getButton(t('search:results.reset'))).toBeVisible();
+  await captureScreen(app, 'results-empty');
+
+  await app.getButton(t('search:results.reset')).click();
+  await expect(getCompareBoxes(app).first()).toBeVisible();
+  await captureScreen(app, 'results-all');
+  await setAirplaneMode(app, true);
+  await expect(app.getText(t('offline.title')).last()).toBeVisible();
+  await captureScreen(app, 'results-offline-cached');
+});
+
+test('results states', async ({ app, t }) => {
+  await app.launch({ route: resultsRoute, deniedPermission: 'location' });
+  await app.getText(t('search:sort.newest')).click();
+  await captureScreen(app, 'results-sort-location-denied');
+
+  await captureQueryStates(app, 'results', {
+    pathPattern: /^\/properties$/,
+    openScreen: () => app.launch({ route: resultsRoute }),
+  });
+});
+
+test('compare', async ({ app, t }) => {
+  await app.launch();
+  await searchNextWeekend(app, 'OM-DA');
+  await getCompareBoxes(app).nth(1).click();
+  await getCompareBoxes(app).nth(2).click();
+  await getCompareBoxes(app).nth(0).click();
+  await captureScreen(app, 'results-compare-tray');
+
+  await app.getButton(t('search:compare.open')).click();
+  await expect(app.getText(t('search:compare.capacity'))).toBeVisible();
+  await captureScreen(app, 'compare');
+
+  await captureQueryStates(app, 'compare', {
+    pathPattern: /^\/search\/cards$/,
+    openScreen: async () => {
+      await app.restart();
+      await app.navigate('Compare');
+    },
+  });
+});
+
+test('map', async ({ app, t }) => {
+  const pricePin = app.page
+    .getByTestId('map')
+    .getByRole('button', { name: t('search:filters.currency') })
+    .first();
+  await app.launch();
+  await searchNextWeekend(app, 'OM-DA');
+  await app.getButton(t('search:results.showMap')).click();
+  await pricePin.click();
+  await expect(getPropertyCards(app)).toBeVisible();
+  await captureScreen(app, 'map-selected');
+
+  await app.launch({ route: ['Map'], deniedPermission: 'location' });
+  await expect(pricePin).toBeVisible();
+  await captureScreen(app, 'map-location-denied');
+
+  await failRequests(app, /^\/search\/pins$/);
+  await app.launch({ route: ['Map'] });
+  await expect(app.getButton(t('actions.retry'))).toBeVisible();
+  await captureScreen(app, 'map-error');
+});
+
+test('favourites', async ({ api, app, t }) => {
+  const session = await api.createUser();
+  const openScreen = () => app.launch({ session, route: favouritesRoute });
+  await app.launch({ route: favouritesRoute });
+  await expect(app.getButton(t('actions.signIn'))).toBeVisible();
+  await captureScreen(app, 'favourites-signed-out');
+
+  await openScreen();
+  await expect(app.getHeading(t('search:favourites.emptyTitle'))).toBeVisible();
+  await captureScreen(app, 'favourites-empty');
+
+  const { items } = await api.sendRequest<PropertyCardList>(
+    'GET',
+    '/v1/properties?sort=rating&limit=2',
+  );
+  await Promise.all(
+    items.map(({ id }) => api.sendRequest('PUT', `/v1/favourites/${id}`, { session })),
+  );
+  await openScreen();
+  await expect(app.getButton(t('search:favourites.remove'))).toHaveCount(2);
+  await captureScreen(app, 'favourites');
+
+  await captureQueryStates(app, 'favourites', { pathPattern: /^\/favourites$/, openScreen });
+});
+
+test.describe('with one listing', () => {
+  test.use({ serverMode: 'empty' });
+
+  test('longest name, highest price and no reviews', async ({ api, app, t }) => {
+    await api.publishProperty(await api.createUser(), {
+      nameAr: 'استراحة ومزرعة جبال الحجر الغربي للعائلات والمناسبات الكبيرة',
+      nameEn: 'The Western Hajar Mountains Family Rest House and Palm Grove',
+      priceWeekday: 9_999_999,
+      priceWeekend: 9_999_999,
+    });
+    await app.launch();
+    await expect(getPropertyCards(app).first()).toBeVisible();
+    await captureScreen(app, 'home-long-content');
+
+    await searchNextWeekend(app, 'OM-DA');
+    await expect(getCompareBoxes(app)).toBeVisible();
+    await captureScreen(app, 'results-long-content');
+
+    await app.launch({ route: ['Map'] });
+    await expect(app.getText(t('search:map.empty'))).toBeVisible();
+    await captureScreen(app, 'map-empty');
+
+    await app.getButton(t('search:map.showOman')).click();
+    await app.page.getByTestId('map').getByRole('button').click();
+    await expect(getPropertyCards(app)).toBeVisible();
+    await captureScreen(app, 'map-long-content');
+  });
+});

@@ -1,0 +1,91 @@
+import { apiMock } from '@test/api-mock';
+import { buildComparedProperty, buildMapPin } from '@test/builders/property-card';
+import { renderScreen } from '@test/render';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { MUSCAT_CAMERA } from '@/services/map';
+import { criteriaChanged } from '@/store/search-slice';
+import type { SearchCriteria } from '@/utils/search-criteria';
+
+import { MapScreen } from './map-screen';
+
+const bounds = { north: 24, south: 22, east: 59, west: 57 };
+
+async function renderMap(criteria: SearchCriteria = {}) {
+  const { services } = renderScreen(MapScreen, { actions: [criteriaChanged(criteria)] });
+  const map = await screen.findByTestId('map');
+  await act(async () => fireEvent(map, 'viewportChange', { ...MUSCAT_CAMERA, bounds }));
+  return screen.UNSAFE_getByType(services.MapView);
+}
+
+beforeEach(() => {
+  apiMock.onGet('/search/pins').reply(200, { items: [buildMapPin()] });
+  apiMock.onGet('/search/cards').reply(200, { items: [buildComparedProperty()] });
+});
+
+describe('MapScreen', () => {
+  it('starts at Muscat without the location permission', async () => {
+    const map = await renderMap();
+
+    expect(map.props.initialCamera).toEqual(MUSCAT_CAMERA);
+  });
+
+  it('starts at the matches of a search with a location', async () => {
+    apiMock.onGet('/search/pins').reply(200, { items: [buildMapPin({ lat: 17.02, lng: 54.09 })] });
+
+    const map = await renderMap({ governorate: 'OM-ZU' });
+
+    expect(map.props.initialCamera.center).toEqual({
+      lat: expect.closeTo(17.02),
+      lng: expect.closeTo(54.09),
+    });
+  });
+
+  it('requests the pins of the search inside the viewport', async () => {
+    await renderMap({ type: ['farm'] });
+
+    await screen.findByText('OMR 40');
+
+    expect(apiMock.history.get.at(-1)?.params).toEqual({ type: ['farm'], ...bounds });
+  });
+
+  it('shows the card of a tapped pin', async () => {
+    await renderMap();
+
+    fireEvent.press(await screen.findByRole('button', { name: 'OMR 40' }));
+
+    expect(await screen.findByText('Al Hajar Rest House')).toBeOnTheScreen();
+  });
+
+  it('selects each of the pins at one position in turn', async () => {
+    apiMock
+      .onGet('/search/pins')
+      .reply(200, { items: [buildMapPin({ id: 'first' }), buildMapPin({ id: 'second' })] });
+    await renderMap();
+
+    fireEvent.press(await screen.findByRole('button', { name: '2 places' }));
+    fireEvent.press(screen.getByRole('button', { name: '2 places' }));
+    await screen.findByText('Al Hajar Rest House');
+
+    expect(apiMock.history.get.flatMap((request) => request.params.ids ?? [])).toEqual([
+      'first',
+      'second',
+    ]);
+  });
+
+  it('says so when the tiles fail', async () => {
+    const map = await renderMap();
+
+    fireEvent(map, 'error');
+
+    expect(screen.getByText('The map isn’t available')).toBeOnTheScreen();
+  });
+
+  it('says so when the viewport has no matches', async () => {
+    apiMock.onGet('/search/pins').reply(200, { items: [] });
+
+    await renderMap();
+
+    expect(await screen.findByText('No places in this area.')).toBeOnTheScreen();
+  });
+});
