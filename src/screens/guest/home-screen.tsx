@@ -48,9 +48,11 @@ export function HomeScreen({
   const dispatch = useAppDispatch();
   const governorate = useAppSelector(selectHomeGovernorate);
   const feeds = useHomeFeeds(governorate);
-  const { refreshing, onRefresh } = usePullToRefresh(() =>
-    Promise.all(Object.values(feeds).map(({ query }) => query.refetch())),
-  );
+  const { refreshing, onRefresh } = usePullToRefresh(refetchFeeds);
+
+  function refetchFeeds(): Promise<unknown> {
+    return Promise.all(Object.values(feeds).map(({ query }) => query.refetch()));
+  }
 
   function startSearch(search: Search): void {
     dispatch(searchStarted(search));
@@ -96,7 +98,7 @@ export function HomeScreen({
         feed={feeds.newest}
         onSeeAll={startSearch}
         fallback={
-          <QueryState query={feeds.newest.query} skeleton={null}>
+          <QueryState query={{ ...feeds.newest.query, refetch: refetchFeeds }} skeleton={null}>
             {() => <NoListingsState />}
           </QueryState>
         }
