@@ -4,7 +4,7 @@ import { SearchSheet } from '@/components/search/search-sheet';
 import type { SearchStep } from '@/components/search/step-switch';
 import type { SearchCriteria } from '@/utils/search-criteria';
 
-import { useDraftSheet } from './use-draft-sheet';
+import { useSheetState } from './use-sheet-state';
 
 interface SearchSheetControls {
   /** The element to render anywhere in the screen. */
@@ -17,15 +17,15 @@ export function useSearchSheet(
   initialCriteria: SearchCriteria,
   onSubmit: (criteria: SearchCriteria) => void,
 ): SearchSheetControls {
-  const { key, target, isOpen, open, close } = useDraftSheet<SearchStep>();
+  const { key, item: step, isOpen, open, close } = useSheetState<SearchStep>();
   return {
     openSearchSheet: open,
-    searchSheet: target && (
+    searchSheet: step && (
       <SearchSheet
         key={key}
         isOpen={isOpen}
         onClose={close}
-        initialStep={target}
+        initialStep={step}
         initialCriteria={initialCriteria}
         onSubmit={onSubmit}
       />

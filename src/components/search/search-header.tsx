@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Column } from '@/components/ui/stack';
 import { spacing } from '@/constants/theme';
 import { useActiveFilters } from '@/hooks/use-active-filters';
-import { useDraftSheet } from '@/hooks/use-draft-sheet';
+import { useSheetState } from '@/hooks/use-sheet-state';
 import { useSearchSummary } from '@/hooks/use-search-summary';
 import type { SearchCriteria } from '@/utils/search-criteria';
 import { joinDetails } from '@/utils/text';
@@ -33,7 +33,7 @@ export function SearchHeader({
   const { t } = useTranslation('search');
   const { title, subtitle } = useSearchSummary(criteria);
   const filterCount = useActiveFilters(criteria).length;
-  const filterSheet = useDraftSheet<FilterScope>();
+  const filterSheet = useSheetState<FilterScope>();
   const filterLabel =
     filterCount > 0 ? t('filters.titleWithCount', { filterCount }) : t('filters.title');
 
@@ -66,12 +66,12 @@ export function SearchHeader({
           onOpenFilters={filterSheet.open}
         />
       )}
-      {filterSheet.target && (
+      {filterSheet.item && (
         <FilterSheet
           key={filterSheet.key}
           isOpen={filterSheet.isOpen}
           onClose={filterSheet.close}
-          scope={filterSheet.target}
+          scope={filterSheet.item}
           initialCriteria={criteria}
           onSubmit={onSubmit}
         />
