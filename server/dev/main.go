@@ -47,16 +47,16 @@ func runServer(shouldSeed bool) (err error) {
 	// Servers on different databases must not take each other's job triggers.
 	environment["REDIS_PREFIX"] = cmp.Or(environment["REDIS_PREFIX"], databaseName)
 
+	if shouldSeed {
+		if err := seed.Run(ctx, environment, os.Stdout); err != nil {
+			return fmt.Errorf("seed database: %w", err)
+		}
+	}
 	app, err := devapp.New(environment, fake.NewOffsetClock())
 	if err != nil {
 		return err
 	}
 	defer func() { err = errors.Join(err, app.Close()) }()
-	if shouldSeed {
-		if err := seed.Run(ctx, app.App); err != nil {
-			return fmt.Errorf("seed database: %w", err)
-		}
-	}
 	if err := app.Processor.RestoreCharges(ctx, app.DB); err != nil {
 		return err
 	}
