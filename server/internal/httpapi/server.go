@@ -18,30 +18,13 @@ import (
 // A smaller response fits in one packet without compression.
 const minCompressedLength = 1400
 
-// Services holds everything that handlers call.
-type Services struct {
-	AccountServices
-	BookingServices
-	DeliveryServices
-	ListingServices
-}
-
 // Server implements the operations of the contract.
 type Server struct {
-	api.StrictServerInterface
 	Services
 
 	Config config.Config
 	Clock  clockwork.Clock
 	DB     *gorm.DB
-}
-
-// routeGroups holds the routers for the paths outside the contract.
-type routeGroups struct {
-	// Raw routes are only logged. They suit files and long-lived connections.
-	Raw gin.IRoutes
-	// Pages are compressed, and limited in duration, body size and rate.
-	Pages gin.IRoutes
 }
 
 func init() {
@@ -65,14 +48,8 @@ func NewRouter(server *Server) (*gin.Engine, error) {
 
 	// Recovery runs inside compression, which would otherwise commit a 200 response first.
 	compressed := engine.Group("", gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedLength)), recoverPanic)
-	groups := routeGroups{
-		Raw:   engine.Group("", recoverPanic),
-		Pages: compressed.Group("", server.admitPageRequest),
-	}
-	server.registerPlatformRoutes(groups)
-	server.registerBookingRoutes(groups)
-	server.registerDeliveryRoutes(groups)
-	server.registerListingRoutes(groups)
+	server.registerRawRoutes(engine.Group("", recoverPanic))
+	server.registerPageRoutes(compressed.Group("", server.admitPageRequest))
 	server.registerOperations(compressed.Group(api.BasePath, server.admitOperationRequest(operations)))
 	return engine, nil
 }
