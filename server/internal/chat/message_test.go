@@ -24,7 +24,7 @@ func TestInvalidTextIsRefusedWithItsCause(t *testing.T) {
 	app := apptest.StartWithConversation(t)
 	expectedCauses := map[string]error{
 		"":                        apperror.ErrRequired,
-		" \n\u200f\x00":           apperror.ErrRequired,
+		"\u200f \n\x00":           apperror.ErrRequired,
 		strings.Repeat("ع", 2001): apperror.ErrTooLong,
 	}
 	for text, expectedCause := range expectedCauses {

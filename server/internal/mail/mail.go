@@ -3,7 +3,8 @@ package mail
 
 import "context"
 
-// Message is one email. It is also an outbox task.
+// Message is one email. It is also an outbox task, for mail without personal
+// data: account deletion does not erase the outbox.
 type Message struct {
 	To      string `json:"to"`
 	Subject string `json:"subject"`

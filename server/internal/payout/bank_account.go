@@ -34,7 +34,9 @@ type BankAccountInput struct {
 // SaveBankAccount sets an owner's bank account, also on the payouts that are in
 // no batch yet. It sends the owner an SMS, which reveals a change made from a
 // stolen session.
-func (s *Service) SaveBankAccount(ctx context.Context, ownerID uuid.UUID, input BankAccountInput) (model.BankAccount, error) {
+func (s *Service) SaveBankAccount(
+	ctx context.Context, ownerID uuid.UUID, input BankAccountInput,
+) (model.BankAccount, error) {
 	input, err := normalizeBankAccount(input)
 	if err != nil {
 		return model.BankAccount{}, err

@@ -70,7 +70,7 @@ func (s *Service) schedulePayout(tx *gorm.DB, ownerID uuid.UUID) error {
 	payout := model.Payout{ID: model.NewID(), OwnerID: ownerID, Status: model.PayoutScheduled, BankDetails: account.BankDetails}
 	for _, booking := range bookings {
 		payout.Amount += booking.OwnerEarning
-		payout.Items = append(payout.Items, model.PayoutItem{PayoutID: payout.ID, BookingID: booking.ID, Amount: booking.OwnerEarning})
+		payout.Items = append(payout.Items, model.PayoutItem{BookingID: booking.ID, Amount: booking.OwnerEarning})
 	}
 	if err := tx.Create(&payout).Error; err != nil {
 		return fmt.Errorf("insert payout with %d items: %w", len(payout.Items), err)
