@@ -38,8 +38,8 @@ linters:
   exclusions:
     presets: [std-error-handling]
     rules:
-      # openapi.yaml documents the handlers.
-      - { path: internal/httpapi/, linters: [revive], text: 'exported method Server\.' }
+      # openapi.yaml names and documents the handlers.
+      - { path: internal/httpapi/, linters: [revive], text: '(exported|var-naming:) method' }
 
   settings:
     exhaustive:
@@ -81,8 +81,11 @@ linters:
             - &transports '!**/internal/{app,httpapi,realtime,apiconvert}/**'
           deny:
             - pkg: areesh/server/internal/account
-            - pkg: areesh/server/internal/publishing
             - pkg: areesh/server/internal/staff
+        publishing:
+          files: ['**/internal/**', '!$test', *transports, '!**/internal/{account,staff}/**']
+          deny:
+            - pkg: areesh/server/internal/publishing
         features:
           files:
             - '**/internal/**'
