@@ -1,8 +1,12 @@
 -- +goose Up
+-- PostgreSQL decodes a row from its first column, so the columns that search filters by come first.
 CREATE TABLE properties (
     id                    uuid PRIMARY KEY,
     owner_id              uuid NOT NULL REFERENCES users,
     status                text NOT NULL CHECK (status IN ('draft', 'published', 'suspended')),
+    pricing_unit          text NOT NULL CHECK (pricing_unit IN ('night', 'event')),
+    -- Maintained by the triggers on blocked_days.
+    booked_dates          datemultirange NOT NULL DEFAULT '{}',
     type                  text NOT NULL,
     governorate           text NOT NULL,
     wilayat               text NOT NULL,
@@ -12,7 +16,6 @@ CREATE TABLE properties (
     bedroom_count         integer CHECK (bedroom_count >= 0),
     bathroom_count        integer CHECK (bathroom_count >= 0),
     amenities             text[] NOT NULL,
-    pricing_unit          text NOT NULL CHECK (pricing_unit IN ('night', 'event')),
     price_weekday         bigint NOT NULL CHECK (price_weekday >= 0),
     price_weekend         bigint CHECK (price_weekend > 0),
     from_price            bigint NOT NULL GENERATED ALWAYS AS (least(price_weekday, price_weekend)) STORED,

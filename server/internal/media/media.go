@@ -70,7 +70,7 @@ func (s *Service) Upload(ctx context.Context, ownerID uuid.UUID, content io.Read
 
 // storeImage inserts the row first, so that DeleteUnused finds the files of a failed upload.
 func (s *Service) storeImage(ctx context.Context, ownerID uuid.UUID, converted convertedImage) (model.Image, error) {
-	upload := model.Media{ID: uuid.New(), OwnerID: ownerID, Blurhash: converted.blurhash}
+	upload := model.Media{ID: model.NewID(), OwnerID: ownerID, Blurhash: converted.blurhash}
 	if err := s.DB.WithContext(ctx).Create(&upload).Error; err != nil {
 		return model.Image{}, fmt.Errorf("insert media: %w", err)
 	}

@@ -34,13 +34,14 @@ func (s PricedStay) CalculateTotal() int64 {
 	return s.Subtotal + pricing.CalculateServiceFee(s.Subtotal)
 }
 
-func findCards(query *gorm.DB, filter Filter, extraColumns string) ([]Card, error) {
+func findCards(query *gorm.DB, filter Filter, extraColumns string, limit int) ([]Card, error) {
 	columns := property.CardColumns + ", " + extraColumns + ", " + filter.getPriceSQL() + " AS price"
 	if filter.hasDates() {
 		columns += ", stay.start_date, stay.subtotal"
 	}
-	var cards []Card
-	if err := query.Select(columns).Find(&cards).Error; err != nil {
+	// A Card is large, so growing the slice row by row would copy much memory.
+	cards := make([]Card, 0, limit)
+	if err := query.Select(columns).Limit(limit).Find(&cards).Error; err != nil {
 		return nil, fmt.Errorf("select property cards: %w", err)
 	}
 	if filter.hasDates() {

@@ -1,7 +1,6 @@
 package search
 
 import (
-	"cmp"
 	"time"
 
 	"github.com/google/uuid"
@@ -57,7 +56,7 @@ func (f Filter) validate(now time.Time) error {
 		return fields.Err()
 	}
 
-	today, endDate := model.GetMuscatDate(now), cmp.Or(f.EndDate, f.StartDate)
+	today, endDate := model.GetMuscatDate(now), f.getDates().ToDate
 	switch {
 	case f.StartDate.Before(today):
 		fields.Add("startDate", calendar.ErrDateInPast)

@@ -58,7 +58,7 @@ func (s *Service) ListCards(
 	if err != nil {
 		return database.Page[Card]{}, err
 	}
-	cards, err := findCards(query.Limit(page.Limit+1), filter, order.getExtraColumn())
+	cards, err := findCards(query, filter, order.getExtraColumn(), page.Limit+1)
 	if err != nil {
 		return database.Page[Card]{}, err
 	}
@@ -104,6 +104,7 @@ func (s *Service) ListPins(ctx context.Context, filter Filter, viewport Viewport
 // order, with the fields that a comparison shows. It uses filter only to price
 // them: a property that cannot be booked for the dates has no Stay.
 func (s *Service) ListCardsByID(ctx context.Context, propertyIDs []uuid.UUID, filter Filter) ([]Card, error) {
+	const comparedColumns = "amenities, bedroom_count, families_only"
 	var cards []Card
 	// The second pass adds the properties that filter excludes.
 	for _, pass := range []Filter{filter, {}} {
@@ -111,7 +112,7 @@ func (s *Service) ListCardsByID(ctx context.Context, propertyIDs []uuid.UUID, fi
 		if err != nil {
 			return nil, err
 		}
-		found, err := findCards(query.Where("id IN ?", propertyIDs), pass, "amenities, bedroom_count, families_only")
+		found, err := findCards(query.Where("id IN ?", propertyIDs), pass, comparedColumns, len(propertyIDs))
 		if err != nil {
 			return nil, err
 		}
