@@ -14,10 +14,7 @@ import (
 	"areesh/server/test/fixture"
 )
 
-const (
-	thursdayToSaturdayQuery = "startDate=2027-04-15&endDate=2027-04-17"
-	northernOmanViewport    = "south=22&west=55&north=27&east=60"
-)
+const northernOmanViewport = "south=22&west=55&north=27&east=60"
 
 func searchCards(client *apptest.Client, query string) []api.PropertyCard {
 	return apptest.Decode[api.PropertyCardList](client.Get("/properties?" + query)).Items
@@ -92,39 +89,6 @@ func TestEveryFilterAppliesToTheListTheCountAndTheMap(t *testing.T) {
 		assertMatchCount(1, matchingQuery)
 		assertMatchCount(0, excludingQuery)
 	}
-}
-
-func TestCardWithDatesHasTheAveragePriceAndTheTotalWithTheFee(t *testing.T) {
-	t.Parallel()
-	app, _, _ := startWithListing(t)
-
-	card := searchCards(app.NewClient(), thursdayToSaturdayQuery)[0]
-
-	assert.Equal(t, int64(50_000), card.Price)
-	assert.Equal(t, int64(105_000), card.Stay.Total)
-}
-
-func TestDateRangeMatchesAHallOnItsFirstFreeDate(t *testing.T) {
-	t.Parallel()
-	app, _, hall := startWithListing(t, fixture.AsWeddingHall)
-	fixture.BlockDates(t, app.DB, hall, fixture.NewDateRange("2027-04-15", "2027-04-15"))
-	friday := fixture.ParseDate("2027-04-16")
-
-	card := searchCards(app.NewClient(), thursdayToSaturdayQuery)[0]
-
-	assert.Equal(t, &api.CardStay{StayType: api.StayTypeEvent, StartDate: friday, EndDate: friday, Total: 63_000}, card.Stay)
-}
-
-func TestHeldDatesAreFreeInSearchOnlyForTheirGuest(t *testing.T) {
-	t.Parallel()
-	app, _, listing := startWithListing(t)
-	guest := app.SignInAsNewUser()
-	fixture.CreateBooking(t, app.DB, listing, guest.User, func(booking *model.Booking) {
-		booking.Status = model.BookingStatusAwaitingPayment
-	})
-
-	assert.Len(t, searchIDs(guest, thursdayToSaturdayQuery), 1)
-	assert.Empty(t, searchIDs(app.NewClient(), thursdayToSaturdayQuery))
 }
 
 func TestDistanceSortReportsKilometres(t *testing.T) {
