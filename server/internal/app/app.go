@@ -4,7 +4,6 @@ package app
 import (
 	"context"
 	"errors"
-	"fmt"
 	"net/http"
 
 	"github.com/jonboulle/clockwork"
@@ -51,20 +50,19 @@ type App struct {
 
 // New connects to PostgreSQL, which must be migrated, and builds every service.
 func New(settings config.Config, dependencies Dependencies) (*App, error) {
-	redisOptions, err := redis.ParseURL(settings.RedisURL)
-	if err != nil {
-		return nil, fmt.Errorf("parse REDIS_URL: %w", err)
-	}
-	redisOptions.ContextTimeoutEnabled = true
-	db, err := database.Open(settings.Database.URL, settings.Database.PoolSize, dependencies.Clock)
+	redisClient, err := newRedisClient(settings.RedisURL)
 	if err != nil {
 		return nil, err
+	}
+	db, err := database.Open(settings.Database.URL, settings.Database.PoolSize, dependencies.Clock)
+	if err != nil {
+		return nil, errors.Join(err, redisClient.Close())
 	}
 	app := &App{
 		Dependencies: dependencies,
 		Config:       settings,
 		DB:           db,
-		Redis:        redis.NewClient(redisOptions),
+		Redis:        redisClient,
 		Outbox:       &outbox.Service{DB: db, Clock: dependencies.Clock},
 	}
 	// Each step uses only the services of earlier steps.

@@ -14,13 +14,14 @@ func IsUniqueViolation(err error, constraintName string) bool {
 	return ok && pgError.Code == pgerrcode.UniqueViolation && pgError.ConstraintName == constraintName
 }
 
-// IsConnectionError reports whether PostgreSQL refused or ended the connection.
-func IsConnectionError(err error) bool {
+// IsTransientError reports whether a retry may succeed: PostgreSQL refused or
+// ended the connection, or aborted the transaction to resolve a deadlock.
+func IsTransientError(err error) bool {
 	if _, isRefused := errors.AsType[*pgconn.ConnectError](err); isRefused {
 		return true
 	}
 	if pgError, ok := errors.AsType[*pgconn.PgError](err); ok {
-		return pgerrcode.IsOperatorIntervention(pgError.Code)
+		return pgerrcode.IsOperatorIntervention(pgError.Code) || pgerrcode.IsTransactionRollback(pgError.Code)
 	}
 	return errors.Is(err, driver.ErrBadConn)
 }

@@ -46,7 +46,7 @@ func classifyError(err error) *apperror.Error {
 	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
 		return apperror.ErrBodyTooLarge
 	}
-	if errors.Is(err, context.DeadlineExceeded) || errors.Is(err, context.Canceled) || database.IsConnectionError(err) {
+	if errors.Is(err, context.DeadlineExceeded) || errors.Is(err, context.Canceled) || database.IsTransientError(err) {
 		return apperror.ErrUnavailable
 	}
 	return apperror.ErrInternal

@@ -40,12 +40,14 @@ func Run(ctx context.Context, redisURL, queueName string, jobs []Job) error {
 	scheduler := asynq.NewScheduler(redisOptions, &asynq.SchedulerOpts{
 		Location: model.Muscat,
 		LogLevel: asynq.WarnLevel,
+		Logger:   queueLogger{},
 	})
 	worker := asynq.NewServer(redisOptions, asynq.Config{
 		Concurrency:       workerCount,
 		Queues:            map[string]int{queueName: 1},
 		TaskCheckInterval: pollInterval,
 		LogLevel:          asynq.WarnLevel,
+		Logger:            queueLogger{},
 	})
 
 	handlers := asynq.NewServeMux()

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"sync/atomic"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -15,7 +16,7 @@ import (
 func TestFailedJobRunsAgainAtNextTrigger(t *testing.T) {
 	t.Parallel()
 	_, queueName := testdb.OpenRedis(t)
-	ctx, cancel := context.WithCancel(t.Context())
+	ctx, cancel := context.WithTimeout(t.Context(), time.Minute)
 	defer cancel()
 	var runCount atomic.Int64
 	job := jobs.Job{Name: "fail", Schedule: "@every 1s", Run: func(context.Context) error {
