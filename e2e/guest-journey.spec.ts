@@ -1,0 +1,48 @@
+import { AUTHORISED_CARD, generatePhone } from './support/api-client';
+import { getAmountRow, payByCard, selectDates, test } from './support/booking-fixtures';
+import { expect } from './support/fixtures';
+
+for (const language of ['en', 'ar'] as const) {
+  test.describe(language, () => {
+    test.use({ language });
+
+    test('a new guest finds a rest house, signs in, books it and pays', async ({ api, app, format, owner, stay, t }) => {
+      const propertyName = format.formatName(await api.publishProperty(owner));
+      const phone = generatePhone();
+      await app.launch({ isFirstLaunch: true });
+
+      await test.step('choose the property and dates', async () => {
+        await app.getButton(t('auth:welcome.browse')).click();
+        await app.page.getByRole('button', { name: propertyName }).click();
+        await selectDates(app, stay.startDate, stay.endDate);
+        await app.getButton(t('property:book')).click();
+        await app.getButton(t('booking:form.addNote')).click();
+        await app.getTextField(t('booking:form.note')).fill('We arrive at sunset');
+        await expect(getAmountRow(app, t('booking:price.total'), 105_000)).toBeVisible();
+        await app.getButton(t('booking:form.submit.instant')).click();
+      });
+
+      await test.step('sign in', async () => {
+        await app.getTextField(t('auth:phone.label')).fill(phone);
+        await app.getButton(t('auth:phone.submit')).click();
+        const codeField = app.getTextField(t('auth:code.label'));
+        await expect(codeField).toBeVisible();
+        await codeField.fill(await api.getSignInCode(phone));
+        await app.getTextField(t('auth:profile.name')).fill('Maryam');
+        await app.getButton(t('auth:profile.submit')).click();
+      });
+
+      await test.step('pay', async () => {
+        const payLabel = t('booking:payment.pay', { amount: format.formatMoney(105_000) });
+        await payByCard(app, app.getButton(payLabel), AUTHORISED_CARD);
+        await expect(app.getHeading(t('booking:confirmed.title'))).toBeVisible();
+      });
+
+      await test.step('find the booking in My bookings', async () => {
+        await app.getButton(t('actions.close')).click();
+        await app.page.getByRole('button', { name: t('booking:status.guest.confirmed') }).click();
+        await expect(app.getText('We arrive at sunset')).toBeVisible();
+      });
+    });
+  });
+}
