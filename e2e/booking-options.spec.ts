@@ -19,7 +19,13 @@ test('a guest books a day without the night', async ({ api, app, guest, owner, s
   await expect(app.getText('By 10:00 PM')).toBeVisible();
 });
 
-test('a booking keeps the house rules that the guest saw before paying', async ({ api, app, guest, owner, stay }) => {
+test('a booking keeps the house rules that the guest saw before paying', async ({
+  api,
+  app,
+  guest,
+  owner,
+  stay,
+}) => {
   const rules = { familiesOnly: true, houseRules: 'No music after 11 PM', securityDeposit: 30_000 };
   const ruleTexts = ['Families only', rules.houseRules, 'Security deposit of OMR 30.000'];
   const { id: propertyId } = await api.publishProperty(owner, rules);
@@ -36,7 +42,13 @@ test('a booking keeps the house rules that the guest saw before paying', async (
   await Promise.all(ruleTexts.map((text) => expect(app.getText(text)).toBeVisible()));
 });
 
-test('a waiting guest is notified when taken dates become free', async ({ api, app, guest, owner, stay }) => {
+test('a waiting guest is notified when taken dates become free', async ({
+  api,
+  app,
+  guest,
+  owner,
+  stay,
+}) => {
   const { id: propertyId } = await api.publishProperty(owner);
   const otherGuest = await api.createUser();
   const otherBooking = await api.createConfirmedBooking(otherGuest, propertyId, stay);
@@ -51,7 +63,13 @@ test('a waiting guest is notified when taken dates become free', async ({ api, a
     .toMatchObject({ items: [{ kind: 'dates_available', target: { propertyId, ...stay } }] });
 });
 
-test('taken dates offer the nearest free dates of the same length', async ({ api, app, guest, owner, stay }) => {
+test('taken dates offer the nearest free dates of the same length', async ({
+  api,
+  app,
+  guest,
+  owner,
+  stay,
+}) => {
   const { id: propertyId } = await api.publishProperty(owner);
   await api.createConfirmedBooking(guest, propertyId, stay);
   await app.launch({ route: ['Booking', { propertyId, ...stay }] });
@@ -61,7 +79,13 @@ test('taken dates offer the nearest free dates of the same length', async ({ api
   await expect(getAmountRow(app, 'Subtotal', 80_000)).toBeVisible();
 });
 
-test('the shared plan splits the total between the payers chosen before paying', async ({ api, app, guest, owner, stay }) => {
+test('the shared plan splits the total between the payers chosen before paying', async ({
+  api,
+  app,
+  guest,
+  owner,
+  stay,
+}) => {
   const { id: propertyId } = await api.publishProperty(owner);
   await app.launch({ session: guest, route: ['Booking', { propertyId, ...stay, guests: 8 }] });
 

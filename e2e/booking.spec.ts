@@ -2,7 +2,13 @@ import type { BookingSummaryList } from '@/store/api';
 import { addDaysToDate } from '@/utils/dates';
 
 import { AUTHORISED_CARD } from './support/api-client';
-import { findCalendarDay, getAmountRow, payByCard, selectDates, test } from './support/booking-fixtures';
+import {
+  findCalendarDay,
+  getAmountRow,
+  payByCard,
+  selectDates,
+  test,
+} from './support/booking-fixtures';
 import { expect } from './support/fixtures';
 import { setAirplaneMode } from './support/network';
 
@@ -10,8 +16,16 @@ for (const timezoneId of ['Asia/Muscat', 'America/Los_Angeles']) {
   test.describe(`on a phone in ${timezoneId}`, () => {
     test.use({ timezoneId });
 
-    test('acceptance 3: Thursday to Saturday costs a weekday and a weekend night', async ({ api, app, owner, stay }) => {
-      const property = await api.publishProperty(owner, { priceWeekday: 40_000, priceWeekend: 60_000 });
+    test('acceptance 3: Thursday to Saturday costs a weekday and a weekend night', async ({
+      api,
+      app,
+      owner,
+      stay,
+    }) => {
+      const property = await api.publishProperty(owner, {
+        priceWeekday: 40_000,
+        priceWeekend: 60_000,
+      });
       await app.launch({ route: ['Booking', { propertyId: property.id }] });
 
       await selectDates(app, stay.startDate, stay.endDate);
@@ -24,7 +38,14 @@ for (const timezoneId of ['Asia/Muscat', 'America/Los_Angeles']) {
   });
 }
 
-test('acceptance 6: of two guests who book the same dates at once, only one is charged', async ({ api, app, guest, owner, secondApp, stay }) => {
+test('acceptance 6: of two guests who book the same dates at once, only one is charged', async ({
+  api,
+  app,
+  guest,
+  owner,
+  secondApp,
+  stay,
+}) => {
   const params = { propertyId: (await api.publishProperty(owner)).id, ...stay };
   await app.launch({ session: guest, route: ['Booking', params] });
   await secondApp.launch({ session: await api.createUser(), route: ['Booking', params] });
@@ -43,7 +64,13 @@ test('acceptance 6: of two guests who book the same dates at once, only one is c
   expect(await api.listCharges()).toMatchObject([{ amount: 105_000 }]);
 });
 
-test('acceptance 7: a request expires after 24 hours without an answer', async ({ api, app, guest, owner, stay }) => {
+test('acceptance 7: a request expires after 24 hours without an answer', async ({
+  api,
+  app,
+  guest,
+  owner,
+  stay,
+}) => {
   const property = await api.publishProperty(owner, { bookingMode: 'request' });
   await app.launch({ session: guest, route: ['Booking', { propertyId: property.id, ...stay }] });
   await app.getButton('Send request').click();
@@ -54,7 +81,13 @@ test('acceptance 7: a request expires after 24 hours without an answer', async (
   await expect(app.getText('Expired')).toBeVisible();
 });
 
-test('acceptance 11: in airplane mode the booking screen cannot be submitted', async ({ api, app, guest, owner, stay }) => {
+test('acceptance 11: in airplane mode the booking screen cannot be submitted', async ({
+  api,
+  app,
+  guest,
+  owner,
+  stay,
+}) => {
   const params = { propertyId: (await api.publishProperty(owner)).id, ...stay };
   await app.launch({ session: guest, route: ['PropertyDetail', params] });
   await expect(app.getText('OMR 105.000')).toBeVisible();
@@ -66,7 +99,13 @@ test('acceptance 11: in airplane mode the booking screen cannot be submitted', a
   await expect(app.getText("You're offline")).toBeVisible();
 });
 
-test('a guest can pay once the owner accepts the request', async ({ api, app, guest, owner, secondApp }) => {
+test('a guest can pay once the owner accepts the request', async ({
+  api,
+  app,
+  guest,
+  owner,
+  secondApp,
+}) => {
   const property = await api.publishProperty(owner, { bookingMode: 'request' });
   const params = { bookingId: (await api.createBooking(guest, property.id)).id };
   await app.launch({ session: guest, route: ['BookingDetail', params] });
@@ -78,21 +117,38 @@ test('a guest can pay once the owner accepts the request', async ({ api, app, gu
   await expect(app.getButton('Pay OMR 105.000')).toBeEnabled();
 });
 
-test('a price change shows the new total and books nothing', async ({ api, app, guest, owner, stay }) => {
+test('a price change shows the new total and books nothing', async ({
+  api,
+  app,
+  guest,
+  owner,
+  stay,
+}) => {
   const { id: propertyId } = await api.publishProperty(owner);
   await app.launch({ session: guest, route: ['Booking', { propertyId, ...stay }] });
   await expect(getAmountRow(app, 'Total', 105_000)).toBeVisible();
-  await api.sendRequest('PATCH', `/v1/owner/properties/${propertyId}`, { session: owner, body: { priceWeekday: 60_000 } });
+  await api.sendRequest('PATCH', `/v1/owner/properties/${propertyId}`, {
+    session: owner,
+    body: { priceWeekday: 60_000 },
+  });
 
   await app.getButton('Continue to payment').click();
 
   await expect(app.getText(/^The price has changed/)).toBeVisible();
   await expect(getAmountRow(app, 'Total', 126_000)).toBeVisible();
-  const bookings = await api.sendRequest<BookingSummaryList>('GET', '/v1/bookings', { session: guest });
+  const bookings = await api.sendRequest<BookingSummaryList>('GET', '/v1/bookings', {
+    session: guest,
+  });
   expect(bookings.items).toEqual([]);
 });
 
-test("a stay can end on another guest's check-in date, and no later", async ({ api, app, guest, owner, stay }) => {
+test("a stay can end on another guest's check-in date, and no later", async ({
+  api,
+  app,
+  guest,
+  owner,
+  stay,
+}) => {
   const { id: propertyId } = await api.publishProperty(owner);
   await api.createConfirmedBooking(guest, propertyId, stay);
   await app.launch({ route: ['PropertyDetail', { propertyId }] });

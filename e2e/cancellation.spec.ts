@@ -3,7 +3,12 @@ import { subDays } from 'date-fns';
 import { getAmountRow, test } from './support/booking-fixtures';
 import { expect } from './support/fixtures';
 
-test('acceptance 8: 3 days before check-in, the moderate policy refunds half the subtotal', async ({ api, app, guest, owner }) => {
+test('acceptance 8: 3 days before check-in, the moderate policy refunds half the subtotal', async ({
+  api,
+  app,
+  guest,
+  owner,
+}) => {
   const property = await api.publishProperty(owner, { cancelPolicy: 'moderate' });
   const booking = await api.createConfirmedBooking(guest, property.id);
   await api.setClock(subDays(booking.checkInAt, 3));
@@ -17,7 +22,12 @@ test('acceptance 8: 3 days before check-in, the moderate policy refunds half the
   expect(await api.listCharges()).toMatchObject([{ amount: 105_000, refundAmount: 50_000 }]);
 });
 
-test("an owner's cancellation refunds the total with the fee", async ({ api, app, guest, owner }) => {
+test("an owner's cancellation refunds the total with the fee", async ({
+  api,
+  app,
+  guest,
+  owner,
+}) => {
   const booking = await api.createConfirmedBooking(guest, (await api.publishProperty(owner)).id);
   await app.launch({ session: owner, route: ['BookingDetail', { bookingId: booking.id }] });
 

@@ -1,19 +1,26 @@
 import { AUTHORISED_CARD, generatePhone } from './support/api-client';
 import { getAmountRow, payByCard, selectDates, test } from './support/booking-fixtures';
 import { expect } from './support/fixtures';
+import { signInWithCode } from './support/sign-in';
 
 for (const language of ['en', 'ar'] as const) {
   test.describe(language, () => {
     test.use({ language });
 
-    test('a new guest finds a rest house, signs in, books it and pays', async ({ api, app, format, owner, stay, t }) => {
+    test('a new guest finds a rest house, signs in, books it and pays', async ({
+      api,
+      app,
+      format,
+      owner,
+      stay,
+      t,
+    }) => {
       const propertyName = format.formatName(await api.publishProperty(owner));
-      const phone = generatePhone();
       await app.launch({ isFirstLaunch: true });
 
       await test.step('choose the property and dates', async () => {
         await app.getButton(t('auth:welcome.browse')).click();
-        await app.page.getByRole('button', { name: propertyName }).click();
+        await app.page.getByRole('link', { name: propertyName }).first().click();
         await selectDates(app, stay.startDate, stay.endDate);
         await app.getButton(t('property:book')).click();
         await app.getButton(t('booking:form.addNote')).click();
@@ -23,12 +30,8 @@ for (const language of ['en', 'ar'] as const) {
       });
 
       await test.step('sign in', async () => {
-        await app.getTextField(t('auth:phone.label')).fill(phone);
-        await app.getButton(t('auth:phone.submit')).click();
-        const codeField = app.getTextField(t('auth:code.label'));
-        await expect(codeField).toBeVisible();
-        await codeField.fill(await api.getSignInCode(phone));
-        await app.getTextField(t('auth:profile.name')).fill('Maryam');
+        await signInWithCode(app, api, generatePhone());
+        await app.getTextField(t('auth:profile.nameLabel')).fill('Maryam');
         await app.getButton(t('auth:profile.submit')).click();
       });
 

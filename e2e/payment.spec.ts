@@ -4,7 +4,12 @@ import { AUTHORISED_CARD, REFUSED_CARD } from './support/api-client';
 import { getAmountRow, payByCard, test } from './support/booking-fixtures';
 import { expect } from './support/fixtures';
 
-test('acceptance 4: an authorised card confirms the booking and notifies the owner', async ({ api, app, guest, owner }) => {
+test('acceptance 4: an authorised card confirms the booking and notifies the owner', async ({
+  api,
+  app,
+  guest,
+  owner,
+}) => {
   const booking = await api.createBooking(guest, (await api.publishProperty(owner)).id);
   await app.launch({ session: guest, route: ['Payment', { bookingId: booking.id }] });
 
@@ -12,11 +17,19 @@ test('acceptance 4: an authorised card confirms the booking and notifies the own
 
   await expect(app.getHeading('Booking confirmed')).toBeVisible();
   await expect(app.getButton(`Copy reference ${booking.ref}`)).toBeVisible();
-  const inbox = await api.sendRequest<NotificationList>('GET', '/v1/notifications', { session: owner });
+  const inbox = await api.sendRequest<NotificationList>('GET', '/v1/notifications', {
+    session: owner,
+  });
   expect(inbox.items).toMatchObject([{ kind: 'booking_confirmed' }]);
 });
 
-test('acceptance 5: an unpaid hold expires after 15 minutes and frees its dates', async ({ api, app, guest, owner, stay }) => {
+test('acceptance 5: an unpaid hold expires after 15 minutes and frees its dates', async ({
+  api,
+  app,
+  guest,
+  owner,
+  stay,
+}) => {
   const { id: propertyId } = await api.publishProperty(owner);
   const booking = await api.createBooking(guest, propertyId, stay);
   await app.launch({ session: guest, route: ['Payment', { bookingId: booking.id }] });
@@ -29,7 +42,12 @@ test('acceptance 5: an unpaid hold expires after 15 minutes and frees its dates'
   await expect(getAmountRow(app, 'Total', 105_000)).toBeVisible();
 });
 
-test('a refused card shows the reason, and a retry is charged once', async ({ api, app, guest, owner }) => {
+test('a refused card shows the reason, and a retry is charged once', async ({
+  api,
+  app,
+  guest,
+  owner,
+}) => {
   const booking = await api.createBooking(guest, (await api.publishProperty(owner)).id);
   await app.launch({ session: guest, route: ['Payment', { bookingId: booking.id }] });
 
@@ -41,7 +59,13 @@ test('a refused card shows the reason, and a retry is charged once', async ({ ap
   expect(await api.listCharges()).toMatchObject([{ bookingRef: booking.ref }]);
 });
 
-test('booking again after leaving the payment resumes the same booking', async ({ api, app, guest, owner, stay }) => {
+test('booking again after leaving the payment resumes the same booking', async ({
+  api,
+  app,
+  guest,
+  owner,
+  stay,
+}) => {
   const { id: propertyId } = await api.publishProperty(owner);
   await app.launch({ session: guest, route: ['Booking', { propertyId, ...stay }] });
   await app.getButton('Continue to payment').click();

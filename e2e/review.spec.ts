@@ -19,7 +19,12 @@ test("acceptance 9: a review updates the property's rating", async ({ api, app, 
   await expect(app.getText(REVIEW_TEXT)).toBeVisible();
 });
 
-test('acceptance 9: a second review of a booking is refused', async ({ api, app, guest, owner }) => {
+test('acceptance 9: a second review of a booking is refused', async ({
+  api,
+  app,
+  guest,
+  owner,
+}) => {
   const { id: propertyId } = await api.publishProperty(owner);
   const booking = await api.createConfirmedBooking(guest, propertyId);
   await api.setClock(booking.checkOutAt);

@@ -13,7 +13,11 @@ import { getTranslate } from '../support/translator';
 /** Takes screenshots until two in a row are equal, so that photos have faded in and sheets rest. */
 async function takeStableScreenshot(page: Page): Promise<Buffer> {
   await page.waitForFunction(() =>
-    Array.from(document.images).every((image) => image.complete || !image.checkVisibility()),
+    Array.from(document.images).every((image) => {
+      // A lazy image outside the viewport would never load.
+      image.loading = 'eager';
+      return image.complete;
+    }),
   );
   let latest = await page.screenshot({ animations: 'disabled' });
   await expect(async () => {

@@ -46,12 +46,17 @@ export async function selectDates(app: AppDriver, ...dates: string[]): Promise<v
 }
 
 /** Opens the hosted card form with `button`, submits `cardNumber` and returns to the app. */
-export async function payByCard(app: AppDriver, button: Locator, cardNumber: string): Promise<void> {
+export async function payByCard(
+  app: AppDriver,
+  button: Locator,
+  cardNumber: string,
+): Promise<void> {
   const [cardPage] = await Promise.all([app.page.waitForEvent('popup'), button.click()]);
   await cardPage.locator('input[name=cardNumber]').fill(cardNumber);
   await Promise.all([
-    cardPage.waitForResponse(/\/payments\/return\//),
-    cardPage.locator('button[type=submit]').click({ noWaitAfter: true }),
+    // On a phone, this link closes the in-app browser.
+    cardPage.waitForRequest(/^areesh:\/\/payment-return/),
+    cardPage.locator('button[type=submit]').click(),
   ]);
   await cardPage.close();
 }

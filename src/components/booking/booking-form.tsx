@@ -40,7 +40,7 @@ interface BookingFormProps {
 export function BookingForm({ property, initialGuestCount }: BookingFormProps): ReactElement {
   const { t } = useTranslation('booking');
   const { stay, onStayChange } = useRouteStay(property);
-  const stayQuote = useStayQuote(property.id, stay);
+  const stayQuote = useStayQuote(property, stay);
   const { quote } = stayQuote;
   const form = useBookingForm(property.capacity, initialGuestCount);
   const { control } = form;

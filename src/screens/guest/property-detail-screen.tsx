@@ -47,7 +47,7 @@ function PropertyDetail({
   const isOwnListing = useCurrentUser()?.id === property.ownerId;
   const pickerProps = useRouteStay(property);
   const { stay } = pickerProps;
-  const stayQuote = useStayQuote(property.id, stay);
+  const stayQuote = useStayQuote(property, stay);
   const { propertyId, guests, isPreview } = route.params;
 
   function getMainAction(): { label: string; onPress: () => void } {
