@@ -153,9 +153,10 @@ func TestUploadRefusesOver25MegapixelsFromTheHeaderAlone(t *testing.T) {
 	t.Parallel()
 	owner := apptest.Start(t).SignInAsNewUser()
 	file := fixture.EncodeJPEG(t, 8, 8)
-	frameHeader := file[bytes.Index(file, []byte{0xff, 0xc0}):]
-	binary.BigEndian.PutUint16(frameHeader[5:], 5000)
-	binary.BigEndian.PutUint16(frameHeader[7:], 5001)
+	const heightOffset, widthOffset = 3, 5
+	_, frameHeader, _ := bytes.Cut(file, []byte{0xff, 0xc0})
+	binary.BigEndian.PutUint16(frameHeader[heightOffset:], 5000)
+	binary.BigEndian.PutUint16(frameHeader[widthOffset:], 5001)
 
 	owner.UploadMedia(file).RequireError(http.StatusUnprocessableEntity, "too_many_pixels")
 }

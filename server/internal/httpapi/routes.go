@@ -12,7 +12,7 @@ const (
 	sharePath = "/p"
 )
 
-// registerRawRoutes adds the routes that have no compression, timeout or rate limit.
+// registerRawRoutes adds the routes that have no timeout or rate limit.
 func (s *Server) registerRawRoutes(router gin.IRoutes) {
 	router.GET("/healthz", serveLiveness)
 	router.GET("/readyz", s.serveReadiness)

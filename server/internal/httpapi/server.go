@@ -3,11 +3,13 @@
 package httpapi
 
 import (
+	"compress/gzip"
 	"fmt"
+	"net/http"
 
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
 	"github.com/jonboulle/clockwork"
+	"github.com/klauspost/compress/gzhttp"
 	"gorm.io/gorm"
 
 	"areesh/server/api"
@@ -32,7 +34,7 @@ func init() {
 }
 
 // NewRouter returns the handler of every route.
-func NewRouter(server *Server) (*gin.Engine, error) {
+func NewRouter(server *Server) (http.Handler, error) {
 	operations, err := loadOperations()
 	if err != nil {
 		return nil, err
@@ -43,15 +45,24 @@ func NewRouter(server *Server) (*gin.Engine, error) {
 	if err := engine.SetTrustedProxies(server.Config.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
-	engine.Use(logRequest, negotiateLocale, server.setCommonHeaders)
+	engine.Use(logRequest, negotiateLocale, server.setCommonHeaders, recoverPanic)
 	engine.NoRoute(func(c *gin.Context) { respondWithError(c, apperror.ErrNotFound) })
 
-	// Recovery runs inside compression, which would otherwise commit a 200 response first.
-	compressed := engine.Group("", gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedLength)), recoverPanic)
-	server.registerRawRoutes(engine.Group("", recoverPanic))
-	server.registerPageRoutes(compressed.Group("", server.admitPageRequest))
-	server.registerOperations(compressed.Group(api.BasePath, server.admitOperationRequest(operations)))
-	return engine, nil
+	server.registerRawRoutes(engine)
+	server.registerPageRoutes(engine.Group("", server.admitPageRequest))
+	server.registerOperations(engine.Group(api.BasePath, server.admitOperationRequest(operations)))
+	return compressResponses(engine)
+}
+
+// compressResponses takes a compressor only to write a body. Gin's gzip
+// middleware holds one, of 1.2 MB, for the whole of every request.
+func compressResponses(handler http.Handler) (http.Handler, error) {
+	wrap, err := gzhttp.NewWrapper(
+		gzhttp.MinSize(minCompressedLength), gzhttp.CompressionLevel(gzip.BestSpeed), gzhttp.EnableZstd(false))
+	if err != nil {
+		return nil, fmt.Errorf("configure compression: %w", err)
+	}
+	return wrap(handler), nil
 }
 
 // registerOperations replaces the generated error handlers, which send err.Error() to the client.

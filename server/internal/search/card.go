@@ -41,7 +41,7 @@ func findCards(query *gorm.DB, filter Filter, extraColumns string, limit int) ([
 	}
 	// A Card is large, so growing the slice row by row would copy much memory.
 	cards := make([]Card, 0, limit)
-	if err := query.Select(columns).Clauses(literalLimit(limit)).Find(&cards).Error; err != nil {
+	if err := query.Select(columns).Limit(limit).Find(&cards).Error; err != nil {
 		return nil, fmt.Errorf("select property cards: %w", err)
 	}
 	if filter.hasDates() {

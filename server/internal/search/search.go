@@ -73,7 +73,7 @@ func (s *Service) CountMatches(ctx context.Context, filter Filter) (Count, error
 	}
 	var matchCount int
 	err = s.DB.WithContext(ctx).
-		Raw("SELECT count(*) FROM (?) matches", query.Select("1").Clauses(literalLimit(maxCount+1))).Scan(&matchCount).Error
+		Raw("SELECT count(*) FROM (?) matches", query.Select("1").Limit(maxCount+1)).Scan(&matchCount).Error
 	if err != nil {
 		return Count{}, fmt.Errorf("count properties: %w", err)
 	}
@@ -93,7 +93,7 @@ func (s *Service) ListPins(ctx context.Context, filter Filter, viewport Viewport
 	err = query.Select("id, lat, lng, "+filter.getPriceSQL()+" AS price").
 		Where("lat BETWEEN ? AND ?", viewport.South, viewport.North).
 		Where("lng BETWEEN ? AND ?", viewport.West, viewport.East).
-		Order("rating_avg DESC, rating_count DESC, id DESC").Clauses(literalLimit(maxPinCount)).Find(&pins).Error
+		Order("rating_avg DESC, rating_count DESC, id DESC").Limit(maxPinCount).Find(&pins).Error
 	if err != nil {
 		return nil, fmt.Errorf("select map pins: %w", err)
 	}
