@@ -12,5 +12,6 @@ export const fakeShareSheet: ShareSheet = {
     link.download = fileName;
     link.click();
   },
+  // A download leaves no copy in the app.
   deleteSharedFile() {},
 };

@@ -1,4 +1,4 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 
 import { APP_LINK_PREFIX } from '@/constants/links';
 
@@ -13,5 +13,7 @@ export function createLinking(apiUrl: string): LinkingOptions<RootStackParamList
       initialRouteName: 'Tabs',
       screens: { PropertyDetail: 'p/:propertyId' },
     },
+    // A query would become unvalidated route params, and no link of ours needs one.
+    getStateFromPath: (path, config) => getStateFromPath(path.replace(/[?#].*/, ''), config),
   };
 }

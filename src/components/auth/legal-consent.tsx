@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { sizes } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useOpenLegalPage } from '@/hooks/use-open-legal-page';
 
 function LegalLink({ page }: { page: 'terms' | 'privacy' }): ReactElement {
@@ -13,7 +13,7 @@ function LegalLink({ page }: { page: 'terms' | 'privacy' }): ReactElement {
   const openLegalPage = useOpenLegalPage();
   return (
     <Touchable role="link" onPress={() => openLegalPage(page)} style={styles.link}>
-      <Text variant="footnote" color="secondary" isCentered style={styles.linkText}>
+      <Text variant="footnote" color="secondary" style={styles.linkText}>
         {t(`legal.${page}`)}
       </Text>
     </Touchable>
@@ -38,6 +38,11 @@ export function LegalConsent(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  link: { justifyContent: 'center', minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
+  link: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+    marginHorizontal: -spacing.sm,
+  },
   linkText: { textDecorationLine: 'underline' },
 });

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { sizes, type Tone } from '@/constants/theme';
+import type { Tone } from '@/constants/theme';
 
 import type { IconName } from './icon';
 import { Seal } from './seal';
 import { Column } from './stack';
 import { Text } from './text';
+
+const SEAL_SIZE = 72;
 
 interface ScreenIntroProps {
   icon: IconName;
@@ -17,13 +19,15 @@ interface ScreenIntroProps {
 /** The badge, heading and explanation at the top of a screen with a single task. */
 export function ScreenIntro({ icon, tone, title, subtitle }: ScreenIntroProps): ReactElement {
   return (
-    <Column gap="lg">
-      <Seal icon={icon} tone={tone} size={sizes.header} />
+    <Column gap="md" align="center">
+      <Seal icon={icon} tone={tone} size={SEAL_SIZE} />
       <Column gap="xs">
-        <Text role="heading" variant="display">
+        <Text role="heading" variant="title" isCentered>
           {title}
         </Text>
-        <Text color="secondary">{subtitle}</Text>
+        <Text color="secondary" isCentered>
+          {subtitle}
+        </Text>
       </Column>
     </Column>
   );

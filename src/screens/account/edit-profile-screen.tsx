@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProfileFields } from '@/components/auth/profile-fields';
+import { DiscardGuard } from '@/components/state/discard-guard';
 import { OfflineBanner } from '@/components/state/offline-banner';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Avatar } from '@/components/ui/avatar';
@@ -26,6 +27,7 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
     showToast(t('profile.saved'), 'success');
     navigation.goBack();
   });
+  const { isDirty, isSubmitting } = form.formState;
 
   return (
     <Screen
@@ -34,7 +36,7 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
         <ActionBar>
           <Button
             label={t('common:actions.save')}
-            isBusy={form.formState.isSubmitting}
+            isBusy={isSubmitting}
             disabled={!isOnline}
             onPress={submitProfile}
           />
@@ -49,6 +51,7 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
         </Text>
       </Column>
       <ProfileFields form={form} submitProfile={submitProfile} />
+      <DiscardGuard hasUnsavedInput={isDirty && !isSubmitting} />
     </Screen>
   );
 }
