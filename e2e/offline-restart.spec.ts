@@ -38,7 +38,7 @@ test('a favourite and its viewed detail are readable after an offline restart', 
   await disconnectServer(app);
   await app.restart();
   await app.page.getByRole('tab', { name: t('tabs.favourites') }).click();
-  await app.getButton(new RegExp(`^${property.nameEn}`)).click();
+  await app.page.getByRole('link', { name: property.nameEn }).click();
 
   await expect(app.getText(property.descriptionEn)).toBeVisible();
 });

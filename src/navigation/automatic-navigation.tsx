@@ -5,6 +5,7 @@ import { ownerAreaToggled, selectIsInOwnerArea } from '@/store/preferences-slice
 import { selectCurrentUser, selectIsSignInRequired } from '@/store/session-slice';
 
 import { navigationRef } from './navigators';
+import { usePushRouting } from './use-push-routing';
 
 /** After a 401, presents sign-in over the current screen, which stays mounted with its input. */
 function useSignInPrompt(): void {
@@ -37,6 +38,7 @@ function useOwnerAreaRestoration(): void {
 /** Navigation that no tap starts. It follows the navigator, whose effects must run first. */
 export function AutomaticNavigation(): null {
   useOwnerAreaRestoration();
+  usePushRouting();
   useSignInPrompt();
   return null;
 }
