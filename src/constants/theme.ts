@@ -55,7 +55,12 @@ export function getAccentTone(index: number): Tone {
 }
 
 export const gradients = {
-  photoCaption: ['rgba(11, 18, 40, 0)', 'rgba(11, 18, 40, 0.72)', 'rgba(11, 18, 40, 0.95)'],
+  photoCaption: [
+    'rgba(11, 18, 40, 0)',
+    'rgba(11, 18, 40, 0.6)',
+    'rgba(11, 18, 40, 0.85)',
+    'rgba(11, 18, 40, 0.95)',
+  ],
   pageFade: ['rgba(255, 255, 255, 0)', 'rgba(255, 255, 255, 0.96)', '#FFFFFF', '#FFFFFF'],
 } as const;
 

@@ -32,7 +32,7 @@ export function CardPrice({
       >
         {formatPrice(property.price)}
       </Text>
-      {` / ${unit}`}
+      {` /\u00a0${unit}`}
     </Text>
   );
 }

@@ -7,8 +7,9 @@ import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { SheetHeader, SheetModal } from '@/components/ui/sheet-modal';
 import { SheetHandle } from '@/components/ui/sheet-parts';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useSearchSummary } from '@/hooks/use-search-summary';
 import { countNights } from '@/utils/dates';
 import type { SearchCriteria } from '@/utils/search-criteria';
@@ -68,6 +69,7 @@ export function SearchSheet({
   onSubmit,
 }: SearchSheetProps): ReactElement {
   const { t } = useTranslation('search');
+  const isShortWindow = useIsShortWindow();
   const [step, setStep] = useState(initialStep);
   const [criteria, setCriteria] = useState(initialCriteria);
   const {
@@ -102,6 +104,7 @@ export function SearchSheet({
       onClose={onClose}
       label={t('sheet.submit')}
       isFullHeight
+      topMargin={isShortWindow ? spacing.sm : sizes.header + spacing.sm}
       handleComponent={null}
       backgroundStyle={styles.background}
     >

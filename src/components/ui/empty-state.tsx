@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 
 import { Button } from './button';
 import { EmptyIllustration } from './empty-illustration';
@@ -9,7 +10,6 @@ import type { IconName } from './icon';
 import { Column } from './stack';
 import { Text } from './text';
 
-const SHORT_WINDOW_HEIGHT = 740;
 const ILLUSTRATION_SIZES = { short: 120, regular: 200 };
 const MIN_ACTION_WIDTH = 220;
 
@@ -32,7 +32,7 @@ export function EmptyState({
   onAction,
   children,
 }: EmptyStateProps): ReactElement {
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   return (
     <Column gap="lg" align="center" justify="center" style={styles.state}>
       <EmptyIllustration

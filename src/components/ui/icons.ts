@@ -68,7 +68,7 @@ import { PenIcon } from '@solar-icons/react-native/linear/pen';
 import { PhoneIcon } from '@solar-icons/react-native/linear/phone';
 import { PlaneIcon } from '@solar-icons/react-native/linear/plane';
 import { RestartIcon } from '@solar-icons/react-native/linear/restart';
-import { RoundedMagnifierIcon } from '@solar-icons/react-native/linear/rounded-magnifier';
+import { MagnifierIcon } from '@solar-icons/react-native/linear/magnifier';
 import { Routing2Icon } from '@solar-icons/react-native/linear/routing-2';
 import { SettingsIcon } from '@solar-icons/react-native/linear/settings';
 import { ShareIcon } from '@solar-icons/react-native/linear/share';
@@ -80,7 +80,7 @@ import { StarIcon } from '@solar-icons/react-native/linear/star';
 import { Sun2Icon } from '@solar-icons/react-native/linear/sun-2';
 import { TagPriceIcon } from '@solar-icons/react-native/linear/tag-price';
 import { TrashBinTrashIcon } from '@solar-icons/react-native/linear/trash-bin-trash';
-import { Tuning4Icon } from '@solar-icons/react-native/linear/tuning-4';
+import { Tuning2Icon } from '@solar-icons/react-native/linear/tuning-2';
 import { UserRoundedIcon } from '@solar-icons/react-native/linear/user-rounded';
 import { UsersGroupRoundedIcon } from '@solar-icons/react-native/linear/users-group-rounded';
 import { VerifiedCheckIcon } from '@solar-icons/react-native/linear/verified-check';
@@ -115,7 +115,7 @@ export const icons = {
   download: DownloadMinimalisticIcon,
   edit: PenIcon,
   eye: EyeIcon,
-  filters: Tuning4Icon,
+  filters: Tuning2Icon,
   flag: FlagIcon,
   forward: AltArrowRightIcon,
   gallery: GalleryIcon,
@@ -148,7 +148,7 @@ export const icons = {
   pinFilled: MapPointBoldIcon,
   plus: AddIcon,
   refresh: RestartIcon,
-  search: RoundedMagnifierIcon,
+  search: MagnifierIcon,
   send: PlaneIcon,
   sendFilled: PlaneBoldIcon,
   settings: SettingsIcon,

@@ -24,6 +24,8 @@ interface SheetModalProps extends Pick<
   label: string;
   /** By default the sheet fits its content. */
   isFullHeight?: boolean;
+  /** The minimum distance between the sheet and the top safe area. */
+  topMargin?: number;
   children: ReactNode;
 }
 
@@ -33,6 +35,7 @@ export function SheetModal({
   onClose,
   label,
   isFullHeight = false,
+  topMargin = spacing.xl,
   children,
   ...modalProps
 }: SheetModalProps): ReactElement {
@@ -44,7 +47,7 @@ export function SheetModal({
       ref={modalRef}
       onDismiss={handleDismiss}
       stackBehavior="push"
-      topInset={top + spacing.sm}
+      topInset={top + topMargin}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       enableDynamicSizing={!isFullHeight}
       keyboardBlurBehavior="restore"
