@@ -25,6 +25,8 @@ const mapColors = {
 };
 
 const CONTOUR_SCALES = [1, 0.78, 0.56, 0.34];
+/** Keeps a label clear of a marker on the same town. */
+const LABEL_OFFSET = 16;
 const MIN_STREET_ZOOM = 10.5;
 const STREET_TILE_SIZE = 260;
 
@@ -67,6 +69,7 @@ function TownLabels({ projection }: { projection: Projection }): ReactElement {
             fontFamily={fonts.medium}
             fontSize={12}
             textAnchor="middle"
+            dy={LABEL_OFFSET}
           >
             {formatWilayat(town.wilayat)}
           </Text>

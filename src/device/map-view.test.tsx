@@ -1,5 +1,5 @@
-import { MapView, setAccessToken } from '@rnmapbox/maps';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { MapView, setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Text } from 'react-native';
 
@@ -10,7 +10,8 @@ import { createMapView } from './map-view';
 const mockSetCamera = jest.fn();
 
 jest.mock('@rnmapbox/maps', () => ({
-  setAccessToken: jest.fn(),
+  setAccessToken: jest.fn(async () => null),
+  setTelemetryEnabled: jest.fn(),
   MapView: 'MapView',
   MarkerView: 'MarkerView',
   Camera: function Camera({ ref }: { ref: never }) {
@@ -33,6 +34,12 @@ describe('with an access token', () => {
     renderMap();
 
     expect(setAccessToken).toHaveBeenCalledWith('pk.test');
+  });
+
+  it('disables telemetry', async () => {
+    renderMap();
+
+    await waitFor(() => expect(setTelemetryEnabled).toHaveBeenCalledWith(false));
   });
 
   it('gives a marker its longitude first', () => {

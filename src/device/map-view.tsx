@@ -1,4 +1,11 @@
-import { Camera, MapView, MarkerView, setAccessToken, type MapState } from '@rnmapbox/maps';
+import {
+  Camera,
+  MapView,
+  MarkerView,
+  setAccessToken,
+  setTelemetryEnabled,
+  type MapState,
+} from '@rnmapbox/maps';
 import { useEffect, useImperativeHandle, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -112,7 +119,8 @@ export function createMapView(accessToken: string | undefined): MapViewComponent
   if (!accessToken) {
     return UnavailableMapView;
   }
-  void setAccessToken(accessToken);
+  // Mapbox collects location telemetry by default. On Android, disabling it requires the token.
+  void setAccessToken(accessToken).then(() => setTelemetryEnabled(false));
   return MapboxMapView;
 }
 

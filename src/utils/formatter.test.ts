@@ -10,6 +10,14 @@ describe('money', () => {
     expect(english.formatMoney(105_000)).toBe('OMR 105.000');
   });
 
+  it.each([
+    [999_999, 'OMR 999.999'],
+    [9_999_999, 'OMR 9,999.999'],
+    [1_250_000_000, 'OMR 1,250,000'],
+  ])('groups the thousands of %i baisa', (baisa, expectedText) => {
+    expect(english.formatPrice(baisa)).toBe(expectedText);
+  });
+
   it('keeps Latin digits in Arabic', () => {
     expect(arabic.formatMoney(105_000)).toBe('105.000 ر.ع.');
   });

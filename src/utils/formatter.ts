@@ -5,7 +5,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 
 import { getMonthStart, getMuscatDate, getMuscatTime, type Instant } from './dates';
-import { formatAmount, formatCompactAmount } from './money';
+import { formatAmount, formatCompactAmount, groupThousands } from './money';
 
 const MS_PER_MINUTE = 60_000;
 const MINUTES_PER_HOUR = 60;
@@ -94,8 +94,9 @@ export function createFormatter(
     formatDatePattern,
     formatTime,
     formatDuration,
-    formatMoney: (baisa) => t('format.money', { amount: formatAmount(baisa) }),
-    formatPrice: (baisa) => t('format.money', { amount: formatCompactAmount(baisa) }),
+    formatMoney: (baisa) => t('format.money', { amount: groupThousands(formatAmount(baisa)) }),
+    formatPrice: (baisa) =>
+      t('format.money', { amount: groupThousands(formatCompactAmount(baisa)) }),
     formatDate: (date) => formatDatePattern(date, t('format.medium.date')),
     formatShortDate: (date) => formatDatePattern(date, t('format.short.date')),
     formatLongDate: (date) => formatDatePattern(date, 'd MMMM yyyy'),

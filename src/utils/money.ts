@@ -15,6 +15,11 @@ export function formatCompactAmount(baisa: number): string {
   return formatAmount(baisa).replace(/\.000$/, '');
 }
 
+/** Inserts thousands separators into a formatted `amount`, for display only. */
+export function groupThousands(amount: string): string {
+  return amount.replace(/\B(?=(\d{3})+(?!\d))/g, ',');
+}
+
 /** Parses a typed price in rials into integer baisa. */
 export function parsePrice(text: string): ParsedPrice {
   const normalized = normalizeDigits(text).replace(/٫/g, '.').replace(/[،٬]/g, ',');

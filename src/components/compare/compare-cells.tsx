@@ -22,7 +22,7 @@ export function TextCell({
   return (
     <Column accessible>
       <Text
-        variant={isLarge ? 'body' : 'caption'}
+        variant={isLarge ? 'label' : 'footnote'}
         weight={isLarge || isBest ? 'bold' : 'medium'}
         color={isBest ? 'green' : 'text'}
         isCentered

@@ -29,6 +29,6 @@ export function CompareGridRow({ label, cells, align, style }: CompareGridRowPro
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: spacing.md, paddingStart: spacing.sm, paddingEnd: spacing.xs },
-  label: { width: '27%' },
+  label: { width: '26%' },
   cell: { flex: 1 },
 });

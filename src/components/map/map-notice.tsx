@@ -10,6 +10,7 @@ import { toApiError, type MapPinList } from '@/store/api';
 interface MapNoticeProps {
   pinsQuery: QueryResult<MapPinList>;
   hasMapError: boolean;
+  onReloadMap: () => void;
   onShowOman: () => void;
 }
 
@@ -17,6 +18,7 @@ interface MapNoticeProps {
 export function MapNotice({
   pinsQuery,
   hasMapError,
+  onReloadMap,
   onShowOman,
 }: MapNoticeProps): ReactElement | null {
   const { t } = useTranslation(['search', 'common']);
@@ -32,6 +34,8 @@ export function MapNotice({
         icon="map"
         title={t('map.unavailableTitle')}
         message={t('map.unavailableHint')}
+        actionLabel={t('common:actions.retry')}
+        onAction={onReloadMap}
       />
     );
   }

@@ -49,6 +49,7 @@ export function ResultMap({ criteria, resultCamera }: ResultMapProps): ReactElem
   const [selectedId, setSelectedId] = useState<string>();
   const [sheetHeight, setSheetHeight] = useState(0);
   const [hasMapError, setHasMapError] = useState(false);
+  const [reloadCount, setReloadCount] = useState(0);
   const bottomInset = selectedId ? sheetHeight : bottom;
   const hasResultCamera = resultCamera !== undefined;
 
@@ -63,6 +64,11 @@ export function ResultMap({ criteria, resultCamera }: ResultMapProps): ReactElem
       void centerOnUser(location, mapRef.current);
     }
   }, [hasResultCamera, location]);
+
+  function reloadMap(): void {
+    setHasMapError(false);
+    setReloadCount(reloadCount + 1);
+  }
 
   function openCluster(cluster: PinCluster): void {
     playSelectionHaptic();
@@ -86,8 +92,9 @@ export function ResultMap({ criteria, resultCamera }: ResultMapProps): ReactElem
   return (
     <>
       <MapView
+        key={reloadCount}
         ref={mapRef}
-        initialCamera={resultCamera ?? MUSCAT_CAMERA}
+        initialCamera={viewport ?? resultCamera ?? MUSCAT_CAMERA}
         markers={markers}
         bottomInset={bottomInset}
         onViewportChange={setViewport}
@@ -101,6 +108,7 @@ export function ResultMap({ criteria, resultCamera }: ResultMapProps): ReactElem
           <MapNotice
             pinsQuery={pinsQuery}
             hasMapError={hasMapError}
+            onReloadMap={reloadMap}
             onShowOman={() => mapRef.current?.moveCamera(OMAN_CAMERA)}
           />
         }

@@ -6,6 +6,8 @@ import { colors, getAccentTone, radii, sizes, tones } from '@/constants/theme';
 import { Icon } from './icon';
 import { Text } from './text';
 
+const FONT_SIZE_RATIO = 0.38;
+
 interface AvatarProps {
   name: string;
   size?: number;
@@ -22,7 +24,7 @@ export function Avatar({ name, size = sizes.touchTarget }: AvatarProps): ReactEl
     >
       {initial ? (
         <Text
-          variant={size > sizes.touchTarget ? 'title' : 'subheading'}
+          style={{ fontSize: size * FONT_SIZE_RATIO, lineHeight: size }}
           weight="semibold"
           color={foreground}
           allowFontScaling={false}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { iconSizes } from '@/constants/theme';
+import { iconSizes, spacing } from '@/constants/theme';
 
 import { Icon } from './icon';
 import { Row } from './stack';
@@ -12,8 +12,10 @@ export function FieldError({ message }: { message?: string }): ReactElement | nu
     return null;
   }
   return (
-    <Row gap="xs">
-      <Icon name="warning" size={iconSizes.sm} color="danger" />
+    <Row gap="xs" align="flex-start">
+      <View style={styles.icon}>
+        <Icon name="warning" size={iconSizes.sm} color="danger" />
+      </View>
       <Text role="alert" aria-live="polite" variant="caption" color="danger" style={styles.message}>
         {message}
       </Text>
@@ -22,5 +24,6 @@ export function FieldError({ message }: { message?: string }): ReactElement | nu
 }
 
 const styles = StyleSheet.create({
+  icon: { paddingTop: spacing.xxs },
   message: { flex: 1 },
 });

@@ -81,6 +81,14 @@ describe('MapScreen', () => {
     expect(screen.getByText('The map isn’t available')).toBeOnTheScreen();
   });
 
+  it('clears the tile error on retry', async () => {
+    fireEvent(await renderMap(), 'error');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+    expect(screen.queryByText('The map isn’t available')).toBeNull();
+  });
+
   it('says so when the viewport has no matches', async () => {
     apiMock.onGet('/search/pins').reply(200, { items: [] });
 
