@@ -36,34 +36,34 @@ type Input struct {
 // CreateBooking holds the dates of an instant listing, or sends a request to the owner.
 // An unpaid booking with the same details is resumed, and one that overlaps is replaced.
 func (s *Service) CreateBooking(ctx context.Context, input Input) (Detail, error) {
-	var booking model.Booking
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		listing, err := lockGuestAndListing(tx, input.GuestID, input.PropertyID)
+	summary, err := database.Transact(ctx, s.DB, func(tx *gorm.DB) (Summary, error) {
+		// The guest's lock keeps their concurrent bookings from exceeding a limit.
+		guest, err := database.LockActiveUser(tx, input.GuestID)
 		if err != nil {
-			return err
+			return Summary{}, err
+		}
+		listing, err := property.FindPublished(tx.Clauses(database.ForUpdate), input.PropertyID)
+		if err != nil {
+			return Summary{}, err
+		}
+		if listing.OwnerID == guest.ID {
+			return Summary{}, ErrOwnProperty.WithDetail("user %s owns property %s", guest.ID, listing.ID)
 		}
 		if err := s.normalizeInput(listing, &input); err != nil {
-			return err
+			return Summary{}, err
 		}
-		booking, err = s.resumeOrCreate(tx, listing, input)
-		return err
+		booking, err := s.resumeOrCreate(tx, listing, input)
+		return Summary{Booking: booking, Property: listing, Guest: guest}, err
 	})
 	if err != nil {
 		return Detail{}, err
 	}
-	return s.GetBooking(ctx, input.GuestID, booking.ID)
-}
-
-// lockGuestAndListing locks the guest first, so that their concurrent bookings cannot exceed a limit.
-func lockGuestAndListing(tx *gorm.DB, guestID, propertyID uuid.UUID) (model.Property, error) {
-	if _, err := database.LockActiveUser(tx, guestID); err != nil {
-		return model.Property{}, err
+	// The transaction has read everything else that GetBooking would join.
+	db := s.DB.WithContext(ctx)
+	if summary.Owner, err = database.FindByID[model.User](db.Select("display_name"), summary.OwnerID); err != nil {
+		return Detail{}, err
 	}
-	listing, err := property.FindPublished(tx.Clauses(database.ForUpdate), propertyID)
-	if err == nil && listing.OwnerID == guestID {
-		return listing, ErrOwnProperty.WithDetail("user %s owns property %s", guestID, propertyID)
-	}
-	return listing, err
+	return s.loadDetail(db, summary, input.GuestID)
 }
 
 func (s *Service) normalizeInput(listing model.Property, input *Input) (err error) {
@@ -147,7 +147,7 @@ func (s *Service) createHold(tx *gorm.DB, booking *model.Booking, holdCount int)
 
 // startHold applies an event that leads to awaiting_payment, and occupies the dates for duration.
 func (s *Service) startHold(tx *gorm.DB, booking *model.Booking, kind model.BookingEventKind, duration time.Duration) error {
-	now := s.Clock.Now()
+	now := tx.NowFunc()
 	booking.HoldStartedAt, booking.HoldExpiresAt = &now, new(now.Add(duration))
 	if err := s.applyEvent(tx, booking, kind); err != nil {
 		return err

@@ -9,6 +9,11 @@ import (
 	"areesh/server/internal/model"
 )
 
+const requestOrArrivalCondition = `(
+	(bookings.status = 'requested' AND request_expires_at > ?)
+	OR (bookings.status IN ('confirmed', 'completed') AND check_in_at >= ? AND check_in_at < ?)
+)`
+
 const externalArrivalsQuery = `
 	SELECT external_bookings.*, name_ar AS listing_name_ar, name_en AS listing_name_en
 	FROM external_bookings
@@ -31,21 +36,27 @@ type ExternalArrival struct {
 	Property model.Property `gorm:"embedded;embeddedPrefix:listing_"`
 }
 
-// GetDashboard returns ownerID's requests, first to expire first, and today's arrivals.
-func (s *Service) GetDashboard(ctx context.Context, ownerID uuid.UUID) (dashboard Dashboard, err error) {
+// GetDashboard returns ownerID's requests, first to expire first, and today's arrivals, earliest first.
+func (s *Service) GetDashboard(ctx context.Context, ownerID uuid.UUID) (Dashboard, error) {
 	db, now := s.DB.WithContext(ctx), s.Clock.Now()
-	dashboard.Today = model.GetMuscatDate(now)
+	today := model.GetMuscatDate(now)
+	query := db.Where("bookings.owner_id = ?", ownerID).
+		Where(requestOrArrivalCondition, now, today.In(model.Muscat), today.AddDays(1).In(model.Muscat)).
+		Order("CASE bookings.status WHEN 'requested' THEN request_expires_at ELSE check_in_at END, bookings.id")
+	summaries, err := s.findSummaries(query, ownerID)
+	if err != nil {
+		return Dashboard{}, err
+	}
 
-	requests := db.Where("bookings.owner_id = ? AND bookings.status = 'requested' AND request_expires_at > ?", ownerID, now)
-	if dashboard.PendingRequests, err = s.findSummaries(requests.Order("request_expires_at, bookings.id"), ownerID); err != nil {
-		return Dashboard{}, err
+	dashboard := Dashboard{Today: today}
+	for _, summary := range summaries {
+		if summary.Status == model.BookingStatusRequested {
+			dashboard.PendingRequests = append(dashboard.PendingRequests, summary)
+		} else {
+			dashboard.Arrivals = append(dashboard.Arrivals, summary)
+		}
 	}
-	arrivals := db.Where("bookings.owner_id = ? AND bookings.status IN ('confirmed', 'completed')", ownerID).
-		Where("check_in_at >= ? AND check_in_at < ?", dashboard.Today.In(model.Muscat), dashboard.Today.AddDays(1).In(model.Muscat))
-	if dashboard.Arrivals, err = s.findSummaries(arrivals.Order("check_in_at, bookings.id"), ownerID); err != nil {
-		return Dashboard{}, err
-	}
-	if err := db.Raw(externalArrivalsQuery, ownerID, dashboard.Today).Scan(&dashboard.ExternalArrivals).Error; err != nil {
+	if err := db.Raw(externalArrivalsQuery, ownerID, today).Scan(&dashboard.ExternalArrivals).Error; err != nil {
 		return Dashboard{}, fmt.Errorf("select external arrivals of owner %s: %w", ownerID, err)
 	}
 	return dashboard, nil

@@ -58,6 +58,11 @@ func (s *Service) findDetail(db, query *gorm.DB, viewerID uuid.UUID) (Detail, er
 	if err != nil {
 		return Detail{}, err
 	}
+	return s.loadDetail(db, summary, viewerID)
+}
+
+// loadDetail extends a summary that has every column of its booking.
+func (s *Service) loadDetail(db *gorm.DB, summary Summary, viewerID uuid.UUID) (Detail, error) {
 	now := s.Clock.Now()
 	prepareSummary(&summary, viewerID, now)
 	detail := Detail{Summary: summary}

@@ -38,6 +38,15 @@ func TestAllowedActionsFollowTheStatusAndTheViewer(t *testing.T) {
 	}
 }
 
+func TestCreationReturnsTheSameDetailAsALaterRead(t *testing.T) {
+	t.Parallel()
+	scenario := bookingtest.Start(t)
+
+	created := scenario.CreateBooking(defaultStay)
+
+	assert.Equal(t, scenario.GetGuestView(created), created)
+}
+
 func TestBookAgainIsNotOfferedForAStayThatHasBegun(t *testing.T) {
 	t.Parallel()
 	scenario := bookingtest.Start(t)

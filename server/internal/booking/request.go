@@ -53,7 +53,7 @@ func (s *Service) sendRequest(tx *gorm.DB, booking *model.Booking, requestCount 
 	if requestCount >= maxRequestCount {
 		return ErrRequestLimit.WithDetail("guest %s has %d open requests", booking.GuestID, requestCount)
 	}
-	deadlines := []time.Time{s.Clock.Now().Add(requestTimeout), booking.StartDate.AddDays(1).In(model.Muscat)}
+	deadlines := []time.Time{tx.NowFunc().Add(requestTimeout), booking.StartDate.AddDays(1).In(model.Muscat).UTC()}
 	booking.RequestExpiresAt = new(slices.MinFunc(deadlines, time.Time.Compare))
 	if err := s.applyEvent(tx, booking, model.BookingEventRequested); err != nil {
 		return err

@@ -11,10 +11,7 @@ const maxRangeDateCount = model.BookingHorizonDays + 1
 // ResolveStay gives a stay without a type the listing's default type. It fails
 // unless the listing offers that type and the dates are valid for it.
 func ResolveStay(listing model.Property, stay model.Stay, today model.Date) (model.Stay, error) {
-	defaultType := model.StayTypeOvernight
-	if listing.PricingUnit == model.PricingUnitEvent {
-		defaultType = model.StayTypeEvent
-	}
+	defaultType := listing.PricingUnit.NewStay(stay.StartDate, 1).StayType
 	stay.StayType = cmp.Or(stay.StayType, defaultType)
 	isOffered := stay.StayType == defaultType || (stay.StayType == model.StayTypeDayUse && listing.OffersDayUse())
 	isOvernight := stay.StayType == model.StayTypeOvernight
