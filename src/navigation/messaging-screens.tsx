@@ -1,8 +1,18 @@
 import type { ReactElement } from 'react';
 
+import { useUnreadMessageCount } from '@/hooks/use-unread-message-count';
+import { ChatsScreen } from '@/screens/account/chats-screen';
+import { ConversationScreen } from '@/screens/account/conversation-screen';
+import { NewTicketScreen } from '@/screens/account/new-ticket-screen';
+import { NotificationsScreen } from '@/screens/account/notifications-screen';
+import { SupportScreen } from '@/screens/account/support-screen';
+import { TicketScreen } from '@/screens/account/ticket-screen';
+import { BankAccountScreen } from '@/screens/owner/bank-account-screen';
+import { PayoutDetailScreen } from '@/screens/owner/payout-detail-screen';
+import { PayoutsScreen } from '@/screens/owner/payouts-screen';
 import type { TicketCategory } from '@/store/api';
 
-import { Tabs } from './navigators';
+import { RootStack, Tabs } from './navigators';
 
 export type MessagingParamList = {
   Conversation: { conversationId: string };
@@ -18,7 +28,19 @@ export type MessagingParamList = {
 };
 
 export function useChatsTab(): ReactElement {
-  return <Tabs.Screen name="Chats">{() => null}</Tabs.Screen>;
+  const tabBarBadge = useUnreadMessageCount();
+  return <Tabs.Screen name="Chats" component={ChatsScreen} options={{ tabBarBadge }} />;
 }
 
-export const messagingScreens = <></>;
+export const messagingScreens = (
+  <>
+    <RootStack.Screen name="Conversation" component={ConversationScreen} />
+    <RootStack.Screen name="Notifications" component={NotificationsScreen} />
+    <RootStack.Screen name="Support" component={SupportScreen} />
+    <RootStack.Screen name="NewTicket" component={NewTicketScreen} />
+    <RootStack.Screen name="Ticket" component={TicketScreen} />
+    <RootStack.Screen name="Payouts" component={PayoutsScreen} />
+    <RootStack.Screen name="PayoutDetail" component={PayoutDetailScreen} />
+    <RootStack.Screen name="BankAccount" component={BankAccountScreen} />
+  </>
+);

@@ -6,6 +6,7 @@ const OFFLINE_RETENTION_SECONDS = 7 * 24 * 60 * 60;
 export const OFFLINE_ENDPOINTS: string[] = [
   'bookingPages',
   'conversationPages',
+  'countUnreadMessages',
   'favouritePages',
   'getAvailability',
   'getBooking',

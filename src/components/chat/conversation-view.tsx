@@ -1,0 +1,57 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OfflineBanner } from '@/components/state/offline-banner';
+import { Avatar } from '@/components/ui/avatar';
+import { Header } from '@/components/ui/header';
+import { Screen } from '@/components/ui/screen';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useCurrentUser } from '@/hooks/use-current-user';
+import type { Conversation } from '@/store/api';
+import type { MessageRow } from '@/utils/message-rows';
+
+import { ConversationIntro } from './conversation-intro';
+import { ConversationProperty } from './conversation-property';
+import { MessageComposer } from './message-composer';
+import { MessageList } from './message-list';
+
+export function ConversationView({ conversation }: { conversation: Conversation }): ReactElement {
+  const { t } = useTranslation('chat');
+  const listRef = useRef<FlashListRef<MessageRow>>(null);
+  const isGuest = conversation.guestId === useCurrentUser()?.id;
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <Header>
+          <Avatar name={conversation.peerName} />
+          <Column isFlexible>
+            <Text role="heading" variant="subheading" numberOfLines={1}>
+              {conversation.peerName}
+            </Text>
+            <Text variant="caption" color="secondary">
+              {t(isGuest ? 'role.owner' : 'role.guest')}
+            </Text>
+          </Column>
+        </Header>
+      }
+      footer={
+        <MessageComposer
+          conversationId={conversation.id}
+          onQueued={() => listRef.current?.scrollToEnd({ animated: false })}
+        />
+      }
+    >
+      <ConversationProperty conversation={conversation} isGuest={isGuest} />
+      <OfflineBanner hasGutter message={t('offline')} />
+      <MessageList
+        ref={listRef}
+        conversation={conversation}
+        emptyState={<ConversationIntro conversationId={conversation.id} isGuest={isGuest} />}
+      />
+    </Screen>
+  );
+}

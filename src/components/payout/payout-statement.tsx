@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Divider } from '@/components/ui/divider';
+import { LabelledValue } from '@/components/ui/labelled-value';
+import { ListGroup, ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { Seal } from '@/components/ui/seal';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useFormat } from '@/hooks/use-format';
+import type { Payout, PayoutBooking, PayoutDetail } from '@/store/api';
+import { getMuscatDate } from '@/utils/dates';
+import { isolateLtr } from '@/utils/text';
+
+import { STATUS_SEALS } from './payout-status';
+
+const SEAL_SIZE = 64;
+
+function TransferCard({ payout }: { payout: Payout }): ReactElement {
+  const { t } = useTranslation('payout');
+  const { formatLongDate, formatMoney } = useFormat();
+  const { amount, createdAt, iban, paidAt, status } = payout;
+  return (
+    <Card gap="lg">
+      <Column gap="sm" align="center">
+        <Seal {...STATUS_SEALS[status]} size={SEAL_SIZE} />
+        <Text role="heading" variant="display">
+          {formatMoney(amount)}
+        </Text>
+        <Badge label={t(`status.${status}`)} tone={STATUS_SEALS[status].tone} />
+      </Column>
+      <Divider />
+      <Row gap="md">
+        <LabelledValue
+          label={t(paidAt ? 'detail.paidOn' : 'detail.scheduledOn')}
+          value={formatLongDate(getMuscatDate(paidAt ?? createdAt))}
+        />
+        <Divider isVertical />
+        <LabelledValue label={t('detail.account')} value={isolateLtr(iban)} />
+      </Row>
+    </Card>
+  );
+}
+
+function EarningRow({ booking }: { booking: PayoutBooking }): ReactElement {
+  const { formatMoney, formatName, formatShortDateRange } = useFormat();
+  const navigation = useNavigation();
+  const { id, amount, endDate, propertyNameAr, propertyNameEn, ref, startDate } = booking;
+  return (
+    <ListRow
+      title={formatName({ nameAr: propertyNameAr, nameEn: propertyNameEn })}
+      subtitle={formatShortDateRange(startDate, endDate)}
+      end={
+        <Column align="flex-end">
+          <Text weight="semibold">{formatMoney(amount)}</Text>
+          <Text variant="caption" color="secondary">
+            {isolateLtr(ref)}
+          </Text>
+        </Column>
+      }
+      onPress={() => navigation.navigate('BookingDetail', { bookingId: id })}
+    />
+  );
+}
+
+export function PayoutStatement({ payout, bookings }: PayoutDetail): ReactElement {
+  const { t } = useTranslation('payout');
+  const navigation = useNavigation();
+  return (
+    <>
+      <TransferCard payout={payout} />
+      {payout.status === 'scheduled' && <Notice message={t('detail.scheduled')} />}
+      {payout.status === 'failed' && (
+        <>
+          <Notice tone="danger" message={t('detail.failed')} />
+          <Button
+            label={t('detail.checkAccount')}
+            onPress={() => navigation.navigate('BankAccount')}
+          />
+        </>
+      )}
+      <ListGroup title={t('detail.bookings')}>
+        {bookings.map((booking) => (
+          <EarningRow key={booking.id} booking={booking} />
+        ))}
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionBar } from '@/components/ui/action-bar';
+import { Button } from '@/components/ui/button';
+
+export function NewTicketBar(): ReactElement {
+  const { t } = useTranslation('support');
+  const navigation = useNavigation();
+  return (
+    <ActionBar>
+      <Button label={t('newTicket')} icon="plus" onPress={() => navigation.navigate('NewTicket')} />
+    </ActionBar>
+  );
+}

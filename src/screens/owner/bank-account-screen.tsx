@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BANK_ICON } from '@/components/payout/bank-account-card';
+import { DiscardGuard } from '@/components/state/discard-guard';
+import { OfflineBanner } from '@/components/state/offline-banner';
+import { SubmitBar } from '@/components/state/submit-bar';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { Header } from '@/components/ui/header';
+import { IconText } from '@/components/ui/icon-text';
+import { Screen } from '@/components/ui/screen';
+import { ScreenIntro } from '@/components/ui/screen-intro';
+import { showToast } from '@/components/ui/toast';
+import { useBankAccountForm } from '@/hooks/use-bank-account-form';
+import type { RootScreenProps } from '@/navigation/types';
+import { useGetPayoutSummaryQuery } from '@/store/api';
+import { playSuccessHaptic } from '@/utils/haptics';
+import { isolateLtr } from '@/utils/text';
+
+export function BankAccountScreen({ navigation }: RootScreenProps<'BankAccount'>): ReactElement {
+  const { t } = useTranslation('payout');
+  const account = useGetPayoutSummaryQuery().currentData?.bankAccount;
+  const { form, submitAccount } = useBankAccountForm(account, () => {
+    playSuccessHaptic();
+    showToast(t('bank.saved'), 'success');
+    navigation.goBack();
+  });
+  const { isDirty, isSubmitting } = form.formState;
+
+  return (
+    <Screen
+      header={<Header title={t('bank.title')} />}
+      footer={<SubmitBar control={form.control} label={t('bank.save')} onSubmit={submitAccount} />}
+    >
+      <OfflineBanner message={t('bank.offline')} />
+      <ScreenIntro
+        icon={BANK_ICON}
+        title={t('bank.heading')}
+        subtitle={account ? t('bank.current', { iban: isolateLtr(account.iban) }) : t('bank.hint')}
+      />
+      <FormTextField
+        control={form.control}
+        name="iban"
+        label={t('bank.iban')}
+        placeholder={t('bank.ibanPlaceholder')}
+        hint={t('bank.ibanHint')}
+        isLtr
+        keyboardType="ascii-capable"
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('holderName')}
+      />
+      <FormTextField
+        control={form.control}
+        name="holderName"
+        label={t('bank.holderName')}
+        hint={t('bank.holderNameHint')}
+        autoCapitalize="words"
+        autoComplete="name"
+        returnKeyType="done"
+      />
+      <IconText icon="lock" text={t('bank.security')} />
+      <DiscardGuard hasUnsavedInput={isDirty && !isSubmitting} />
+    </Screen>
+  );
+}
