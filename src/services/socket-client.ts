@@ -48,7 +48,7 @@ export interface SocketClient {
 /** Opens a socket that reconnects by itself until it is closed. */
 export function openSocket(
   { apiUrl, token }: SocketCredentials,
-  listeners: ConnectionListeners & ServerEventListeners,
+  listeners: Partial<ConnectionListeners & ServerEventListeners>,
 ): SocketClient {
   const socket = io(apiUrl, {
     transports: ['websocket'],

@@ -27,26 +27,24 @@ export function MonthBars({ months, selectedMonth, width }: MonthBarsProps): Rea
   const isRtl = useIsRtl();
   const columnWidth = width / months.length;
 
-  const bars = months.map(
-    (month): stackDataItem => ({
-      stacks: listMonthSegments(month).map(({ amount, color }) => ({
-        value: amount,
-        color: colors[color],
-      })),
-      topLabelComponent: () => (
-        <Text
-          variant="footnote"
-          weight="semibold"
-          color={month.month === selectedMonth ? 'primary' : 'secondary'}
-          isCentered
-          maxFontSizeMultiplier={fontScaleLimits.fixed}
-          style={{ width: columnWidth }}
-        >
-          {Math.round(getMonthTotal(month) / BAISA_PER_RIAL)}
-        </Text>
-      ),
-    }),
-  );
+  const bars = months.map((month): stackDataItem => ({
+    stacks: listMonthSegments(month).map(({ amount, color }) => ({
+      value: amount,
+      color: colors[color],
+    })),
+    topLabelComponent: () => (
+      <Text
+        variant="footnote"
+        weight="semibold"
+        color={month.month === selectedMonth ? 'primary' : 'secondary'}
+        isCentered
+        maxFontSizeMultiplier={fontScaleLimits.fixed}
+        style={{ width: columnWidth }}
+      >
+        {Math.round(getMonthTotal(month) / BAISA_PER_RIAL)}
+      </Text>
+    ),
+  }));
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, CHART_FRAME_STYLE]}>

@@ -1,0 +1,4 @@
+import { WebSocket } from 'ws';
+
+// Node 20 has no WebSocket, and socket.io-client reads the global once, when it is imported.
+Object.assign(globalThis, { WebSocket });
