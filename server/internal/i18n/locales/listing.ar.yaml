@@ -5,16 +5,16 @@ error.licence_changed: هذا ليس رقم الترخيص الحالي للإع
 error.outside_oman: ضع الدبوس داخل سلطنة عُمان
 error.wilayat_mismatch: اختر ولاية تتبع هذه المحافظة
 error.price_not_positive: أدخل سعرًا أكبر من صفر أو اترك الحقل فارغًا
-error.check_out_after_check_in: يجب ألا يتأخر وقت المغادرة عن وقت وصول الضيوف التالين
-error.day_use_ends_too_early: يجب أن ينتهي الحجز بدون مبيت بعد وقت الوصول في اليوم نفسه
+error.check_out_after_check_in: يجب ألا يتأخر وقت الخروج عن وقت دخول الضيوف التالين
+error.day_use_ends_too_early: يجب أن ينتهي الحجز بدون مبيت بعد وقت الدخول في اليوم نفسه
 error.times_overlap_booking: هذا الوقت يتعارض مع الحجز {{.Ref}}. غيّره بعد انتهاء ذلك الحجز.
 error.type_required: اختر نوع المكان
 error.name_required: أضف اسمًا بالعربية أو الإنجليزية
 error.pin_required: حدّد الموقع على الخريطة
 error.capacity_required: حدّد عدد الضيوف الذي يتسع له المكان
 error.price_required: أضف سعرًا أكبر من صفر لأيام الأسبوع
-error.check_in_time_required: اختر وقت الوصول
-error.check_out_time_required: اختر وقت المغادرة
+error.check_in_time_required: اختر وقت الدخول
+error.check_out_time_required: اختر وقت الخروج
 error.day_use_price_required: أضف سعر أيام الأسبوع للحجز بدون مبيت
 error.day_use_end_time_required: اختر وقت انتهاء الحجز بدون مبيت
 error.too_few_photos: أضف 3 صور على الأقل
