@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { EditorPhoto } from '@/utils/editor-photos';
 import type { PropertyValues } from '@/utils/property-form';
 
-import { api, type OwnerProperty } from './api';
+import type { OwnerProperty } from './api';
 
 /** What the owner has changed and not saved. It is persisted, so it survives a restart. */
 interface UnsavedEdits {
@@ -66,11 +66,6 @@ export const editorSlice = createSlice({
         photo.mediaId = action.payload.mediaId;
       }
     },
-  },
-  extraReducers: (builder) => {
-    builder.addMatcher(api.endpoints.deleteProperty.matchFulfilled, (state, { meta }) => {
-      delete state.editsByKey[meta.arg.originalArgs.id];
-    });
   },
   selectors: {
     selectEdits: (state, editKey: string) => state.editsByKey[editKey],

@@ -80,6 +80,7 @@ function convertToInput({ offersDayUse, ...fields }: z.output<typeof fieldsSchem
   return {
     ...fields,
     type: fields.type ?? undefined,
+    capacity: fields.capacity ?? null,
     bedroomCount: fields.bedroomCount || null,
     bathroomCount: fields.bathroomCount || null,
     lat: fields.lat ?? undefined,

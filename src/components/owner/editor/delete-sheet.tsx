@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { reportOutcome } from '@/components/owner/outcome';
@@ -9,20 +9,22 @@ import { useDeletePropertyMutation } from '@/store/api';
 interface DeleteSheetProps {
   propertyId: string;
   isOpen: boolean;
+  /** Called before the request. */
+  onConfirm: () => void;
   onClose: () => void;
 }
 
-export function DeleteSheet({ propertyId, isOpen, onClose }: DeleteSheetProps): ReactElement {
+export function DeleteSheet({ propertyId, isOpen, onConfirm, onClose }: DeleteSheetProps): ReactElement {
   const { t } = useTranslation('editor');
   const navigation = useNavigation();
-  const [deleteProperty, { isLoading, isSuccess }] = useDeletePropertyMutation();
+  const [deleteProperty, { isLoading }] = useDeletePropertyMutation();
 
-  // Deletion drops the unsaved edits. Leaving after that render avoids the prompt to save them.
-  useEffect(() => {
-    if (isSuccess) {
+  async function confirmDeletion(): Promise<void> {
+    onConfirm();
+    if (await reportOutcome(deleteProperty({ id: propertyId }), t('delete.done'))) {
       navigation.goBack();
     }
-  }, [isSuccess, navigation]);
+  }
 
   return (
     <ConfirmSheet
@@ -32,7 +34,7 @@ export function DeleteSheet({ propertyId, isOpen, onClose }: DeleteSheetProps): 
       confirmLabel={t('delete.confirm')}
       isDestructive
       isBusy={isLoading}
-      onConfirm={() => reportOutcome(deleteProperty({ id: propertyId }), t('delete.done'))}
+      onConfirm={confirmDeletion}
       onClose={onClose}
     />
   );

@@ -22,7 +22,7 @@ export function ListingMenu({ property, editor, publishing }: ListingMenuProps):
   const { t } = useTranslation('editor');
   const isOnline = useIsOnline();
   const [openSheet, setOpenSheet] = useState<'menu' | 'unpublish' | 'delete'>();
-  const { hasUnsavedEdits, isDraft, photoState, setProperty } = editor;
+  const { discardEdits, hasUnsavedEdits, isDraft, photoState, setProperty } = editor;
 
   function closeSheet(): void {
     setOpenSheet(undefined);
@@ -79,7 +79,7 @@ export function ListingMenu({ property, editor, publishing }: ListingMenuProps):
         onUnpublished={setProperty}
         onClose={closeSheet}
       />
-      <DeleteSheet propertyId={property.id} isOpen={openSheet === 'delete'} onClose={closeSheet} />
+      <DeleteSheet propertyId={property.id} isOpen={openSheet === 'delete'} onConfirm={discardEdits} onClose={closeSheet} />
     </>
   );
 }

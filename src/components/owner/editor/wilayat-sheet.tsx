@@ -28,6 +28,19 @@ export function WilayatSheet({
 }: WilayatSheetProps): ReactElement {
   const { t } = useTranslation(['editor', 'vocabulary']);
   const { formatLocation, formatWilayat } = useFormat();
+  const nearestOptions = nearestLocations.map((location) => ({
+    value: location.wilayat,
+    label: formatLocation(location),
+    icon: 'pin' as const,
+  }));
+
+  function selectNearest(wilayat: string | undefined): void {
+    const location = nearestLocations.find((candidate) => candidate.wilayat === wilayat);
+    if (location) {
+      onSelect(location);
+    }
+  }
+
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('location.chooseWilayat')} isFullHeight>
       {nearestLocations.length > 0 && (
@@ -35,13 +48,9 @@ export function WilayatSheet({
           <SectionHeader title={t('location.nearest')} />
           <OptionList
             label={t('location.nearest')}
-            options={nearestLocations.map((value) => ({
-              value,
-              label: formatLocation(value),
-              icon: 'pin',
-            }))}
-            value={nearestLocations.find(({ wilayat }) => wilayat === selectedWilayat)}
-            onChange={onSelect}
+            options={nearestOptions}
+            value={selectedWilayat}
+            onChange={selectNearest}
           />
         </Column>
       )}
