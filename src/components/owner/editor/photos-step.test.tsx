@@ -1,8 +1,9 @@
 import { apiMock } from '@test/api-mock';
 import { buildPhoto } from '@test/builders/property';
+import { createDeferredReply } from '@test/deferred-reply';
 import { pressButton } from '@test/interactions';
 import { openEditor, openStep, saveChanges } from '@test/property-editor';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { AxiosProgressEvent } from 'axios';
 
 import type { OwnerProperty } from '@/store/api';
@@ -17,14 +18,12 @@ async function openPhotosStep(uris: string[] = [], property: Partial<OwnerProper
 
 /** Stops uploads at 64%, and returns a function that lets them finish. */
 function pauseUploads() {
-  let resumeUploads = () => {};
-  const resumption = new Promise<void>((resolve) => (resumeUploads = resolve));
-  apiMock.onPost('/media').reply(async ({ onUploadProgress }) => {
+  const { handler, sendReply } = createDeferredReply();
+  apiMock.onPost('/media').reply(({ onUploadProgress }) => {
     onUploadProgress?.({ progress: 0.64 } as AxiosProgressEvent);
-    await resumption;
-    return [200, buildPhoto('d')];
+    return handler();
   });
-  return () => act(async () => resumeUploads());
+  return () => sendReply(200, buildPhoto('d'));
 }
 
 describe('uploading', () => {
