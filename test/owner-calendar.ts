@@ -9,7 +9,10 @@ import { buildUser } from './builders/user';
 import { renderScreen } from './render';
 
 /** Opens the calendar of the first of `properties` on Thursday 8 April 2027. */
-export async function openCalendar(calendar: Partial<OwnerCalendar> = {}, properties = [buildOwnerProperty()]) {
+export async function openCalendar(
+  calendar: Partial<OwnerCalendar> = {},
+  properties = [buildOwnerProperty()],
+) {
   jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-04-08T06:00:00Z'));
   apiMock.onGet('/owner/properties').reply(200, { items: properties });
   apiMock.onGet('/owner/properties/property-1/calendar').reply(200, buildOwnerCalendar(calendar));

@@ -15,7 +15,10 @@ export async function openEditor(overrides: Partial<OwnerProperty> = {}) {
   const property = buildOwnerProperty(overrides);
   apiMock.onGet(PROPERTY_PATH).reply(200, property);
   apiMock.onPatch(PROPERTY_PATH).reply(200, property);
-  const view = renderScreen(PropertyEditorScreen, { user: buildUser(), params: { propertyId: property.id } });
+  const view = renderScreen(PropertyEditorScreen, {
+    user: buildUser(),
+    params: { propertyId: property.id },
+  });
   await screen.findByRole('tab', { selected: true });
   return view;
 }

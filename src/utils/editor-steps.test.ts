@@ -1,6 +1,6 @@
 import { buildOwnerProperty } from '@test/builders/owner';
 
-import { getInitialStep, getStepStatus } from './editor-steps';
+import { getInitialStep, getStepStatus, sortErrorsByStep } from './editor-steps';
 
 function buildDraftWithout(...fields: string[]) {
   const publishErrors = fields.map((field) => ({ field, code: 'required', message: 'Required' }));
@@ -18,6 +18,16 @@ describe('getInitialStep', () => {
 
   it('opens a published listing at the first step', () => {
     expect(getInitialStep(buildOwnerProperty())).toBe('basics');
+  });
+});
+
+describe('sortErrorsByStep', () => {
+  it('orders errors as their fields appear in the editor', () => {
+    const { publishErrors } = buildDraftWithout('checkInTime', 'lat', 'capacity');
+
+    const actualFields = sortErrorsByStep(publishErrors).map(({ field }) => field);
+
+    expect(actualFields).toEqual(['capacity', 'lat', 'checkInTime']);
   });
 });
 

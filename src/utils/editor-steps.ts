@@ -1,4 +1,4 @@
-import type { OwnerProperty } from '@/store/api';
+import type { FieldError, OwnerProperty } from '@/store/api';
 
 import type { PropertyValues } from './property-form';
 
@@ -56,6 +56,11 @@ export function getStepOfField(field: string): EditorStep | undefined {
 
 export function getNextStep(step: EditorStep): EditorStep | undefined {
   return editorSteps[editorSteps.indexOf(step) + 1];
+}
+
+export function sortErrorsByStep(errors: FieldError[]): FieldError[] {
+  const fields: string[] = editorSteps.flatMap((step) => fieldsByStep[step]);
+  return [...errors].sort((a, b) => fields.indexOf(a.field) - fields.indexOf(b.field));
 }
 
 function hasPublishError(property: OwnerProperty, step: EditorStep): boolean {

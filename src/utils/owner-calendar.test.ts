@@ -17,21 +17,30 @@ const APRIL = { fromDate: '2027-04-01', toDate: '2027-04-30' };
 
 describe('getDateDetails', () => {
   it('leaves the check-out date of a booking free', () => {
-    const calendar = buildOwnerCalendar({ bookings: [buildCalendarBooking({ toDate: '2027-04-16' })] });
+    const calendar = buildOwnerCalendar({
+      bookings: [buildCalendarBooking({ toDate: '2027-04-16' })],
+    });
 
     expect(getDateDetails(calendar, '2027-04-17').occupancy).toBeUndefined();
   });
 
   it('labels a date with the newest of its seasonal rates', () => {
-    const seasonalRates = [buildSeasonalRate({ label: 'Newer' }), buildSeasonalRate({ label: 'Older' })];
+    const seasonalRates = [
+      buildSeasonalRate({ label: 'Newer' }),
+      buildSeasonalRate({ label: 'Older' }),
+    ];
 
-    expect(getDateDetails(buildOwnerCalendar({ seasonalRates }), '2027-04-19').seasonalLabel).toBe('Newer');
+    expect(getDateDetails(buildOwnerCalendar({ seasonalRates }), '2027-04-19').seasonalLabel).toBe(
+      'Newer',
+    );
   });
 });
 
 describe('countBookedDates', () => {
   it('counts only the dates inside the range', () => {
-    const externalBookings = [buildExternalBooking({ fromDate: '2027-04-29', toDate: '2027-05-02' })];
+    const externalBookings = [
+      buildExternalBooking({ fromDate: '2027-04-29', toDate: '2027-05-02' }),
+    ];
 
     expect(countBookedDates(buildOwnerCalendar({ externalBookings }), APRIL)).toBe(2);
   });
@@ -76,11 +85,17 @@ describe('extendSelection', () => {
   const singleDate = { fromDate: '2027-04-15', toDate: '2027-04-15' };
 
   it('extends a single date forward', () => {
-    expect(extendSelection(singleDate, '2027-04-18')).toEqual({ fromDate: '2027-04-15', toDate: '2027-04-18' });
+    expect(extendSelection(singleDate, '2027-04-18')).toEqual({
+      fromDate: '2027-04-15',
+      toDate: '2027-04-18',
+    });
   });
 
   it('extends a single date backward', () => {
-    expect(extendSelection(singleDate, '2027-04-12')).toEqual({ fromDate: '2027-04-12', toDate: '2027-04-15' });
+    expect(extendSelection(singleDate, '2027-04-12')).toEqual({
+      fromDate: '2027-04-12',
+      toDate: '2027-04-15',
+    });
   });
 
   it('clears a single date that is tapped again', () => {

@@ -1,6 +1,11 @@
 import { buildOwnerProperty } from '@test/builders/owner';
 
-import { getChangedValues, getPropertyValues, propertySchema, type PropertyValues } from './property-form';
+import {
+  getChangedValues,
+  getPropertyValues,
+  propertySchema,
+  type PropertyValues,
+} from './property-form';
 
 const DAY_USE = { offersDayUse: true, dayUsePriceWeekday: '25', dayUseEndTime: '22:00' };
 const CLEARED_DAY_USE = { dayUsePriceWeekday: null, dayUsePriceWeekend: null, dayUseEndTime: null };
@@ -64,6 +69,8 @@ describe('getChangedValues', () => {
   });
 
   it('returns only the fields that differ', () => {
-    expect(getChangedValues({ ...savedValues, amenities: [] }, savedValues)).toEqual({ amenities: [] });
+    expect(getChangedValues({ ...savedValues, amenities: [] }, savedValues)).toEqual({
+      amenities: [],
+    });
   });
 });

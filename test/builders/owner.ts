@@ -25,11 +25,24 @@ export function buildOwnerProperty(overrides: Partial<OwnerProperty> = {}): Owne
 }
 
 export function buildOwnerDashboard(overrides: Partial<OwnerDashboard> = {}): OwnerDashboard {
-  return { today: '2027-04-08', pendingRequests: [], arrivals: [], externalArrivals: [], ...overrides };
+  return {
+    today: '2027-04-08',
+    pendingRequests: [],
+    arrivals: [],
+    externalArrivals: [],
+    ...overrides,
+  };
 }
 
 export function buildOwnerCalendar(overrides: Partial<OwnerCalendar> = {}): OwnerCalendar {
-  return { prices: [], blockedDates: [], bookings: [], externalBookings: [], seasonalRates: [], ...overrides };
+  return {
+    prices: [],
+    blockedDates: [],
+    bookings: [],
+    externalBookings: [],
+    seasonalRates: [],
+    ...overrides,
+  };
 }
 
 export function buildCalendarBooking(overrides: Partial<CalendarBooking> = {}): CalendarBooking {

@@ -19,12 +19,20 @@ describe('dates', () => {
     ['OMR 40', { prices: [{ date: '2027-04-15', price: 40_000 }] }],
     ['Blocked', { blockedDates: ['2027-04-15'] }],
     ['Confirmed · Maryam Al Harthi', { bookings: [buildCalendarBooking()] }],
-    ['On hold · Maryam Al Harthi', { bookings: [buildCalendarBooking({ status: 'awaiting_payment' })] }],
-    ['Phone booking · Abu Khalid', { externalBookings: [buildExternalBooking({ fromDate: '2027-04-15' })] }],
+    [
+      'On hold · Maryam Al Harthi',
+      { bookings: [buildCalendarBooking({ status: 'awaiting_payment' })] },
+    ],
+    [
+      'Phone booking · Abu Khalid',
+      { externalBookings: [buildExternalBooking({ fromDate: '2027-04-15' })] },
+    ],
   ])('labels a date as "%s"', async (expectedState, calendar) => {
     await openCalendar(calendar);
 
-    expect(getDateCell('15 April')).toHaveAccessibleName(`Thursday 15 April 2027 · ${expectedState}`);
+    expect(getDateCell('15 April')).toHaveAccessibleName(
+      `Thursday 15 April 2027 · ${expectedState}`,
+    );
   });
 
   it('disables a past date', async () => {
@@ -38,7 +46,10 @@ describe('dates', () => {
 
     await pressDates('16 April');
 
-    expect(getCurrentRoute()).toEqual({ name: 'BookingDetail', params: { bookingId: 'booking-1' } });
+    expect(getCurrentRoute()).toEqual({
+      name: 'BookingDetail',
+      params: { bookingId: 'booking-1' },
+    });
   });
 });
 
@@ -53,7 +64,10 @@ describe('blocking', () => {
     await pressButton('Block 4 days');
 
     expect(await screen.findByText('Closed to new bookings')).toBeOnTheScreen();
-    expect(apiMock.history.put[0]?.params).toEqual({ fromDate: '2027-04-29', toDate: '2027-05-02' });
+    expect(apiMock.history.put[0]?.params).toEqual({
+      fromDate: '2027-04-29',
+      toDate: '2027-05-02',
+    });
   });
 
   it('unblocks a blocked date', async () => {
@@ -64,7 +78,10 @@ describe('blocking', () => {
     await pressButton('Unblock this day');
 
     expect(await screen.findByText('Open for booking again')).toBeOnTheScreen();
-    expect(apiMock.history.delete[0]?.params).toEqual({ fromDate: '2027-04-19', toDate: '2027-04-19' });
+    expect(apiMock.history.delete[0]?.params).toEqual({
+      fromDate: '2027-04-19',
+      toDate: '2027-04-19',
+    });
   });
 
   it('offers both actions for a range of free and blocked dates', async () => {

@@ -1,6 +1,10 @@
 import { apiMock } from '@test/api-mock';
 import { buildBookingSummary } from '@test/builders/booking';
-import { buildExternalBooking, buildOwnerDashboard, buildOwnerProperty } from '@test/builders/owner';
+import {
+  buildExternalBooking,
+  buildOwnerDashboard,
+  buildOwnerProperty,
+} from '@test/builders/owner';
 import { buildUser } from '@test/builders/user';
 import { pressButton } from '@test/interactions';
 import { getCurrentRoute, renderScreen } from '@test/render';
@@ -16,7 +20,13 @@ function mockDashboard(overrides: Partial<OwnerDashboard> = {}) {
 }
 
 function mockPayoutSummary(overrides: Partial<PayoutSummary> = {}) {
-  const summary = { upcomingAmount: 80_000, scheduledAmount: 0, paidAmount: 0, months: [], ...overrides };
+  const summary = {
+    upcomingAmount: 80_000,
+    scheduledAmount: 0,
+    paidAmount: 0,
+    months: [],
+    ...overrides,
+  };
   apiMock.onGet('/owner/payout-summary').reply(200, summary);
 }
 
@@ -36,13 +46,17 @@ describe('payouts', () => {
     mockPayoutSummary({ scheduledAmount: 205_000 });
     renderDashboard();
 
-    expect(await screen.findByRole('button', { name: 'Next payout' })).toHaveTextContent(/OMR 205\.000/);
+    expect(await screen.findByRole('button', { name: 'Next payout' })).toHaveTextContent(
+      /OMR 205\.000/,
+    );
   });
 
   it('shows the upcoming earnings while no payout is scheduled', async () => {
     renderDashboard();
 
-    expect(await screen.findByRole('button', { name: 'Upcoming earnings' })).toHaveTextContent(/OMR 80\.000/);
+    expect(await screen.findByRole('button', { name: 'Upcoming earnings' })).toHaveTextContent(
+      /OMR 80\.000/,
+    );
   });
 
   it('leads an owner without an IBAN to the bank account form', async () => {
@@ -85,18 +99,25 @@ describe('pending requests', () => {
   });
 
   it('opens a request', async () => {
-    mockDashboard({ pendingRequests: [buildBookingSummary({ id: 'request-1', guestName: 'Noor' })] });
+    mockDashboard({
+      pendingRequests: [buildBookingSummary({ id: 'request-1', guestName: 'Noor' })],
+    });
     renderDashboard();
 
     await pressButton('Noor');
 
-    expect(getCurrentRoute()).toEqual({ name: 'BookingDetail', params: { bookingId: 'request-1' } });
+    expect(getCurrentRoute()).toEqual({
+      name: 'BookingDetail',
+      params: { bookingId: 'request-1' },
+    });
   });
 });
 
 describe('arrivals', () => {
   it('shows the check-in time in Muscat and the guest count', async () => {
-    mockDashboard({ arrivals: [buildBookingSummary({ checkInAt: '2027-04-08T11:00:00Z', guests: 9 })] });
+    mockDashboard({
+      arrivals: [buildBookingSummary({ checkInAt: '2027-04-08T11:00:00Z', guests: 9 })],
+    });
     renderDashboard();
 
     expect(await screen.findByText(/3:00 PM · 9 guests/)).toBeOnTheScreen();
@@ -104,7 +125,9 @@ describe('arrivals', () => {
 
   it('calls the guest of a phone booking', async () => {
     const booking = buildExternalBooking({ guestName: 'Abu Khalid', phone: '+96899001122' });
-    mockDashboard({ externalArrivals: [{ booking, propertyNameAr: '', propertyNameEn: 'Al Hajar' }] });
+    mockDashboard({
+      externalArrivals: [{ booking, propertyNameAr: '', propertyNameEn: 'Al Hajar' }],
+    });
     renderDashboard();
 
     await pressButton('Call Abu Khalid');
@@ -117,7 +140,9 @@ describe('properties', () => {
   it('counts the properties of every page', async () => {
     const firstPage = { items: [buildOwnerProperty()], nextCursor: 'page-2' };
     const lastPage = { items: [buildOwnerProperty({ id: 'property-2' })] };
-    apiMock.onGet('/owner/properties').reply(({ params }) => [200, params.cursor ? lastPage : firstPage]);
+    apiMock
+      .onGet('/owner/properties')
+      .reply(({ params }) => [200, params.cursor ? lastPage : firstPage]);
     renderDashboard();
 
     expect(await screen.findByText('See all 2')).toBeOnTheScreen();
@@ -128,7 +153,10 @@ describe('properties', () => {
 
     await pressButton('Calendar of Al Hajar Rest House');
 
-    expect(getCurrentRoute()).toEqual({ name: 'OwnerCalendar', params: { propertyId: 'property-1' } });
+    expect(getCurrentRoute()).toEqual({
+      name: 'OwnerCalendar',
+      params: { propertyId: 'property-1' },
+    });
   });
 
   it('leads an owner without properties to the editor', async () => {

@@ -16,7 +16,9 @@ function renderDraft(overrides: Partial<OwnerProperty>) {
 }
 
 it('says how much a draft lacks', async () => {
-  renderDraft({ publishErrors: [{ field: 'lat', code: 'pin_required', message: 'Place the pin' }] });
+  renderDraft({
+    publishErrors: [{ field: 'lat', code: 'pin_required', message: 'Place the pin' }],
+  });
 
   expect(await screen.findByText('1 thing to add')).toBeOnTheScreen();
 });
@@ -26,5 +28,8 @@ it('opens the editor of a draft without a name', async () => {
 
   await pressButton('Edit Untitled property');
 
-  expect(getCurrentRoute()).toEqual({ name: 'PropertyEditor', params: { propertyId: 'property-1' } });
+  expect(getCurrentRoute()).toEqual({
+    name: 'PropertyEditor',
+    params: { propertyId: 'property-1' },
+  });
 });

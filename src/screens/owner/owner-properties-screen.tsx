@@ -37,24 +37,27 @@ export function OwnerPropertiesScreen(): ReactElement {
       isScrollable={false}
     >
       <QueryState query={list} skeleton={skeleton}>
-        {(properties) => (
-          <FlashList
-            data={properties}
-            keyExtractor={(property) => property.id}
-            renderItem={({ item }) => (
-              <View style={styles.item}>
-                <OwnerPropertyCard property={item} />
-              </View>
-            )}
-            ListHeaderComponent={<OfflineBanner />}
-            ListEmptyComponent={NoPropertiesState}
-            ListFooterComponent={<PagedListFooter list={list} />}
-            // The default would keep a new draft above the visible area.
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={contentStyle}
-            {...list.listProps}
-          />
-        )}
+        {(properties) =>
+          properties.length === 0 ? (
+            <NoPropertiesState />
+          ) : (
+            <FlashList
+              data={properties}
+              keyExtractor={(property) => property.id}
+              renderItem={({ item }) => (
+                <View style={styles.item}>
+                  <OwnerPropertyCard property={item} />
+                </View>
+              )}
+              ListHeaderComponent={<OfflineBanner />}
+              ListFooterComponent={<PagedListFooter list={list} />}
+              // The default would keep a new draft above the visible area.
+              maintainVisibleContentPosition={{ disabled: true }}
+              contentContainerStyle={contentStyle}
+              {...list.listProps}
+            />
+          )
+        }
       </QueryState>
     </Screen>
   );

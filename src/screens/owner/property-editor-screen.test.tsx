@@ -44,7 +44,9 @@ describe('a new property', () => {
     await screen.findByText('Price per night');
 
     expect(getRequestBodies('post', '/owner/properties')).toHaveLength(1);
-    expect(getRequestBodies('patch', PROPERTY_PATH)).toMatchObject([{ amenities: ['private_pool'] }]);
+    expect(getRequestBodies('patch', PROPERTY_PATH)).toMatchObject([
+      { amenities: ['private_pool'] },
+    ]);
   });
 
   it('leaves no edits on the phone once it is saved', async () => {
@@ -88,7 +90,10 @@ describe('a published listing', () => {
     await pressButton('Day use ends');
     await fireEventAsync(screen.getByTestId('time-picker'), 'confirm', '22:30');
 
-    expect(await saveChanges()).toMatchObject({ dayUsePriceWeekday: 25_500, dayUseEndTime: '22:30' });
+    expect(await saveChanges()).toMatchObject({
+      dayUsePriceWeekday: 25_500,
+      dayUseEndTime: '22:30',
+    });
   });
 
   it('offers no day use for a wedding hall', async () => {
@@ -114,8 +119,12 @@ describe('a published listing', () => {
 
   it("shows the server's refusal at its field on another step", async () => {
     await openEditor();
-    const fields = [{ field: 'checkOutTime', code: 'times_overlap_booking', message: 'Overlaps a booking' }];
-    apiMock.onPatch(PROPERTY_PATH).reply(422, { code: 'invalid_input', message: 'Invalid', fields });
+    const fields = [
+      { field: 'checkOutTime', code: 'times_overlap_booking', message: 'Overlaps a booking' },
+    ];
+    apiMock
+      .onPatch(PROPERTY_PATH)
+      .reply(422, { code: 'invalid_input', message: 'Invalid', fields });
     await fillField('Maximum guests', '20');
 
     await pressButton('Save changes');

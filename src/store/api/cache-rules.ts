@@ -13,6 +13,7 @@ export const OFFLINE_ENDPOINTS: string[] = [
   'getConversation',
   'getOwnerCalendar',
   'getOwnerDashboard',
+  'getPayoutSummary',
   'getProperty',
   'getRatingSummary',
   'listFavouriteIds',

@@ -17,6 +17,7 @@ import { SeasonalMark } from './seasonal-mark';
 
 export const CELL_HEIGHT = 61;
 const DAY_NUMBER_SIZE = 28;
+const SCRIBBLE_OPACITY = 0.6;
 
 interface DateCellProps {
   date: string;
@@ -117,6 +118,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
   },
   today: { borderWidth: sizes.hairline, borderColor: colors.text },
-  scribble: { position: 'absolute' },
+  scribble: { position: 'absolute', opacity: SCRIBBLE_OPACITY },
   price: { alignItems: 'center', maxWidth: '100%', marginTop: spacing.xxs },
 });

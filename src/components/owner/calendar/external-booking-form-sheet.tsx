@@ -58,7 +58,7 @@ export function ExternalBookingFormSheet({
     <FormSheet
       isOpen={isOpen}
       title={t(booking.id ? 'external.editTitle' : 'external.addTitle')}
-      formState={form.formState}
+      control={control}
       submitLabel={t('external.save')}
       onSubmit={submit}
       onClose={onClose}
@@ -77,7 +77,7 @@ export function ExternalBookingFormSheet({
           control={control}
           name="phone"
           label={t('external.phone')}
-          placeholder={t('optional')}
+          hint={t('optional')}
           inputMode="tel"
           isLtr
         />
@@ -85,7 +85,7 @@ export function ExternalBookingFormSheet({
           control={control}
           name="amount"
           label={t('external.amount')}
-          placeholder={t('optional')}
+          hint={t('optional')}
         />
       </FieldRow>
       <Controller

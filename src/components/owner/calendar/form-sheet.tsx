@@ -1,37 +1,37 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { FieldValues, FormState } from 'react-hook-form';
+import { type Control, type FieldValues, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
+import { FormError } from '@/components/state/form-error';
 import { OfflineBanner } from '@/components/state/offline-banner';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useTranslation } from 'react-i18next';
 
-interface FormSheetProps {
+interface FormSheetProps<Values extends FieldValues, Output> {
   isOpen: boolean;
   title: string;
-  formState: Pick<FormState<FieldValues>, 'errors' | 'isSubmitting'>;
+  control: Control<Values, unknown, Output>;
   submitLabel: string;
   onSubmit: () => void;
   onClose: () => void;
   children: ReactNode;
 }
 
-/** A sheet with a submit button, above which it shows an error that belongs to no field. */
-export function FormSheet({
-  formState: { errors, isSubmitting },
+export function FormSheet<Values extends FieldValues, Output>({
+  control,
   submitLabel,
   onSubmit,
   children,
   ...sheetProps
-}: FormSheetProps): ReactElement {
+}: FormSheetProps<Values, Output>): ReactElement {
   const { t } = useTranslation('calendar');
   const isOnline = useIsOnline();
+  const { isSubmitting } = useFormState({ control });
   const footer = (
     <ActionBar isVertical>
-      {errors.root?.message ? <Notice tone="danger" message={errors.root.message} /> : null}
+      <FormError control={control} />
       <Button label={submitLabel} isBusy={isSubmitting} disabled={!isOnline} onPress={onSubmit} />
     </ActionBar>
   );

@@ -10,7 +10,6 @@ import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import type { SeasonalRate } from '@/store/api';
-import { joinDetails } from '@/utils/text';
 
 interface SeasonalRateListProps {
   rates: SeasonalRate[];
@@ -22,10 +21,10 @@ export function SeasonalRateList({ rates, onPress }: SeasonalRateListProps): Rea
   const { formatPrice, formatShortDateRange } = useFormat();
 
   function formatDetails({ fromDate, toDate, minimumNights = 1 }: SeasonalRate): string {
-    return joinDetails(
-      formatShortDateRange(fromDate, toDate),
-      minimumNights > 1 && t('rates.minimumStay', { count: minimumNights }),
-    );
+    const dates = formatShortDateRange(fromDate, toDate);
+    return minimumNights > 1
+      ? `${dates}\n${t('rates.minimumStay', { count: minimumNights })}`
+      : dates;
   }
 
   return (

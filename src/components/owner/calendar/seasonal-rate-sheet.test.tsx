@@ -31,7 +31,14 @@ it('saves the label, prices and minimum stay for the selected dates', async () =
   await screen.findByText('Price saved');
 
   expect(getRequestBodies('post', RATES_PATH)).toEqual([
-    { label: 'Eid', fromDate: '2027-04-19', toDate: '2027-04-21', price: 90_500, dayUsePrice: 50_000, minimumNights: 2 },
+    {
+      label: 'Eid',
+      fromDate: '2027-04-19',
+      toDate: '2027-04-21',
+      price: 90_500,
+      dayUsePrice: 50_000,
+      minimumNights: 2,
+    },
   ]);
 });
 
@@ -59,7 +66,9 @@ it('replaces a rate that has begun with one that starts today', async () => {
   await pressButton('Save price');
   await screen.findByText('Price saved');
 
-  expect(getRequestBodies('post', RATES_PATH)).toMatchObject([{ fromDate: '2027-04-08', price: 70_000 }]);
+  expect(getRequestBodies('post', RATES_PATH)).toMatchObject([
+    { fromDate: '2027-04-08', price: 70_000 },
+  ]);
   expect(apiMock.history.delete).toMatchObject([{ url: RATE_PATH }]);
 });
 

@@ -87,7 +87,7 @@ export function SeasonalRateSheet({
     <FormSheet
       isOpen={isOpen}
       title={t('legend.seasonal')}
-      formState={form.formState}
+      control={control}
       submitLabel={t('rate.save')}
       onSubmit={submit}
       onClose={onClose}

@@ -9,6 +9,7 @@ import { spacing } from '@/constants/theme';
 
 interface GuestRowProps {
   guestName: string;
+  propertyName: string;
   details: string;
   onPress: () => void;
   badge?: ReactNode;
@@ -18,6 +19,7 @@ interface GuestRowProps {
 
 export function GuestRow({
   guestName,
+  propertyName,
   details,
   onPress,
   badge,
@@ -31,9 +33,14 @@ export function GuestRow({
           <Text weight="semibold" numberOfLines={1}>
             {guestName}
           </Text>
-          <Text variant="caption" color="secondary">
-            {details}
-          </Text>
+          <Row isWrapping style={styles.captions}>
+            <Text variant="caption" numberOfLines={1}>
+              {propertyName}
+            </Text>
+            <Text variant="caption" color="secondary">
+              {details}
+            </Text>
+          </Row>
         </Column>
         {badge}
       </Touchable>
@@ -50,4 +57,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  captions: { columnGap: spacing.sm },
 });

@@ -12,7 +12,6 @@ import { Column } from '@/components/ui/stack';
 import { useFormat } from '@/hooks/use-format';
 import { useRemainingMs } from '@/hooks/use-remaining-ms';
 import type { BookingSummary } from '@/store/api';
-import { isolateText, joinDetails } from '@/utils/text';
 
 import { GuestRow } from './guest-row';
 
@@ -53,10 +52,8 @@ export function PendingRequests({ requests }: { requests: BookingSummary[] }): R
             <GuestRow
               key={request.id}
               guestName={request.guestName}
-              details={joinDetails(
-                isolateText(formatName(request.property)),
-                formatShortDateRange(request.startDate, request.endDate),
-              )}
+              propertyName={formatName(request.property)}
+              details={formatShortDateRange(request.startDate, request.endDate)}
               badge={
                 request.requestExpiresAt && <TimeLeftBadge deadline={request.requestExpiresAt} />
               }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PropertyActions } from '@/components/owner/property-actions';
 import { PropertyStatusBadge } from '@/components/owner/property-status-badge';
@@ -16,15 +16,17 @@ import { radii, spacing } from '@/constants/theme';
 import { usePropertyName } from '@/hooks/use-property-name';
 import type { OwnerProperty } from '@/store/api';
 
-export const TILE_PHOTO_SIZE = { width: 164, height: 124 };
+export const TILE_PHOTO_SIZE = { width: 156, height: 124 };
 const MAX_TILE_COUNT = 6;
 
 function PropertyTile({ property }: { property: OwnerProperty }): ReactElement {
   const navigation = useNavigation();
   const formatPropertyName = usePropertyName();
   const [cover] = property.photos;
+  // The tile grows with the system font, so that its button's label stays on one line.
+  const width = TILE_PHOTO_SIZE.width * Math.max(useWindowDimensions().fontScale, 1);
   return (
-    <Column gap="sm" style={styles.tile}>
+    <Column gap="sm" style={{ width }}>
       <Touchable
         onPress={() => navigation.navigate('PropertyEditor', { propertyId: property.id })}
         style={styles.summary}
@@ -66,8 +68,7 @@ export function PropertyCarousel({ properties }: { properties: OwnerProperty[] }
 const styles = StyleSheet.create({
   // The touch target of the header's action is taller than the title.
   section: { marginTop: -spacing.sm },
-  tile: { width: TILE_PHOTO_SIZE.width },
   summary: { gap: spacing.sm },
-  photo: { ...TILE_PHOTO_SIZE, borderRadius: radii.row },
+  photo: { height: TILE_PHOTO_SIZE.height, borderRadius: radii.row },
   badge: { position: 'absolute', top: spacing.sm, start: spacing.sm },
 });

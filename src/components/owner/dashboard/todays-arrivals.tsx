@@ -15,7 +15,7 @@ import { useOpenConversation } from '@/hooks/use-open-conversation';
 import { usePropertyName } from '@/hooks/use-property-name';
 import { useSheetState } from '@/hooks/use-sheet-state';
 import type { BookingSummary, ExternalArrival, ExternalBooking, OwnerDashboard } from '@/store/api';
-import { isolateText, joinDetails } from '@/utils/text';
+import { joinDetails } from '@/utils/text';
 
 import { GuestRow } from './guest-row';
 
@@ -28,8 +28,8 @@ function ArrivalRow({ booking }: { booking: BookingSummary }): ReactElement {
   return (
     <GuestRow
       guestName={booking.guestName}
+      propertyName={formatName(booking.property)}
       details={joinDetails(
-        isolateText(formatName(booking.property)),
         formatInstantTime(booking.checkInAt),
         t('vocabulary:count.guests', { count: booking.guests }),
       )}
@@ -59,10 +59,8 @@ function ExternalArrivalRow({ arrival, onPress }: ExternalArrivalRowProps): Reac
   return (
     <GuestRow
       guestName={booking.guestName}
-      details={joinDetails(
-        isolateText(formatPropertyName({ nameAr, nameEn })),
-        t('legend.external'),
-      )}
+      propertyName={formatPropertyName({ nameAr, nameEn })}
+      details={t('legend.external')}
       onPress={() => onPress(booking)}
       action={booking.phone ? <CallButton name={booking.guestName} phone={booking.phone} /> : null}
     />

@@ -46,7 +46,7 @@ function TypeField(): ReactElement {
 
 export function BasicsStep(): ReactElement {
   const { t } = useTranslation('editor');
-  const { control } = usePropertyFormContext();
+  const { clearErrors, control } = usePropertyFormContext();
   return (
     <>
       <StepHeading title={t('basics.title')} hint={t('basics.hint')} />
@@ -63,6 +63,8 @@ export function BasicsStep(): ReactElement {
           name="nameEn"
           label={t('basics.nameEn')}
           hint={t('basics.nameHint')}
+          // The server reports a missing name at `nameAr`, although either name is enough.
+          onChange={() => clearErrors('nameAr')}
           autoCapitalize="words"
           isLtr
         />

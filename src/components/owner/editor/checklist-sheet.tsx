@@ -6,7 +6,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import type { SheetState } from '@/hooks/use-sheet-state';
 import type { FieldError } from '@/store/api';
-import { getStepOfField } from '@/utils/editor-steps';
+import { getStepOfField, sortErrorsByStep } from '@/utils/editor-steps';
 
 import { stepIcons } from './stepper';
 
@@ -18,7 +18,7 @@ interface ChecklistSheetProps {
 
 export function ChecklistSheet({ sheet, onSelect }: ChecklistSheetProps): ReactElement {
   const { t } = useTranslation('editor');
-  const errors = sheet.item ?? [];
+  const errors = sortErrorsByStep(sheet.item ?? []);
 
   function selectError(selectedError: FieldError): void {
     sheet.close();

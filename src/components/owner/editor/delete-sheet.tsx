@@ -14,7 +14,12 @@ interface DeleteSheetProps {
   onClose: () => void;
 }
 
-export function DeleteSheet({ propertyId, isOpen, onConfirm, onClose }: DeleteSheetProps): ReactElement {
+export function DeleteSheet({
+  propertyId,
+  isOpen,
+  onConfirm,
+  onClose,
+}: DeleteSheetProps): ReactElement {
   const { t } = useTranslation('editor');
   const navigation = useNavigation();
   const [deleteProperty, { isLoading }] = useDeletePropertyMutation();

@@ -79,7 +79,12 @@ export function ListingMenu({ property, editor, publishing }: ListingMenuProps):
         onUnpublished={setProperty}
         onClose={closeSheet}
       />
-      <DeleteSheet propertyId={property.id} isOpen={openSheet === 'delete'} onConfirm={discardEdits} onClose={closeSheet} />
+      <DeleteSheet
+        propertyId={property.id}
+        isOpen={openSheet === 'delete'}
+        onConfirm={discardEdits}
+        onClose={closeSheet}
+      />
     </>
   );
 }

@@ -54,7 +54,9 @@ it('changes the governorate and the suggested address with the wilayat', async (
 });
 
 it('reports a pin outside Oman', async () => {
-  apiMock.onGet('/geo/address').reply(422, { code: 'outside_oman', message: 'Place the pin inside Oman' });
+  apiMock
+    .onGet('/geo/address')
+    .reply(422, { code: 'outside_oman', message: 'Place the pin inside Oman' });
   await openLocationStep();
 
   await pressMap();

@@ -85,7 +85,9 @@ describe('uploading', () => {
   });
 
   it('shows why the server refused a photo', async () => {
-    apiMock.onPost('/media').reply(422, { code: 'unsupported_image', message: 'This file is damaged.' });
+    apiMock
+      .onPost('/media')
+      .reply(422, { code: 'unsupported_image', message: 'This file is damaged.' });
     await openPhotosStep(['file:///d.heic']);
 
     await pressButton('Add more photos');

@@ -88,8 +88,9 @@ export function Stepper({ currentStep, property, onSelect }: StepperProps): Reac
 }
 
 const styles = StyleSheet.create({
-  stepper: { paddingHorizontal: spacing.sm, paddingVertical: spacing.sm },
-  step: { flex: 1, gap: spacing.xxs },
+  stepper: { padding: spacing.sm, paddingBottom: spacing.md },
+  // A longer label takes a wider share of the row.
+  step: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
   connector: { flex: 1, height: sizes.outline },
   pending: { backgroundColor: colors.border },
   complete: { backgroundColor: colors.green },

@@ -22,6 +22,7 @@ export function UnsavedEditsSheet({ editor }: { editor: PropertyEditorState }): 
   const isOnline = useIsOnline();
   const [preventedAction, setPreventedAction] = useState<NavigationAction>();
   const { discardEdits, hasUnsavedEdits, isDraft, submitEdits } = editor;
+  const canSave = isOnline && !editor.photoState.isUploading;
 
   usePreventRemove(isFocused && hasUnsavedEdits, ({ data }) => setPreventedAction(data.action));
 
@@ -45,10 +46,16 @@ export function UnsavedEditsSheet({ editor }: { editor: PropertyEditorState }): 
     leaveEditor();
   }
 
-  const onlineMessage = t(isDraft ? 'leave.draftMessage' : 'leave.listingMessage');
+  function getMessage(): string {
+    if (canSave) {
+      return t(isDraft ? 'leave.draftMessage' : 'leave.listingMessage');
+    }
+    return t(isOnline ? 'leave.uploadingMessage' : 'leave.offlineMessage');
+  }
+
   const footer = (
     <ActionBar isVertical>
-      {isOnline ? (
+      {canSave ? (
         <Button label={t('leave.save')} onPress={saveAndLeave} />
       ) : (
         <Button label={t('leave.keep')} onPress={leaveEditor} />
@@ -64,7 +71,7 @@ export function UnsavedEditsSheet({ editor }: { editor: PropertyEditorState }): 
       title={t('leave.title')}
       footer={footer}
     >
-      <Text color="secondary">{isOnline ? onlineMessage : t('leave.offlineMessage')}</Text>
+      <Text color="secondary">{getMessage()}</Text>
     </Sheet>
   );
 }

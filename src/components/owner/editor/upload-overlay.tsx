@@ -31,7 +31,7 @@ export function UploadOverlay({ photoId, onRetry }: UploadOverlayProps): ReactEl
         <Text variant="label" weight="medium" color="inverse" isCentered>
           {label}
         </Text>
-        <ProgressBar progress={progress} label={label} color="inverse" trackColor="secondary" />
+        <ProgressBar progress={progress} label={label} color="inverse" trackColor="disabled" />
       </Column>
     );
   }
@@ -62,7 +62,12 @@ export function UploadOverlay({ photoId, onRetry }: UploadOverlayProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  progress: { flexGrow: 1, paddingHorizontal: spacing.xl, backgroundColor: colors.scrim },
+  progress: {
+    flexGrow: 1,
+    paddingTop: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.scrim,
+  },
   failure: {
     flexGrow: 1,
     padding: spacing.md,
