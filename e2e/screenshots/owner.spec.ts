@@ -1,9 +1,9 @@
 import { selectDates, test } from '../support/booking-fixtures';
 import { expect } from '../support/fixtures';
 import { setAirplaneMode } from '../support/network';
+import { OVERSIZED_HALL } from './booking-samples';
 import { captureQueryStates, captureScreen } from './capture';
 import { captureSheet } from './capture-sheet';
-import { OVERSIZED_HALL } from './booking-samples';
 import { createOwnerScenario } from './owner-scenario';
 
 const SCREENS = [

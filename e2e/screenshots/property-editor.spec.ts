@@ -4,10 +4,10 @@ import { test } from '../support/booking-fixtures';
 import { expect } from '../support/fixtures';
 import { failRequests, setAirplaneMode, stallRequests } from '../support/network';
 import { openEditorStep, pickPhotos } from '../support/owner';
+import { waitUntilStored } from '../support/storage';
+import { OVERSIZED_HALL } from './booking-samples';
 import { captureQueryStates, captureScreen } from './capture';
 import { captureSheet } from './capture-sheet';
-import { OVERSIZED_HALL } from './booking-samples';
-import { waitUntilStored } from '../support/storage';
 
 test('a new property', async ({ app, owner, t }) => {
   await app.launch({ session: owner, route: ['PropertyEditor'], deniedPermission: 'photos' });

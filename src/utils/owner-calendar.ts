@@ -3,11 +3,11 @@ import type { BookingStatus, OwnerCalendar } from '@/store/api';
 import {
   addDaysToDate,
   countNights,
+  DAYS_PER_WEEK,
   getDayOfMonth,
   getMonthEnd,
   getWeekday,
   listDates,
-  DAYS_PER_WEEK,
 } from './dates';
 
 /** A range of occupied dates. Unlike a stay's check-out date, `toDate` is included. */

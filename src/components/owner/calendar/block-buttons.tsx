@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { reportOutcome } from '@/components/owner/outcome';
 import { Button } from '@/components/ui/button';
 import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useBlockDaysMutation, useUnblockDaysMutation } from '@/store/api';
 import type { InclusiveRange, RangeSummary } from '@/utils/owner-calendar';
-import { reportOutcome } from '@/components/owner/outcome';
 
 interface BlockButtonsProps {
   propertyId: string;

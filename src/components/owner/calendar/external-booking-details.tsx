@@ -8,8 +8,8 @@ import { PersonRow } from '@/components/ui/person-row';
 import { UserText } from '@/components/ui/user-text';
 import { useFormat } from '@/hooks/use-format';
 import type { ExternalBooking } from '@/store/api';
-import { countDates } from '@/utils/owner-calendar';
 import { formatPhone } from '@/utils/mobile-number';
+import { countDates } from '@/utils/owner-calendar';
 
 export function ExternalBookingDetails({ booking }: { booking: ExternalBooking }): ReactElement {
   const { t } = useTranslation(['calendar', 'vocabulary']);

@@ -9,9 +9,9 @@ import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, iconSizes, radii, sizes, spacing } from '@/constants/theme';
+import { useAsyncAction } from '@/hooks/use-async-action';
 import { useServices } from '@/services/context';
 import { PHOTO_LIMITS } from '@/utils/editor-photos';
-import { useAsyncAction } from '@/hooks/use-async-action';
 
 interface AddPhotosButtonProps {
   photoCount: number;

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
-import { Sheet } from '@/components/ui/sheet';
 import { FormTextField } from '@/components/ui/form-text-field';
+import { Sheet } from '@/components/ui/sheet';
 import type { MapPosition } from '@/services/map';
 import { parseCoordinates } from '@/utils/coordinates';
 
