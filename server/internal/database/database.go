@@ -24,7 +24,7 @@ func Open(url string, poolSize int, clock clockwork.Clock) (*gorm.DB, error) {
 	}
 	// Compiling a query takes longer than any of these queries runs.
 	connection.RuntimeParams["jit"] = "off"
-	pool := stdlib.OpenDB(*connection)
+	pool := stdlib.OpenDB(*connection, stdlib.OptionAfterConnect(registerTypes))
 	// With fewer idle than open connections, the pool reconnects constantly under load.
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
