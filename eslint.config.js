@@ -24,6 +24,10 @@ function restrictImports(files, forbiddenDirectories) {
       allowTypeImports: true,
       message: 'Metro bundles the whole package. Import each member by its own path.',
     },
+    {
+      regex: '^@hookform/resolvers/zod$',
+      message: 'It makes Metro bundle zod twice. Use @hookform/resolvers/standard-schema.',
+    },
     ...forbiddenDirectories.map((directory) => ({
       regex: `^@/${directory}(/|$)`,
       allowTypeImports: true,

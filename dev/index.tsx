@@ -1,6 +1,8 @@
+import './browser-compatibility';
+
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { App } from '@/app';
 import { navigationRef } from '@/navigation/navigators';
@@ -38,9 +40,6 @@ const services: Services = {
 const localeProps = fakeLayoutDirection.isRtl()
   ? { dir: 'rtl', lang: 'ar' }
   : { dir: 'ltr', lang: 'en' };
-
-// BottomSheetTextInput calls this method, which react-native-web lacks.
-Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
 // Playwright opens screens through this reference.
 Object.assign(globalThis, { navigationRef });

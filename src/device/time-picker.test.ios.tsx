@@ -1,6 +1,6 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
 import { renderWithProviders } from '@test/render';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import DateTimePicker from '@react-native-community/datetimepicker';
 
 import { TimePicker } from './time-picker';
 

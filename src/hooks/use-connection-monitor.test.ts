@@ -1,8 +1,8 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { apiMock } from '@test/api-mock';
+import { setAppState } from '@test/app-state';
 import { renderHookWithProviders } from '@test/render';
 import { act, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import { useGetPropertyQuery } from '@/store/api';
 
@@ -68,7 +68,7 @@ test('refetches mounted queries when the app returns to the foreground', async (
   const result = await renderMonitor();
   mockPropertyName('New name');
 
-  await act(async () => jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active'));
+  await setAppState('active');
 
   await waitFor(() => expect(result.current.propertyName).toBe('New name'));
 });

@@ -3,7 +3,7 @@ import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { toApiError } from '@/store/api';
 
 /** Shows each field error at the form field of the same name, and any other at `errors.root`. */
-export function setFormErrors<Input extends FieldValues, Output>(
+function setFormErrors<Input extends FieldValues, Output>(
   form: UseFormReturn<Input, unknown, Output>,
   error: unknown,
 ): void {

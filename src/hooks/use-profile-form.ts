@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -29,7 +29,7 @@ export function useProfileForm(onSaved: () => void): ProfileForm {
     .refine((name) => countCharacters(name) <= MAX_NAME_LENGTH, t('profile.nameTooLong'));
   const form = useForm({
     defaultValues: { displayName: user?.displayName ?? '' },
-    resolver: zodResolver(z.object({ displayName })),
+    resolver: standardSchemaResolver(z.object({ displayName })),
   });
 
   const submitProfile = useFormSubmit(form, async (userUpdate) => {

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -40,7 +40,7 @@ export function DeletionForm({ owedAmount }: { owedAmount: number }): ReactEleme
   const confirmation = z.string().regex(CONFIRMATION_PATTERN, t('deletion.confirmationError'));
   const form = useForm({
     defaultValues: { confirmation: '' },
-    resolver: zodResolver(z.object({ confirmation })),
+    resolver: standardSchemaResolver(z.object({ confirmation })),
   });
 
   const deleteAccount = useFormSubmit(form, async () => {

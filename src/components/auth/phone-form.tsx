@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -29,7 +29,7 @@ export function PhoneForm(): ReactElement {
     .pipe(z.string(t('phone.invalid')));
   const form = useForm({
     defaultValues: { phone: '' },
-    resolver: zodResolver(z.object({ phone: phoneSchema })),
+    resolver: standardSchemaResolver(z.object({ phone: phoneSchema })),
   });
 
   const sendCode = useFormSubmit(form, async ({ phone }) => {

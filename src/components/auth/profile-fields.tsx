@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormError } from '@/components/state/form-error';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { TextField } from '@/components/ui/text-field';
 import { useCurrentUser } from '@/hooks/use-current-user';
@@ -23,7 +22,6 @@ export function ProfileFields({ form, submitProfile }: ProfileForm): ReactElemen
         onSubmitEditing={submitProfile}
       />
       <TextField label={t('phone.label')} value={formatPhone(phone)} isLtr editable={false} />
-      <FormError control={form.control} />
     </>
   );
 }

@@ -4,16 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { ProfileFields } from '@/components/auth/profile-fields';
 import { DiscardGuard } from '@/components/state/discard-guard';
 import { OfflineBanner } from '@/components/state/offline-banner';
-import { ActionBar } from '@/components/ui/action-bar';
+import { SubmitBar } from '@/components/state/submit-bar';
 import { Avatar } from '@/components/ui/avatar';
-import { Button } from '@/components/ui/button';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import { useCurrentUser } from '@/hooks/use-current-user';
-import { useIsOnline } from '@/hooks/use-is-online';
 import { useProfileForm } from '@/hooks/use-profile-form';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -22,7 +20,6 @@ const AVATAR_SIZE = 88;
 export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>): ReactElement {
   const { t } = useTranslation(['account', 'auth', 'common']);
   const user = useCurrentUser();
-  const isOnline = useIsOnline();
   const { form, submitProfile } = useProfileForm(() => {
     showToast(t('profile.saved'), 'success');
     navigation.goBack();
@@ -33,14 +30,11 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
     <Screen
       header={<Header title={t('profile.title')} />}
       footer={
-        <ActionBar>
-          <Button
-            label={t('common:actions.save')}
-            isBusy={isSubmitting}
-            disabled={!isOnline}
-            onPress={submitProfile}
-          />
-        </ActionBar>
+        <SubmitBar
+          control={form.control}
+          label={t('common:actions.save')}
+          onSubmit={submitProfile}
+        />
       }
     >
       <OfflineBanner message={t('offline')} />

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ProfileFields } from '@/components/auth/profile-fields';
 import { OfflineBanner } from '@/components/state/offline-banner';
-import { ActionBar } from '@/components/ui/action-bar';
-import { Button } from '@/components/ui/button';
+import { SubmitBar } from '@/components/state/submit-bar';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { ScreenIntro } from '@/components/ui/screen-intro';
@@ -36,13 +35,7 @@ export function ProfileSetupScreen({ navigation }: RootScreenProps<'ProfileSetup
     <Screen
       header={<Header backIcon="close" onBack={exitSignIn} />}
       footer={
-        <ActionBar>
-          <Button
-            label={t('profile.submit')}
-            isBusy={form.formState.isSubmitting}
-            onPress={submitProfile}
-          />
-        </ActionBar>
+        <SubmitBar control={form.control} label={t('profile.submit')} onSubmit={submitProfile} />
       }
     >
       <ScreenIntro

@@ -1,8 +1,8 @@
 import {
   type addTagTypes,
-  generatedApi,
   type BookingSummary,
   type Conversation,
+  generatedApi,
   type ListBookingsApiArg,
   type ListMessagesApiArg,
   type ListOwnerBookingsApiArg,

@@ -1,0 +1,34 @@
+import { apiMock } from '@test/api-mock';
+import { buildUser } from '@test/builders/user';
+import { getCurrentRoute, renderScreen } from '@test/render';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { EditProfileScreen } from './edit-profile-screen';
+
+beforeEach(async () => {
+  renderScreen(EditProfileScreen, { user: buildUser() });
+  await userEvent.paste(screen.getByLabelText('Your name'), 'Maryam');
+});
+
+test('goes back after saving', async () => {
+  apiMock.onPatch('/me').reply(200, buildUser({ displayName: 'Maryam' }));
+
+  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('Tabs'));
+});
+
+test('keeps the name when saving fails', async () => {
+  apiMock.onPatch('/me').timeout();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/taking too long/);
+  expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Maryam');
+});
+
+test('stays open when going back would discard a changed name', async () => {
+  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(getCurrentRoute().name).toBe('Tested');
+});
