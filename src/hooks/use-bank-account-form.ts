@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -28,7 +28,7 @@ export function useBankAccountForm(
     values: { iban: '', holderName: currentAccount?.holderName ?? '' },
     // `currentAccount` may load after the user has started to type.
     resetOptions: { keepDirtyValues: true, keepErrors: true },
-    resolver: zodResolver(schema),
+    resolver: standardSchemaResolver(schema),
   });
 
   const submitAccount = useFormSubmit(form, async (bankAccountInput) => {

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -38,7 +38,7 @@ export function useTicketForm(
   });
   const form = useForm({
     defaultValues: { category, bookingId: bookingId ?? null, text: '' },
-    resolver: zodResolver(schema),
+    resolver: standardSchemaResolver(schema),
   });
 
   const submitTicket = useFormSubmit(form, async (values) => {

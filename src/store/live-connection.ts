@@ -70,7 +70,5 @@ export function openLiveConnection(store: AppStore, credentials: SocketCredentia
     // A WebSocket hides the handshake's status. `GET /me` tells an expired session from an outage.
     connect_error: () => store.dispatch(api.util.prefetch('getMe', undefined, { force: true })),
   });
-  return () => {
-    socket.close();
-  };
+  return socket.close;
 }

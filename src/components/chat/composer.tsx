@@ -125,6 +125,7 @@ const styles = StyleSheet.create({
     color: colors.text,
   },
   empty: { height: sizes.touchTarget },
+  // On a TextInput, textAlign is physical and does not follow the layout direction.
   ltr: { textAlign: 'left' },
   rtl: { textAlign: 'right' },
   spinner: { width: sizes.touchTarget, height: sizes.touchTarget },

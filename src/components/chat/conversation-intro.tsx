@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Column } from '@/components/ui/stack';
 import { draftChanged } from '@/store/chat-slice';
 import { useAppDispatch } from '@/store/hooks';
 
@@ -27,13 +28,15 @@ export function ConversationIntro({
       title={t('intro.title')}
       hint={t(isGuest ? 'intro.guestHint' : 'intro.ownerHint')}
     >
-      {questions.map((text) => (
-        <Chip
-          key={text}
-          label={text}
-          onPress={() => dispatch(draftChanged({ conversationId, text }))}
-        />
-      ))}
+      <Column gap="sm">
+        {questions.map((text) => (
+          <Chip
+            key={text}
+            label={text}
+            onPress={() => dispatch(draftChanged({ conversationId, text }))}
+          />
+        ))}
+      </Column>
     </EmptyState>
   );
 }

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, type RefObject, useRef } from 'react';
+import { type NativeScrollEvent, StyleSheet } from 'react-native';
 
 import { PagedListFooter } from '@/components/state/paged-list-footer';
 import { QueryState } from '@/components/state/query-state';
@@ -13,12 +13,19 @@ import type { MessageRow } from '@/utils/message-rows';
 import { MessageItem } from './message-item';
 import { BubbleSkeletons } from './thread-skeleton';
 
-/** Keeps the newest message in view, also as the keyboard opens, unless the user has scrolled up. */
+/** Within this fraction of its height from the end, the list follows the newest message. */
+const END_THRESHOLD = 0.3;
+
 const SCROLL_ANCHORING = {
   startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.3,
+  autoscrollToBottomThreshold: END_THRESHOLD,
   animateAutoScrollToBottom: false,
 };
+
+function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
+  const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+  return distanceToEnd <= END_THRESHOLD * layoutMeasurement.height;
+}
 
 /** The server keeps a `clientId` unique for one sender only. */
 function getRowKey({ clientId, status }: MessageRow): string {
@@ -28,11 +35,20 @@ function getRowKey({ clientId, status }: MessageRow): string {
 interface MessageListProps {
   conversation: Conversation;
   emptyState: ReactElement;
-  ref: Ref<FlashListRef<MessageRow>>;
+  listRef: RefObject<FlashListRef<MessageRow> | null>;
 }
 
-export function MessageList({ conversation, emptyState, ref }: MessageListProps): ReactElement {
+export function MessageList({ conversation, emptyState, listRef }: MessageListProps): ReactElement {
   const list = useMessageRows(conversation);
+  const isNearEndRef = useRef(true);
+
+  // FlashList follows new content, but not a resize by the keyboard or a growing input.
+  function handleResize(): void {
+    if (isNearEndRef.current) {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
+  }
+
   const skeleton = (
     <SkeletonGroup style={styles.skeleton}>
       <BubbleSkeletons />
@@ -42,7 +58,7 @@ export function MessageList({ conversation, emptyState, ref }: MessageListProps)
     <QueryState query={list} skeleton={skeleton}>
       {(rows) => (
         <FlashList
-          ref={ref}
+          ref={listRef}
           data={rows}
           keyExtractor={getRowKey}
           renderItem={({ item }) => <MessageItem {...item} peerName={conversation.peerName} />}
@@ -51,6 +67,10 @@ export function MessageList({ conversation, emptyState, ref }: MessageListProps)
           // The query pages from newest to oldest, so its next page belongs at the top.
           onStartReached={list.listProps.onEndReached}
           maintainVisibleContentPosition={SCROLL_ANCHORING}
+          onScroll={({ nativeEvent }) => {
+            isNearEndRef.current = isNearEnd(nativeEvent);
+          }}
+          onLayout={handleResize}
           keyboardShouldPersistTaps="handled"
           tabIndex={0}
           contentContainerStyle={styles.content}

@@ -10,11 +10,17 @@ import { BAISA_PER_RIAL } from '@/utils/money';
 
 import { getMonthTotal, listMonthSegments } from './month-segments';
 
-const MAX_BAR_HEIGHT = 112;
+export const PLOT_HEIGHT = 148;
+const TOP_LABEL_HEIGHT = spacing.xl;
 const BAR_GAP = spacing.lg;
 
 // The library positions bars with physical edges, so the data is mirrored instead of the layout.
-const CHART_FRAME_STYLE: ViewStyle = { direction: 'ltr', pointerEvents: 'none' };
+// Its gap follows each bar, and half a gap of padding centres the bars in their columns.
+const CHART_FRAME_STYLE: ViewStyle = {
+  direction: 'ltr',
+  paddingHorizontal: BAR_GAP / 2,
+  pointerEvents: 'none',
+};
 
 interface MonthBarsProps {
   months: PayoutMonth[];
@@ -32,6 +38,7 @@ export function MonthBars({ months, selectedMonth, width }: MonthBarsProps): Rea
       value: amount,
       color: colors[color],
     })),
+    topLabelContainerStyle: styles.topLabel,
     topLabelComponent: () => (
       <Text
         variant="footnote"
@@ -52,11 +59,11 @@ export function MonthBars({ months, selectedMonth, width }: MonthBarsProps): Rea
         stackData={isRtl ? bars.reverse() : bars}
         maxValue={Math.max(...months.map(getMonthTotal), BAISA_PER_RIAL)}
         width={width}
-        height={MAX_BAR_HEIGHT}
-        yAxisExtraHeight={spacing.xl}
+        height={PLOT_HEIGHT - TOP_LABEL_HEIGHT}
+        yAxisExtraHeight={TOP_LABEL_HEIGHT}
         barWidth={columnWidth - BAR_GAP}
         spacing={BAR_GAP}
-        initialSpacing={BAR_GAP / 2}
+        initialSpacing={0}
         endSpacing={0}
         stackBorderTopLeftRadius={radii.input}
         stackBorderTopRightRadius={radii.input}
@@ -70,3 +77,7 @@ export function MonthBars({ months, selectedMonth, width }: MonthBarsProps): Rea
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  topLabel: { justifyContent: 'flex-end', paddingBottom: spacing.xs },
+});

@@ -11,11 +11,8 @@ import { useFormat } from '@/hooks/use-format';
 import type { PayoutMonth } from '@/store/api';
 import { playSelectionHaptic } from '@/utils/haptics';
 
-import { MonthBars } from './month-bars';
+import { MonthBars, PLOT_HEIGHT } from './month-bars';
 import { getMonthTotal } from './month-segments';
-
-/** The distance from the top of `MonthBars` to the base of its bars. */
-const PLOT_HEIGHT = 146;
 
 export interface MonthChoiceProps {
   months: PayoutMonth[];

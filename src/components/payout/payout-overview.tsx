@@ -12,14 +12,21 @@ import { spacing } from '@/constants/theme';
 import type { PayoutSummary } from '@/store/api';
 
 import { BankAccountCard } from './bank-account-card';
+import { getMonthTotal } from './month-segments';
 import { MonthlyCard } from './monthly-card';
 
+interface PayoutOverviewProps {
+  summary: PayoutSummary;
+  hasPayouts: boolean;
+}
+
 /** Everything above the list of payouts. */
-export function PayoutOverview({ summary }: { summary: PayoutSummary }): ReactElement {
+export function PayoutOverview({ summary, hasPayouts }: PayoutOverviewProps): ReactElement {
   const { t } = useTranslation('payout');
+  const hasChartData = summary.months.some((month) => getMonthTotal(month) > 0);
   return (
     <Column gap="md">
-      <MonthlyCard months={summary.months} />
+      {hasChartData && <MonthlyCard months={summary.months} />}
       <BankAccountCard account={summary.bankAccount} />
       <Card gap="sm">
         <AmountRow label={t('balance.upcoming')} amount={summary.upcomingAmount} />
@@ -28,9 +35,11 @@ export function PayoutOverview({ summary }: { summary: PayoutSummary }): ReactEl
         <Divider />
         <IconText icon="info" text={t('balance.schedule')} />
       </Card>
-      <View style={styles.listTitle}>
-        <SectionHeader title={t('history.title')} />
-      </View>
+      {hasPayouts && (
+        <View style={styles.listTitle}>
+          <SectionHeader title={t('listTitle')} />
+        </View>
+      )}
     </Column>
   );
 }

@@ -7,18 +7,18 @@ import { useIsOnline } from '@/hooks/use-is-online';
 
 import { FormError } from './form-error';
 
-interface SubmitBarProps<Values extends FieldValues> {
-  control: Control<Values>;
+interface SubmitBarProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
   label: string;
   onSubmit: () => void;
 }
 
 /** The footer of a form: its submission error, and a button that is disabled offline. */
-export function SubmitBar<Values extends FieldValues>({
+export function SubmitBar<Values extends FieldValues, Output>({
   control,
   label,
   onSubmit,
-}: SubmitBarProps<Values>): ReactElement {
+}: SubmitBarProps<Values, Output>): ReactElement {
   const { isSubmitting } = useFormState({ control });
   const isOnline = useIsOnline();
   return (

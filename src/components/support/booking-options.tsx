@@ -47,7 +47,7 @@ export function BookingOptions({ bookingId, onChange }: BookingChoiceProps): Rea
         <>
           <OptionList<string | null>
             label={t('form.chooseBooking')}
-            options={[{ value: null, label: t('form.noBooking') }, ...bookingOptions]}
+            options={[{ value: null, label: t('form.noBooking'), icon: 'chat' }, ...bookingOptions]}
             value={bookingId}
             onChange={onChange}
           />

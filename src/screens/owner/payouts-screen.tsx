@@ -1,22 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptySection } from '@/components/owner/empty-section';
 import { PayoutItem, PayoutSeparator } from '@/components/payout/payout-item';
 import { PayoutOverview } from '@/components/payout/payout-overview';
 import { OfflineBanner } from '@/components/state/offline-banner';
 import { PagedListView } from '@/components/state/paged-list-view';
+import { EmptyState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { RowSkeletons } from '@/components/ui/row-skeletons';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
 import { usePayouts } from '@/hooks/use-payouts';
+import type { RootScreenProps } from '@/navigation/types';
 
 const SKELETON_HEIGHTS = { chart: 300, bankAccount: 68 };
 
-export function PayoutsScreen(): ReactElement {
+export function PayoutsScreen({ navigation }: RootScreenProps<'Payouts'>): ReactElement {
   const { t } = useTranslation('payout');
   const { list, summary } = usePayouts();
+  const hasPayouts = Boolean(list.currentData?.length);
 
   return (
     <Screen header={<Header title={t('title')} />} isScrollable={false}>
@@ -32,9 +34,17 @@ export function PayoutsScreen(): ReactElement {
         }
         renderItem={({ item }) => <PayoutItem payout={item} />}
         ItemSeparatorComponent={PayoutSeparator}
-        ListHeaderComponent={summary && <PayoutOverview summary={summary} />}
+        ListHeaderComponent={
+          summary && <PayoutOverview summary={summary} hasPayouts={hasPayouts} />
+        }
         ListEmptyComponent={
-          <EmptySection icon="walletFilled" tone="green" message={t('history.empty')} />
+          <EmptyState
+            icon="wallet"
+            title={t('empty.title')}
+            hint={t('empty.hint')}
+            actionLabel={t('empty.action')}
+            onAction={() => navigation.navigate('OwnerBookings')}
+          />
         }
       />
     </Screen>
