@@ -21,7 +21,12 @@ export function useCreateBooking(): BookingCreator {
   const [sendBooking, { error, isLoading }] = useCreateBookingMutation();
 
   async function createBooking(bookingInput: BookingInput, payerCount?: number): Promise<void> {
-    const { id: bookingId, status } = await sendBooking({ bookingInput }).unwrap();
+    const result = await sendBooking({ bookingInput });
+    if (result.error) {
+      playErrorHaptic();
+      throw result.error;
+    }
+    const { id: bookingId, status } = result.data;
     if (status !== 'requested') {
       navigation.navigate('Payment', { bookingId, payerCount });
       return;

@@ -21,8 +21,10 @@ export function useStayQuote(property: Property, stay: StaySelection): StayQuote
   const { currentData, error, isFetching, refetch } = useGetQuoteQuery(
     property.status === 'published' && hasDates(stay) ? { id: property.id, ...stay } : skipToken,
   );
-  // The cache keeps the last quote after a failed refetch, but its dates may be taken by now.
-  return error
-    ? { error: toApiError(error), isFetching, refetch }
-    : { quote: currentData, isFetching, refetch };
+  const apiError = error && toApiError(error);
+  // The last quote outlives a connection failure, because the server checks its total on booking.
+  const isRefused = apiError?.status !== undefined && apiError.status < 500;
+  return currentData && !isRefused
+    ? { quote: currentData, isFetching, refetch }
+    : { error: apiError, isFetching, refetch };
 }

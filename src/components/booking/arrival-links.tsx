@@ -22,7 +22,7 @@ export function ArrivalLinks({ booking, role }: BookingViewProps): ReactElement 
     <ListGroup>
       {role === 'guest' && (
         <ListRow
-          icon="directions"
+          icon="pinFilled"
           title={t('property:location.directions')}
           onPress={openDirections}
         />

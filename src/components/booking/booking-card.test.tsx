@@ -33,6 +33,7 @@ test('the countdown advances without re-rendering the card', async () => {
 });
 
 test.each([
+  { now: '2027-04-01T05:59:00Z', expectedText: '15:00' },
   { now: '2027-04-01T06:10:00Z', expectedText: '5:00' },
   { now: '2027-04-01T06:20:00Z', expectedText: '0:00' },
 ])(
@@ -42,8 +43,9 @@ test.each([
     const { store } = renderHold();
 
     await act(() => store.dispatch(api.endpoints.getServerTime.initiate()));
+    await act(() => jest.advanceTimersByTimeAsync(0));
 
-    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   },
 );
 

@@ -44,7 +44,7 @@ export function BookingForm({ property, initialGuestCount }: BookingFormProps): 
   const { quote } = stayQuote;
   const form = useBookingForm(property.capacity, initialGuestCount);
   const { control } = form;
-  const { dirtyFields, isSubmitting, isSubmitSuccessful } = form.formState;
+  const { dirtyFields, errors, isSubmitting, isSubmitSuccessful } = form.formState;
   const hasUnsentNote = Boolean(dirtyFields.note) && !isSubmitting && !isSubmitSuccessful;
   const guestCount = parseInteger(useWatch({ control, name: 'guests' })) ?? 1;
   const [chosenPayerCount, setChosenPayerCount] = useState<number>();
@@ -74,7 +74,7 @@ export function BookingForm({ property, initialGuestCount }: BookingFormProps): 
         <Rating average={property.ratingAvg} count={property.ratingCount} />
       </PropertyHeading>
       <StayTypeSwitch {...pickerProps} />
-      <QuoteError {...pickerProps} stayQuote={stayQuote} />
+      <QuoteError {...pickerProps} stayQuote={stayQuote} isRefusalShown={Boolean(errors.root)} />
       <Card gap="md">
         <StayDatesField {...pickerProps} quote={quote} />
         <Divider />

@@ -47,8 +47,7 @@ export function BookingSubmitBar({
 
   return (
     <ActionBar isVertical>
-      {/* Without a quote, the page already shows the reason. */}
-      {quote && <FormError control={form.control} />}
+      <FormError control={form.control} />
       <Button
         label={t(hasTimedOut ? 'common:actions.retry' : `form.submit.${property.bookingMode}`)}
         icon={property.bookingMode === 'instant' ? 'lock' : 'send'}

@@ -21,7 +21,9 @@ interface HoldTimerProps {
 }
 
 function HoldTimer({ label, startedAt, expiresAt }: HoldTimerProps): ReactElement {
-  const remainingMs = useRemainingMs(expiresAt, SECOND_MS);
+  const holdMs = Date.parse(expiresAt) - Date.parse(startedAt);
+  // The estimate of the server's clock can lag, which would show more than the whole hold.
+  const remainingMs = Math.min(useRemainingMs(expiresAt, SECOND_MS), holdMs);
   return (
     <Column gap="sm" style={styles.panel}>
       <Row accessible role="timer" gap="sm">
@@ -34,7 +36,7 @@ function HoldTimer({ label, startedAt, expiresAt }: HoldTimerProps): ReactElemen
         </Text>
       </Row>
       <ProgressBar
-        progress={remainingMs / (Date.parse(expiresAt) - Date.parse(startedAt))}
+        progress={remainingMs / holdMs}
         label={label}
         color="warning"
         trackColor="warningBorder"

@@ -50,6 +50,8 @@ function AlternativeDates({
 
 interface QuoteErrorProps extends StayPickerProps {
   stayQuote: StayQuote;
+  /** Omits the message about taken dates, which the screen shows elsewhere. */
+  isRefusalShown?: boolean;
 }
 
 /** Says why the stay has no price. For taken dates, it offers the nearest free ones and an alert. */
@@ -58,6 +60,7 @@ export function QuoteError({
   stay,
   onStayChange,
   stayQuote: { error, refetch },
+  isRefusalShown = false,
 }: QuoteErrorProps): ReactElement | null {
   const { t } = useTranslation();
 
@@ -68,7 +71,7 @@ export function QuoteError({
   if (error.code === 'dates_unavailable') {
     return (
       <Column gap="lg">
-        <Notice tone="danger" icon="calendar" message={error.message} />
+        {!isRefusalShown && <Notice tone="danger" icon="calendar" message={error.message} />}
         <AlternativeDates
           propertyId={property.id}
           stay={stay}

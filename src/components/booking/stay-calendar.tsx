@@ -12,10 +12,9 @@ import { useFormat } from '@/hooks/use-format';
 import type { StayPickerProps } from '@/hooks/use-route-stay';
 import { useToday } from '@/hooks/use-server-time';
 import { type DatePrice, useGetAvailabilityQuery } from '@/store/api';
-import { addDaysToDate } from '@/utils/dates';
+import { addDaysToDate, MAX_DAYS_AHEAD } from '@/utils/dates';
 import { createEmptyStay, hasDates, type StaySelection } from '@/utils/stay';
 
-const MAX_DAYS_AHEAD = 365;
 const CALENDAR_HEIGHT = 340;
 const NIGHTLY_STAY_TYPES = ['overnight', 'day_use'] as const;
 

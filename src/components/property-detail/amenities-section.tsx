@@ -65,6 +65,6 @@ export function AmenitiesSection({ amenities }: { amenities: Amenity[] }): React
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: spacing.lg, marginHorizontal: -spacing.md },
-  cell: { width: `${100 / COLUMN_COUNT}%`, paddingHorizontal: spacing.xxs },
+  grid: { marginHorizontal: -spacing.md, marginBottom: -spacing.lg },
+  cell: { width: `${100 / COLUMN_COUNT}%`, paddingHorizontal: spacing.xxs, paddingBottom: spacing.lg },
 });

@@ -49,7 +49,7 @@ export const LocationSection = memo(function LocationSection({
       <IconText icon="pin" text={isolateText(property.address || formatLocation(property))} />
       <Button
         label={t('location.directions')}
-        icon="directions"
+        icon="map"
         variant="secondary"
         size="small"
         onPress={openDirections}

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/state/query-screen';
 import { EmptyState } from '@/components/ui/empty-state';
-import { type Property, useGetPropertyQuery } from '@/store/api';
+import { Header } from '@/components/ui/header';
+import { Screen } from '@/components/ui/screen';
+import { type Property, toApiError, useGetPropertyQuery } from '@/store/api';
 
 interface PropertyLoaderProps {
   propertyId: string;
@@ -28,5 +30,9 @@ export function PropertyLoader({ propertyId, ...screenProps }: PropertyLoaderPro
       onAction={() => navigation.navigate('Tabs', { screen: 'Search' }, { pop: true })}
     />
   );
+  // The id of a truncated share link is refused as invalid input, not as unknown.
+  if (toApiError(query.error).fields?.some(({ field }) => field === 'id')) {
+    return <Screen header={<Header />}>{notFound}</Screen>;
+  }
   return <QueryScreen query={query} notFound={notFound} {...screenProps} />;
 }

@@ -42,7 +42,7 @@ function BookingDetail({
   route,
 }: ScreenProps & { booking: Booking }): ReactElement {
   const { t } = useTranslation(['booking', 'review', 'vocabulary']);
-  const role = useCurrentUser()?.id === booking.guestId ? 'guest' : 'owner';
+  const role = useCurrentUser()?.id === booking.owner.id ? 'owner' : 'guest';
   const { payerCount = getDefaultPayerCount(booking.guests) } = route.params;
   const { allowedActions, approvalHoldMinutes, refund, review } = booking;
   const isIncomingRequest = role === 'owner' && booking.status === 'requested';

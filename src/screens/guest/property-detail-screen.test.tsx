@@ -26,8 +26,11 @@ async function renderDetail(options: Parameters<typeof renderScreen>[1] = {}) {
   return context;
 }
 
-test('an unknown listing is unavailable', async () => {
-  apiMock.onGet(PROPERTY_PATH).reply(404, { code: 'listing_unavailable', message: 'Gone' });
+test.each([
+  { description: 'an unknown id', status: 404, fields: undefined },
+  { description: 'a malformed id', status: 422, fields: [{ field: 'id' }] },
+])('$description shows that the listing is unavailable', async ({ status, fields }) => {
+  apiMock.onGet(PROPERTY_PATH).reply(status, { code: 'error', message: 'Refused', fields });
 
   renderScreen(PropertyDetailScreen, { params: { propertyId } });
 
