@@ -5,17 +5,17 @@ import { addDaysToDate } from '@/utils/dates';
 import { test } from '../support/booking-fixtures';
 import { expect } from '../support/fixtures';
 import { setAirplaneMode } from '../support/network';
+import { sendStaffRequest } from '../support/staff';
 import { buildFullListing, createReviews, OVERSIZED_HALL } from './booking-samples';
 import { captureQueryStates, captureScreen } from './capture';
 import { scrollToTop } from './scroll';
 
 test('property detail', async ({ api, app, guest, language, owner, t }) => {
-  const { id: propertyId } = await api.publishProperty(owner, buildFullListing(language));
-  const staff = await api.sendRequest<{ token: string }>('POST', '/dev/staff-token');
-  await api.sendRequest('POST', `/v1/staff/properties/${propertyId}/verify-licence`, {
-    session: staff,
-    body: { licenceNumber: buildFullListing(language).licenceNumber },
-  });
+  const { id: propertyId, licenceNumber } = await api.publishProperty(
+    owner,
+    buildFullListing(language),
+  );
+  await sendStaffRequest(api, `/properties/${propertyId}/verify-licence`, { licenceNumber });
   await createReviews(api, propertyId, language);
   const stay = await api.getWeekendStay();
   await api.createConfirmedBooking(guest, propertyId, {

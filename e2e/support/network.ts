@@ -30,4 +30,6 @@ export async function restoreRequests(app: AppDriver): Promise<void> {
 
 export async function setAirplaneMode(app: AppDriver, isEnabled: boolean): Promise<void> {
   await app.page.context().setOffline(isEnabled);
+  // The headless shell omits this event, and NetInfo listens to no other.
+  await app.page.evaluate("navigator.connection.dispatchEvent(new Event('change'))");
 }

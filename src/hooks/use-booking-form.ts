@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -32,7 +32,7 @@ export function useBookingForm(capacity: number, initialGuestCount?: number): Bo
   });
   const guestCount = Math.min(Number(initialGuestCount) || DEFAULT_GUEST_COUNT, capacity);
   return useForm({
-    resolver: zodResolver(schema),
+    resolver: standardSchemaResolver(schema),
     defaultValues: { guests: String(guestCount), note: '' },
     mode: 'onTouched',
   });

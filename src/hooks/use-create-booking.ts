@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/ui/toast';
 import { type BookingInput, toApiError, useCreateBookingMutation } from '@/store/api';
-import { playSuccessHaptic } from '@/utils/haptics';
+import { playErrorHaptic, playSuccessHaptic } from '@/utils/haptics';
 
 import { useEnablePush } from './use-enable-push';
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/card';
 import { PersonRow } from '@/components/ui/person-row';
 import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import { UserText } from '@/components/ui/user-text';
 import type { BookingViewProps } from '@/hooks/use-booking';
 import { useStayLength } from '@/hooks/use-stay-length';
@@ -30,6 +31,11 @@ export function BookingCounterpart({ booking, role }: BookingViewProps): ReactEl
       </PersonRow>
       {booking.note !== '' && (
         <Card variant="surface">
+          {role === 'guest' && (
+            <Text variant="footnote" color="secondary">
+              {t('detail.ownNote')}
+            </Text>
+          )}
           <UserText variant="label">{booking.note}</UserText>
         </Card>
       )}

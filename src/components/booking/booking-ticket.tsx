@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { Card } from '@/components/ui/card';
@@ -14,8 +14,10 @@ import type { Booking } from '@/store/api';
 import { joinDetails } from '@/utils/text';
 
 import { BookingReference } from './booking-reference';
+import { PropertyHeading } from './property-heading';
 import { StayTimes } from './stay-times';
 
+const MIN_WINDOW_HEIGHT_FOR_PHOTO = 800;
 const NOTCH_SIZE = 20;
 const PHOTO_ASPECT_RATIO = 2;
 
@@ -34,6 +36,31 @@ function Perforation(): ReactElement {
   );
 }
 
+/** On a short phone the photo is small, so that the reference is visible without scrolling. */
+function TicketHeading({ booking }: { booking: Booking }): ReactElement {
+  const { t } = useTranslation('vocabulary');
+  const { formatLocation, formatName } = useFormat();
+  const { height } = useWindowDimensions();
+  const { property } = booking;
+
+  if (height < MIN_WINDOW_HEIGHT_FOR_PHOTO) {
+    return <PropertyHeading property={property} />;
+  }
+  return (
+    <Column>
+      <Photo
+        uri={property.coverPhoto?.url}
+        blurhash={property.coverPhoto?.blurhash}
+        style={styles.photo}
+      />
+      <Text variant="heading">{formatName(property)}</Text>
+      <Text variant="caption" color="secondary">
+        {joinDetails(formatLocation(property), t('count.guests', { count: booking.guests }))}
+      </Text>
+    </Column>
+  );
+}
+
 interface BookingTicketProps {
   booking: Booking;
   /** Shown below the amount paid. */
@@ -41,24 +68,12 @@ interface BookingTicketProps {
 }
 
 export function BookingTicket({ booking, children }: BookingTicketProps): ReactElement {
-  const { t } = useTranslation(['booking', 'vocabulary']);
-  const { formatLocation, formatMoney, formatName } = useFormat();
-  const { property } = booking;
-  const guests = t('vocabulary:count.guests', { count: booking.guests });
+  const { t } = useTranslation('booking');
+  const { formatMoney } = useFormat();
   return (
     <Card padding="none" gap="sm">
-      <Photo
-        uri={property.coverPhoto?.url}
-        blurhash={property.coverPhoto?.blurhash}
-        style={styles.photo}
-      />
-      <Column gap="md" style={styles.section}>
-        <Column>
-          <Text variant="heading">{formatName(property)}</Text>
-          <Text variant="caption" color="secondary">
-            {joinDetails(formatLocation(property), guests)}
-          </Text>
-        </Column>
+      <Column gap="md" style={[styles.section, styles.firstSection]}>
+        <TicketHeading booking={booking} />
         <StayTimes booking={booking} />
       </Column>
       <Perforation />
@@ -76,11 +91,12 @@ export function BookingTicket({ booking, children }: BookingTicketProps): ReactE
 const styles = StyleSheet.create({
   photo: {
     aspectRatio: PHOTO_ASPECT_RATIO,
-    margin: spacing.sm,
-    marginBottom: spacing.xxs,
+    margin: -spacing.sm,
+    marginBottom: spacing.sm,
     borderRadius: radii.row,
   },
   section: { paddingHorizontal: spacing.lg },
+  firstSection: { paddingTop: spacing.lg },
   lastSection: { paddingBottom: spacing.md },
   perforation: { marginHorizontal: -sizes.hairline, overflow: 'hidden' },
   notch: {

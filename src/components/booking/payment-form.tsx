@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
 import { Header } from '@/components/ui/header';
+import { LinkButton } from '@/components/ui/link-button';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -36,6 +38,7 @@ function RefusalNotice({ payment }: { payment: Payment }): ReactElement {
 export function PaymentForm({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation(['booking', 'vocabulary']);
   const { formatMoney } = useFormat();
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { openPaymentPage, isPageOpen, error } = usePayment(booking.id);
   const { payment } = booking;
@@ -83,6 +86,13 @@ export function PaymentForm({ booking }: { booking: Booking }): ReactElement {
       </Card>
       <PriceBreakdown quote={booking} />
       <Notice tone="success" icon="shieldFilled" message={t('payment.secure')} />
+      <LinkButton
+        label={t('payment.help')}
+        icon="support"
+        onPress={() =>
+          navigation.navigate('NewTicket', { category: 'payment_technical', bookingId: booking.id })
+        }
+      />
     </Screen>
   );
 }

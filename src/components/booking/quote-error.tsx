@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@/components/ui/chip';
+import { ListGroup, ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Column } from '@/components/ui/stack';
 import { useFormat } from '@/hooks/use-format';
 import type { StayPickerProps } from '@/hooks/use-route-stay';
 import type { StayQuote } from '@/hooks/use-stay-quote';
@@ -31,20 +30,17 @@ function AlternativeDates({
     return null;
   }
   return (
-    <Column gap="sm">
-      <Text role="heading" variant="label" weight="semibold">
-        {t('takenDates.alternatives')}
-      </Text>
-      <Row gap="sm" isWrapping>
-        {currentData.items.map((dates) => (
-          <Chip
-            key={dates.startDate}
-            label={formatDateRange(dates.startDate, dates.endDate)}
-            onPress={() => onSelect(dates)}
-          />
-        ))}
-      </Row>
-    </Column>
+    <ListGroup title={t('takenDates.alternatives')}>
+      {currentData.items.map((dates) => (
+        <ListRow
+          key={dates.startDate}
+          icon="calendarFilled"
+          tone="green"
+          title={formatDateRange(dates.startDate, dates.endDate)}
+          onPress={() => onSelect(dates)}
+        />
+      ))}
+    </ListGroup>
   );
 }
 

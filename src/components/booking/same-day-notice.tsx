@@ -7,19 +7,21 @@ import { useServerNow } from '@/hooks/use-server-time';
 import type { Quote } from '@/store/api';
 import { getMuscatDate } from '@/utils/dates';
 
+const HOUR_MS = 3_600_000;
+
 /** Spells out a check-in that is today, because just after midnight "tonight" is ambiguous. */
 export function SameDayNotice({ quote }: { quote: Quote }): ReactElement | null {
   const { t } = useTranslation('booking');
-  const { formatDuration, formatInstant, formatInstantTime } = useFormat();
+  const { formatInstant, formatInstantTime } = useFormat();
   const now = useServerNow();
   if (getMuscatDate(quote.checkInAt) !== getMuscatDate(now)) {
     return null;
   }
   const time = formatInstantTime(quote.checkInAt);
-  const remainingMs = Date.parse(quote.checkInAt) - now;
+  const remainingHours = Math.floor((Date.parse(quote.checkInAt) - now) / HOUR_MS);
   const message =
-    remainingMs > 0
-      ? t('form.sameDay', { time, duration: formatDuration(remainingMs) })
-      : t('form.sameDayStarted', { time, checkOut: formatInstant(quote.checkOutAt) });
+    remainingHours > 0
+      ? t('form.sameDay', { time, count: remainingHours })
+      : t('form.sameDayImminent', { time, checkOut: formatInstant(quote.checkOutAt) });
   return <Notice tone="warning" icon="clock" message={message} />;
 }

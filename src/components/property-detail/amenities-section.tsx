@@ -66,5 +66,9 @@ export function AmenitiesSection({ amenities }: { amenities: Amenity[] }): React
 
 const styles = StyleSheet.create({
   grid: { marginHorizontal: -spacing.md, marginBottom: -spacing.lg },
-  cell: { width: `${100 / COLUMN_COUNT}%`, paddingHorizontal: spacing.xxs, paddingBottom: spacing.lg },
+  cell: {
+    width: `${100 / COLUMN_COUNT}%`,
+    paddingHorizontal: spacing.xxs,
+    paddingBottom: spacing.lg,
+  },
 });

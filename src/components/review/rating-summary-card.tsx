@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useGetRatingSummaryQuery } from '@/store/api';
 
-const CARD_HEIGHT = 124;
+export const SUMMARY_CARD_HEIGHT = 124;
 
 /** Renders nothing if the summary fails to load: the list of reviews below it offers the retry. */
 export function RatingSummaryCard({ propertyId }: { propertyId: string }): ReactElement | null {
@@ -21,7 +21,7 @@ export function RatingSummaryCard({ propertyId }: { propertyId: string }): React
   if (!summary) {
     return isError ? null : (
       <SkeletonGroup>
-        <Skeleton height={CARD_HEIGHT} />
+        <Skeleton height={SUMMARY_CARD_HEIGHT} />
       </SkeletonGroup>
     );
   }

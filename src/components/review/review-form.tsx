@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
@@ -7,10 +7,8 @@ import { z } from 'zod';
 
 import { PropertyHeading } from '@/components/booking/property-heading';
 import { DiscardGuard } from '@/components/state/discard-guard';
-import { FormError } from '@/components/state/form-error';
 import { OfflineBanner } from '@/components/state/offline-banner';
-import { ActionBar } from '@/components/ui/action-bar';
-import { Button } from '@/components/ui/button';
+import { SubmitBar } from '@/components/state/submit-bar';
 import { Card } from '@/components/ui/card';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Header } from '@/components/ui/header';
@@ -20,7 +18,6 @@ import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useFormat } from '@/hooks/use-format';
-import { useIsOnline } from '@/hooks/use-is-online';
 import { type Booking, useCreateReviewMutation } from '@/store/api';
 import { getMuscatDate } from '@/utils/dates';
 import { playSuccessHaptic } from '@/utils/haptics';
@@ -40,7 +37,6 @@ export function ReviewForm({ booking, deadline }: ReviewFormProps): ReactElement
   const { t } = useTranslation('review');
   const { formatShortDate, formatShortDateRange } = useFormat();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const [createReview] = useCreateReviewMutation();
   const schema = z.object({
     stars: z.number().min(1, t('form.starsRequired')),
@@ -50,7 +46,10 @@ export function ReviewForm({ booking, deadline }: ReviewFormProps): ReactElement
       .refine((text) => countCharacters(text) >= TEXT_LENGTH.min, t('form.tooShort', TEXT_LENGTH))
       .refine((text) => countCharacters(text) <= TEXT_LENGTH.max, t('form.tooLong', TEXT_LENGTH)),
   });
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { stars: 0, text: '' } });
+  const form = useForm({
+    resolver: standardSchemaResolver(schema),
+    defaultValues: { stars: 0, text: '' },
+  });
   const { isSubmitting } = form.formState;
   const length = countCharacters(useWatch({ control: form.control, name: 'text' }).trim());
 
@@ -64,17 +63,7 @@ export function ReviewForm({ booking, deadline }: ReviewFormProps): ReactElement
   return (
     <Screen
       header={<Header title={t('form.title')} />}
-      footer={
-        <ActionBar isVertical>
-          <FormError control={form.control} />
-          <Button
-            label={t('form.submit')}
-            isBusy={isSubmitting}
-            disabled={!isOnline}
-            onPress={submitReview}
-          />
-        </ActionBar>
-      }
+      footer={<SubmitBar control={form.control} label={t('form.submit')} onSubmit={submitReview} />}
     >
       <OfflineBanner message={t('form.offline')} />
       <Card padding="md">

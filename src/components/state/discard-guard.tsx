@@ -11,7 +11,7 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 
 /** Asks before the back button or a back swipe discards what the user has typed on this screen. */
 export function DiscardGuard({ hasUnsavedInput }: { hasUnsavedInput: boolean }): ReactElement {
-  const { t } = useTranslation('booking');
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   usePreventRemove(useIsFocused() && hasUnsavedInput, ({ data }) => setBlockedAction(data.action));
