@@ -46,8 +46,8 @@ export function MissingBankAccount({ owedAmount }: { owedAmount: number }): Reac
   return (
     <EmptyState
       icon="wallet"
-      title={t('deletion.bankTitle', { amount: formatMoney(owedAmount) })}
-      hint={t('deletion.bankHint')}
+      title={t('deletion.bankTitle')}
+      hint={t('deletion.bankHint', { amount: formatMoney(owedAmount) })}
       actionLabel={t('deletion.addBankAccount')}
       onAction={() => navigation.navigate('BankAccount')}
     />

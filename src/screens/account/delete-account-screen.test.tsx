@@ -64,7 +64,7 @@ test('shows a blocking booking that was confirmed after the screen opened', asyn
 
 test('asks for a bank account while money is owed', async () => {
   renderDeletion({ owedAmount: 100_000, isBankAccountRequired: true });
-  await screen.findByText(/OMR\s100.000 is waiting/);
+  await screen.findByText(/OMR 100.000 is waiting/);
 
   await userEvent.press(screen.getByRole('button', { name: 'Add a bank account' }));
 
