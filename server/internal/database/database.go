@@ -24,6 +24,8 @@ func Open(url string, poolSize int, clock clockwork.Clock) (*gorm.DB, error) {
 	}
 	// Compiling a query takes longer than any of these queries runs.
 	connection.RuntimeParams["jit"] = "off"
+	// Each combination of search filters is a statement whose plan takes about 300 kB in PostgreSQL.
+	connection.StatementCacheCapacity = 128
 	pool := stdlib.OpenDB(*connection, stdlib.OptionAfterConnect(registerTypes))
 	// With fewer idle than open connections, the pool reconnects constantly under load.
 	pool.SetMaxOpenConns(poolSize)

@@ -82,6 +82,12 @@ func ListPropertyWords(property model.Property) []string {
 	return listWords(terms...)
 }
 
+// IsTermWord reports whether word is a word of a type or region.
+func IsTermWord(word string) bool {
+	_, isFound := slices.BinarySearch(termWords, word)
+	return isFound
+}
+
 // IsTermPrefix reports whether a word of a type or region starts with prefix.
 func IsTermPrefix(prefix string) bool {
 	index, _ := slices.BinarySearch(termWords, prefix)

@@ -5,6 +5,7 @@ import (
 	"slices"
 	"strings"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/lib/pq"
 	"gorm.io/gorm"
 
@@ -29,13 +30,25 @@ func applyText(db, query *gorm.DB, text string) (*gorm.DB, error) {
 	if err != nil {
 		return nil, err
 	}
+	// A common word needs a different plan from a rare one. This mode, which pgx
+	// takes as the first argument, makes PostgreSQL plan for the actual words.
+	query.Statement.Vars = []any{pgx.QueryExecModeCacheDescribe}
+	return query.Where("search_vector @@ ?::tsquery", buildTextQuery(queryWords, similarWords)), nil
+}
+
+// buildTextQuery returns a tsquery. The words have only letters and digits, so they need no quoting.
+func buildTextQuery(queryWords, similarWords []string) string {
 	conditions := make([]string, len(queryWords))
 	for index, queryWord := range queryWords {
-		// The words have only letters and digits, so they need no tsquery quoting.
+		// A type or region before another word is complete, and the index finds a whole word faster than a prefix.
+		if index < len(queryWords)-1 && lexicon.IsTermWord(queryWord) {
+			conditions[index] = queryWord
+			continue
+		}
 		alternatives := append(listCorrections(queryWord, similarWords), queryWord+":*")
 		conditions[index] = "(" + strings.Join(alternatives, " | ") + ")"
 	}
-	return query.Where("search_vector @@ ?::tsquery", strings.Join(conditions, " & ")), nil
+	return strings.Join(conditions, " & ")
 }
 
 // listSimilarWords returns, for each of queryWords, the indexed words that share
