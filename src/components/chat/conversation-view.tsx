@@ -48,7 +48,7 @@ export function ConversationView({ conversation }: { conversation: Conversation 
       <ConversationProperty conversation={conversation} isGuest={isGuest} />
       <OfflineBanner hasGutter message={t('offline')} />
       <MessageList
-        ref={listRef}
+        listRef={listRef}
         conversation={conversation}
         emptyState={<ConversationIntro conversationId={conversation.id} isGuest={isGuest} />}
       />
