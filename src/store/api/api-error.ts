@@ -16,7 +16,7 @@ type ClientErrorCode = 'offline' | 'timeout' | 'unexpected';
 /** A reverse proxy answers with these when it cannot reach the server. */
 const GATEWAY_STATUSES = [502, 503, 504];
 
-function createClientError(code: ClientErrorCode): ApiError {
+export function createClientError(code: ClientErrorCode): ApiError {
   return { code, message: i18n.t(code, { ns: 'errors' }) };
 }
 

@@ -1,7 +1,7 @@
 import { apiMock } from '@test/api-mock';
 import { buildUser } from '@test/builders/user';
 import { createTestStore } from '@test/store';
-import axios from 'axios';
+import axios, { AxiosError } from 'axios';
 
 import { selectIsOnline } from '@/store/connection-slice';
 import { selectIsSignInRequired, signedIn } from '@/store/session-slice';
@@ -55,6 +55,20 @@ test.each([
 
   expect(error?.code).toBe(expectedCode);
   expect(selectIsOnline(store.getState())).toBe(expectedIsOnline);
+});
+
+test('classifies a network error after 15 seconds as a timeout', async () => {
+  const clock = jest.spyOn(Date, 'now');
+  apiMock.onGet('/me').reply(() => {
+    clock.mockReturnValue(Date.now() + 15_000);
+    throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+  });
+  const { store } = createTestStore();
+
+  const { error } = await store.dispatch(getMe.initiate());
+  clock.mockRestore();
+
+  expect(error?.code).toBe('timeout');
 });
 
 describe('a 401', () => {
