@@ -61,7 +61,7 @@ type NotificationTarget struct {
 	StayType       *StayType  `json:"stayType,omitempty"`
 }
 
-// NotificationSettings holds a user's switches for push messages and SMS.
+// NotificationSettings holds a user's switches for push messages.
 type NotificationSettings struct {
 	UserID    uuid.UUID `gorm:"primaryKey"`
 	Bookings  bool

@@ -40,8 +40,7 @@ type Input struct {
 }
 
 // Notify adds a notification to the user's inbox, and enqueues its delivery, in
-// tx. A switch that is off mutes the push message and the SMS, not the inbox.
-// A deleted user receives nothing.
+// tx. A switch that is off mutes only the push message. A deleted user receives nothing.
 func (s *Service) Notify(tx *gorm.DB, input Input) error {
 	user, err := database.FindByID[model.User](tx, input.UserID)
 	if err != nil || user.DeletedAt != nil {
@@ -66,10 +65,10 @@ func (s *Service) Notify(tx *gorm.DB, input Input) error {
 			return err
 		}
 		tasks = append(tasks, pushTasks...)
-		if input.SendSMS {
-			_, body := RenderText(user.Locale, notification)
-			tasks = append(tasks, buildSMSTask(user, body))
-		}
+	}
+	if input.SendSMS {
+		_, body := RenderText(user.Locale, notification)
+		tasks = append(tasks, buildSMSTask(user, body))
 	}
 	return s.Outbox.Enqueue(tx, tasks...)
 }

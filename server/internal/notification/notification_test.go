@@ -91,7 +91,7 @@ func TestEachSwitchControlsOnlyItsOwnKinds(t *testing.T) {
 	}
 }
 
-func TestMutedNotificationReachesOnlyTheInbox(t *testing.T) {
+func TestSwitchMutesOnlyThePushMessage(t *testing.T) {
 	t.Parallel()
 	h := newHarness(t)
 	require.NoError(t, h.SaveSettings(t.Context(), model.NotificationSettings{UserID: h.user.ID}))
@@ -100,7 +100,7 @@ func TestMutedNotificationReachesOnlyTheInbox(t *testing.T) {
 
 	assert.Len(t, h.listInbox(t), 1)
 	assert.Empty(t, h.push.ListMessages())
-	assert.Empty(t, h.sms.ListMessages(h.user.Phone))
+	assert.Len(t, h.sms.ListMessages(h.user.Phone), 1)
 }
 
 func TestInboxHasOneEntryForEachConversation(t *testing.T) {

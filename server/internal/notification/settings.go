@@ -11,7 +11,7 @@ import (
 	"areesh/server/internal/model"
 )
 
-// category is the group of templates that one switch mutes.
+// category is the group of templates whose push messages one switch mutes.
 type category int
 
 const (

@@ -23,7 +23,7 @@ type SMSTask struct {
 // Kind implements outbox.Task.
 func (SMSTask) Kind() string { return "send_sms" }
 
-// EnqueueSMS sends text to user after tx commits, whatever the user's switches.
+// EnqueueSMS sends text to user after tx commits.
 func (s *Service) EnqueueSMS(tx *gorm.DB, user model.User, text string) error {
 	return s.Outbox.Enqueue(tx, buildSMSTask(user, text))
 }
