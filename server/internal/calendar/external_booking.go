@@ -89,8 +89,12 @@ func deleteExternalBooking(tx *gorm.DB, ownerID, bookingID uuid.UUID) (model.Ext
 	if _, err := property.LockOwned(tx, ownerID, booking.PropertyID); err != nil {
 		return booking, err
 	}
-	if err := tx.Delete(&booking).Error; err != nil {
-		return booking, fmt.Errorf("delete external booking %s: %w", bookingID, err)
+	result := tx.Delete(&booking)
+	if result.Error != nil {
+		return booking, fmt.Errorf("delete external booking %s: %w", bookingID, result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return booking, apperror.ErrNotFound.WithDetail("external booking %s was deleted concurrently", bookingID)
 	}
 	return booking, nil
 }

@@ -163,3 +163,19 @@ func TestDeletingAnAccountErasesItsDetailsFromExternalBookings(t *testing.T) {
 	assert.Nil(t, bookings[0].Phone)
 	assert.Equal(t, unrelated, bookings[1])
 }
+
+func TestConcurrentUpdateDoesNotRestoreADeletedExternalBooking(t *testing.T) {
+	t.Parallel()
+	scenario := bookingtest.Start(t)
+	path := getExternalBookingPath(createExternalBooking(scenario, nil))
+
+	responses := apptest.SendInParallel(20, func(index int) *apptest.Response {
+		if index == 0 {
+			return scenario.Owner.Delete(path)
+		}
+		return scenario.Owner.Put(path, newExternalBookingBody(nil))
+	})
+
+	responses[0].RequireStatus(http.StatusNoContent)
+	assert.Empty(t, scenario.ListUnavailableDates())
+}

@@ -33,11 +33,7 @@ func (s *Service) ListMessages(
 
 // CountUnread returns the number of messages that a user has not read, in all conversations.
 func (s *Service) CountUnread(ctx context.Context, userID uuid.UUID) (int, error) {
-	var unreadCount int64
-	if err := selectUnread(s.DB.WithContext(ctx), userID).Count(&unreadCount).Error; err != nil {
-		return 0, fmt.Errorf("count unread messages of user %s: %w", userID, err)
-	}
-	return int(unreadCount), nil
+	return countUnread(s.DB.WithContext(ctx), userID)
 }
 
 // MarkReadUpTo records that a participant has read a message and all older ones.
@@ -62,12 +58,22 @@ func (s *Service) MarkReadUpTo(ctx context.Context, readerID, conversationID, me
 			return nil
 		}
 		receipt = buildReadReceipt(readerID, message)
-		return s.Notifications.MarkConversationRead(tx, readerID, conversationID)
+		return s.markNotificationRead(tx, readerID, conversationID)
 	})
 	if err == nil && receipt != nil {
 		s.publishEvent(ctx, *receipt)
 	}
 	return err
+}
+
+// markNotificationRead does nothing while a message is unread, because the
+// notification of a conversation reports its newest message.
+func (s *Service) markNotificationRead(tx *gorm.DB, readerID, conversationID uuid.UUID) error {
+	unreadCount, err := countUnread(tx.Where("conversation_id = ?", conversationID), readerID)
+	if err != nil || unreadCount > 0 {
+		return err
+	}
+	return s.Notifications.MarkConversationRead(tx, readerID, conversationID)
 }
 
 func buildReadReceipt(readerID uuid.UUID, message model.Message) *event.Event {
@@ -80,6 +86,14 @@ func buildReadReceipt(readerID uuid.UUID, message model.Message) *event.Event {
 			MessageCreatedAt: message.CreatedAt,
 		},
 	}
+}
+
+func countUnread(db *gorm.DB, recipientID uuid.UUID) (int, error) {
+	var unreadCount int64
+	if err := selectUnread(db, recipientID).Count(&unreadCount).Error; err != nil {
+		return 0, fmt.Errorf("count unread messages of user %s: %w", recipientID, err)
+	}
+	return int(unreadCount), nil
 }
 
 func selectUnread(db *gorm.DB, recipientID uuid.UUID) *gorm.DB {

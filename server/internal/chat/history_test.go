@@ -24,6 +24,13 @@ func getSummary(t *testing.T, app *apptest.ChatApp, viewer *apptest.Client) chat
 	return summary
 }
 
+func countUnreadNotifications(t *testing.T, app *apptest.ChatApp, client *apptest.Client) int {
+	t.Helper()
+	unreadCount, err := app.Notifications.CountUnread(t.Context(), client.User.ID)
+	require.NoError(t, err)
+	return unreadCount
+}
+
 func TestReadingAMessageLeavesNewerOnesUnread(t *testing.T) {
 	t.Parallel()
 	app := apptest.StartWithConversation(t)
@@ -71,7 +78,16 @@ func TestReadingAConversationMarksItsNotificationRead(t *testing.T) {
 
 	require.NoError(t, markReadUpTo(t, app, app.Owner, app.SendMessage(app.Guest, "Hello")))
 
-	unreadCount, err := app.Notifications.CountUnread(t.Context(), app.Owner.User.ID)
-	require.NoError(t, err)
-	assert.Zero(t, unreadCount)
+	assert.Zero(t, countUnreadNotifications(t, app, app.Owner))
+}
+
+func TestNotificationStaysUnreadWhileANewerMessageIsUnread(t *testing.T) {
+	t.Parallel()
+	app := apptest.StartWithConversation(t)
+	first := app.SendMessage(app.Guest, "first")
+	app.SendMessage(app.Guest, "second")
+
+	require.NoError(t, markReadUpTo(t, app, app.Owner, first))
+
+	assert.Equal(t, 1, countUnreadNotifications(t, app, app.Owner))
 }

@@ -51,7 +51,7 @@ func (s *Service) RequestRefund(tx *gorm.DB, payment model.Payment, amount int64
 func (s *Service) SendRefund(ctx context.Context, task RefundTask, _ outbox.Attempt) error {
 	db := s.DB.WithContext(ctx)
 	refund, err := database.FindByID[model.Refund](db, task.RefundID)
-	if err != nil {
+	if err != nil || refund.CompletedAt != nil {
 		return err
 	}
 	processorErr := s.Processor.RefundPayment(ctx, refund.PaymentID, refund.ID, refund.Amount)

@@ -12,6 +12,7 @@ import (
 	"areesh/server/internal/app"
 	"areesh/server/internal/database"
 	"areesh/server/internal/model"
+	"areesh/server/internal/outbox"
 	"areesh/server/internal/payment"
 	"areesh/server/test/apptest"
 	"areesh/server/test/bookingtest"
@@ -87,6 +88,20 @@ func TestGuestIsToldOnceWhenTheRefundIsAccepted(t *testing.T) {
 	scenario.RunJobs()
 
 	assert.Equal(t, []string{"booking_confirmed", "booking_cancelled", "refund_issued"}, scenario.ListNotificationTemplates(scenario.Guest))
+}
+
+func TestRepeatedTaskOfACompletedRefundDoesNotCallTheProcessor(t *testing.T) {
+	t.Parallel()
+	scenario := bookingtest.Start(t)
+	cancelUnderFault(scenario, fake.NoFault)
+	scenario.RunJobs()
+	refund, err := database.FindOne[model.Refund](scenario.DB)
+	require.NoError(t, err)
+	scenario.Processor.SetFault(fake.FaultOutage)
+
+	err = scenario.Payments.SendRefund(t.Context(), payment.RefundTask{RefundID: refund.ID}, outbox.Attempt{})
+
+	assert.NoError(t, err)
 }
 
 func TestSupportIsMailedOnceAboutARefundThatKeepsFailing(t *testing.T) {
