@@ -12,6 +12,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"areesh/server/api"
+	"areesh/server/dev/socketclient"
 	"areesh/server/internal/apperror"
 	"areesh/server/internal/event"
 	"areesh/server/internal/model"
@@ -146,7 +147,7 @@ func TestHandshakeAfterShutdownIsRefused(t *testing.T) {
 	eventtest.Receive(t, h.subscribed)
 	h.stopServer()
 
-	request := httptest.NewRequestWithContext(t.Context(), http.MethodGet, h.url+sockettest.Path, nil)
+	request := httptest.NewRequestWithContext(t.Context(), http.MethodGet, h.url+socketclient.Path, nil)
 
 	assert.ErrorIs(t, h.ServeSocket(httptest.NewRecorder(), request, h.session), apperror.ErrUnavailable)
 }

@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"areesh/server/dev/socketclient"
 	"areesh/server/internal/event"
 	"areesh/server/test/apptest"
 	"areesh/server/test/sockettest"
@@ -26,7 +27,7 @@ func TestHandshakeWithoutAValidTokenGets401(t *testing.T) {
 	signedOut.Post("/auth/logout", nil).RequireStatus(http.StatusNoContent)
 
 	for _, subprotocols := range []string{"", "bearer", "bearer, invalid", "bearer, " + signedOut.Token} {
-		response := sendHandshake(app.NewClient(), app.URL+sockettest.Path, subprotocols)
+		response := sendHandshake(app.NewClient(), app.URL+socketclient.Path, subprotocols)
 
 		response.RequireError(http.StatusUnauthorized, "unauthenticated")
 	}
