@@ -9,6 +9,7 @@ import {
 } from './support/discovery';
 import { expect, test } from './support/fixtures';
 import { stallRequests } from './support/network';
+import { waitUntilStored } from './support/storage';
 
 test.use({ serverMode: 'empty' });
 
@@ -108,9 +109,7 @@ test('a filtered search shows its one match on the map', async ({ api, app }) =>
 test('a warm start paints Home before any response', async ({ api, app }) => {
   await publishProperties(api, [nizwaFarm]);
   await app.launch();
-  await app.page.waitForFunction(() =>
-    localStorage.getItem('persist:api')?.includes('Al Falaj Farm'),
-  );
+  await waitUntilStored(app, 'api', 'Al Falaj Farm');
   await stallRequests(app, /./);
 
   await app.restart();

@@ -79,6 +79,10 @@ export function ResultMap({ criteria, resultCamera }: ResultMapProps): ReactElem
     // No zoom level separates pins at one position, so each tap selects the next of them.
     const selectedIndex = cluster.pins.findIndex((pin) => pin.id === selectedId);
     setSelectedId(cluster.pins[(selectedIndex + 1) % cluster.pins.length]?.id);
+    // The sheet would cover a pin in the lower half of the map.
+    if (viewport && cluster.position.lat < viewport.center.lat) {
+      mapRef.current?.moveCamera({ center: cluster.position, zoom: viewport.zoom });
+    }
   }
 
   const markers = clusters.map((cluster) => {

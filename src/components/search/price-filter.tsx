@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@/components/ui/chip';
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { FullBleed } from '@/components/ui/full-bleed';
 import { Column, Row } from '@/components/ui/stack';
 import { TextField } from '@/components/ui/text-field';
 import { useFormat } from '@/hooks/use-format';
@@ -47,20 +48,22 @@ export function PriceFilter({ text, onChange }: PriceFilterProps): ReactElement 
           );
         })}
       </Row>
-      <Row gap="sm" isWrapping>
-        {SUGGESTED_MAX_PRICES.map((price) => {
-          const isSelected = range.maxPrice.baisa === price;
-          const maxPrice = formatPriceLimit(isSelected ? undefined : price);
-          return (
-            <Chip
-              key={price}
-              label={t('filters.priceUpTo', { price: formatPrice(price) })}
-              isSelected={isSelected}
-              onPress={() => onChange({ ...text, maxPrice })}
-            />
-          );
-        })}
-      </Row>
+      <FullBleed>
+        <ChipRow>
+          {SUGGESTED_MAX_PRICES.map((price) => {
+            const isSelected = range.maxPrice.baisa === price;
+            const maxPrice = formatPriceLimit(isSelected ? undefined : price);
+            return (
+              <Chip
+                key={price}
+                label={t('filters.priceUpTo', { price: formatPrice(price) })}
+                isSelected={isSelected}
+                onPress={() => onChange({ ...text, maxPrice })}
+              />
+            );
+          })}
+        </ChipRow>
+      </FullBleed>
     </Column>
   );
 }

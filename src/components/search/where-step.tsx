@@ -56,7 +56,11 @@ export function WhereStep({ criteria, onChange, onNext, onSubmit }: WhereStepPro
         icon="pinFilled"
         tone={getAccentTone(index + 1)}
         title={wilayat ? formatWilayat(wilayat) : governorateName}
-        subtitle={wilayat ? governorateName : joinDetails(...exampleNames)}
+        subtitle={
+          wilayat
+            ? t('sheet.where.wilayatIn', { governorate: governorateName })
+            : joinDetails(...exampleNames)
+        }
         end={criteria.governorate === governorate && criteria.wilayat === wilayat && selectedIcon}
         hasChevron={false}
         onPress={() => selectLocation({ governorate, wilayat })}
