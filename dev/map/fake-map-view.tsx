@@ -1,10 +1,11 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { colors, fonts, spacing } from '@/constants/theme';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
-import { MAP_ZOOM_RANGE, type MapViewProps } from '@/services/map';
+import type { MapViewProps } from '@/services/map';
+import { MAP_ZOOM_RANGE } from '@/utils/mercator';
 
 import { OmanDrawing } from './oman-drawing';
 import { getMapPosition, getScreenPoint, getViewport } from './projection';

@@ -1,4 +1,4 @@
-import { useId, type ReactElement } from 'react';
+import { type ReactElement, useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Defs, G, Path, Pattern, Rect, Text } from 'react-native-svg';
 

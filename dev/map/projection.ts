@@ -1,10 +1,10 @@
 import type { MapCamera, MapPosition, MapViewport } from '@/services/map';
 import {
   getWorldSize,
-  projectPosition,
-  unprojectPoint,
   type Point,
+  projectPosition,
   type Size,
+  unprojectPoint,
 } from '@/utils/mercator';
 
 export interface Projection extends MapCamera, Size {}

@@ -3,7 +3,7 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { createRef } from 'react';
 import { Text } from 'react-native';
 
-import { MUSCAT_CAMERA, type MapHandle, type MapViewProps } from '@/services/map';
+import { type MapHandle, type MapViewProps, MUSCAT_CAMERA } from '@/services/map';
 
 import { createMapView } from './map-view';
 

@@ -1,24 +1,19 @@
 import {
   Camera,
+  type MapState,
   MapView,
   MarkerView,
   setAccessToken,
   setTelemetryEnabled,
-  type MapState,
 } from '@rnmapbox/maps';
-import { useEffect, useImperativeHandle, useRef, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { colors, durations, spacing } from '@/constants/theme';
-import {
-  MAP_ZOOM_RANGE,
-  type MapPosition,
-  type MapViewComponent,
-  type MapViewport,
-  type MapViewProps,
-} from '@/services/map';
+import type { MapPosition, MapViewComponent, MapViewport, MapViewProps } from '@/services/map';
+import { MAP_ZOOM_RANGE } from '@/utils/mercator';
 
 const STYLE_URL = 'mapbox://styles/mapbox/outdoors-v12';
 const anchors = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };

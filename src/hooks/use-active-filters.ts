@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { toggleItem, type SearchCriteria } from '@/utils/search-criteria';
+import { type SearchCriteria, toggleItem } from '@/utils/search-criteria';
 
 import { useFormat } from './use-format';
 

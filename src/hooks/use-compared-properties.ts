@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useListPropertiesByIdQuery, type ComparedProperty } from '@/store/api';
+import { type ComparedProperty, useListPropertiesByIdQuery } from '@/store/api';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { comparedItemRemoved, selectComparedItems } from '@/store/search-slice';
 import { getStayCriteria, type SearchCriteria } from '@/utils/search-criteria';

@@ -1,4 +1,4 @@
-import { useSearchPropertiesQuery, type Governorate, type PropertyCardList } from '@/store/api';
+import { type Governorate, type PropertyCardList, useSearchPropertiesQuery } from '@/store/api';
 import type { Search } from '@/store/search-slice';
 import { getShortcutDates } from '@/utils/date-shortcuts';
 

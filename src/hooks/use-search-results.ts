@@ -1,16 +1,16 @@
 import { useEffect } from 'react';
 
 import {
-  useCountPropertiesQuery,
-  useSearchPagesInfiniteQuery,
   type PropertyCard,
   type SearchCount,
+  useCountPropertiesQuery,
+  useSearchPagesInfiniteQuery,
 } from '@/store/api';
 import { useAppDispatch } from '@/store/hooks';
 import { searchRecorded } from '@/store/search-slice';
 import type { SearchCriteria, SearchOrder } from '@/utils/search-criteria';
 
-import { usePagedList, type PagedList } from './use-paged-list';
+import { type PagedList, usePagedList } from './use-paged-list';
 
 interface SearchResults {
   list: PagedList<PropertyCard>;

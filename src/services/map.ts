@@ -55,8 +55,6 @@ export interface MapViewProps {
 
 export type MapViewComponent = ComponentType<MapViewProps>;
 
-export const MAP_ZOOM_RANGE = { min: 4, max: 18 };
-
 export const MUSCAT_CAMERA: MapCamera = { center: { lat: 23.55, lng: 58.3 }, zoom: 8 };
 
 export const OMAN_CAMERA: MapCamera = { center: { lat: 21.3, lng: 56.6 }, zoom: 4.8 };

@@ -10,7 +10,6 @@ export type Instant = string | number | Date;
 
 export const DAYS_PER_WEEK = 7;
 export const FRIDAY = 5;
-export const SATURDAY = 6;
 /** The last bookable date, in days from today. */
 export const MAX_DAYS_AHEAD = 365;
 

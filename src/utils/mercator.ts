@@ -1,5 +1,7 @@
 import type { MapCamera, MapPosition } from '@/services/map';
 
+export const MAP_ZOOM_RANGE = { min: 4, max: 18 };
+
 const TILE_SIZE = 512;
 const MAX_FITTED_ZOOM = 11;
 

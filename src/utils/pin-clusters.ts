@@ -1,7 +1,8 @@
 import Supercluster from 'supercluster';
 
-import { MAP_ZOOM_RANGE, type MapPosition } from '@/services/map';
+import type { MapPosition } from '@/services/map';
 import type { MapPin } from '@/store/api';
+import { MAP_ZOOM_RANGE } from '@/utils/mercator';
 
 /** About the width of a price marker, in points. */
 const CLUSTER_RADIUS = 60;

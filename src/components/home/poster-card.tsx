@@ -2,15 +2,14 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CardPrice, type PropertyCardProps } from '@/components/search/card-price';
+import { PhotoActions } from '@/components/search/photo-actions';
 import { Photo } from '@/components/ui/photo';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { gradients, radii, spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useOpenProperty } from '@/hooks/use-open-property';
-
-import { CardPrice, type PropertyCardProps } from '@/components/search/card-price';
-import { PhotoActions } from '@/components/search/photo-actions';
 
 export const POSTER_SIZE = { width: 164, height: 252 };
 

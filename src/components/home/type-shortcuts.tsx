@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ChipRow } from '@/components/ui/chip';
+import { FullBleed } from '@/components/ui/full-bleed';
 import { Seal } from '@/components/ui/seal';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -10,8 +11,6 @@ import { propertyTypeIcons } from '@/constants/property-icons';
 import { getAccentTone, sizes, spacing } from '@/constants/theme';
 import { propertyTypes } from '@/constants/vocabulary';
 import type { PropertyType } from '@/store/api';
-
-import { FullBleed } from '@/components/ui/full-bleed';
 
 export function TypeShortcuts({
   onSelect,

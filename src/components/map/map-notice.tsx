@@ -5,7 +5,7 @@ import { OfflineBanner } from '@/components/state/offline-banner';
 import { Notice } from '@/components/ui/notice';
 import { useIsOnline } from '@/hooks/use-is-online';
 import type { QueryResult } from '@/hooks/use-paged-list';
-import { toApiError, type MapPinList } from '@/store/api';
+import { type MapPinList, toApiError } from '@/store/api';
 
 interface MapNoticeProps {
   pinsQuery: QueryResult<MapPinList>;

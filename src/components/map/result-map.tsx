@@ -1,17 +1,17 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '@/services/context';
 import {
   isInsideBounds,
-  MUSCAT_CAMERA,
-  OMAN_BOUNDS,
-  OMAN_CAMERA,
   type MapCamera,
   type MapHandle,
   type MapViewport,
+  MUSCAT_CAMERA,
+  OMAN_BOUNDS,
+  OMAN_CAMERA,
 } from '@/services/map';
 import type { LocationService } from '@/services/services';
 import { useListMapPinsQuery } from '@/store/api';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { CheckboxMark } from '@/components/ui/checkbox';
+import { CheckboxMark } from '@/components/ui/checkbox-mark';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';

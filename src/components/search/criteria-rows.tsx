@@ -6,9 +6,9 @@ import { Counter } from '@/components/ui/counter';
 import { ListRow } from '@/components/ui/list-row';
 import { SwitchRow } from '@/components/ui/switch-row';
 import {
+  type CriteriaEditorProps,
   getDayUseChanges,
   MAX_GUEST_COUNT,
-  type CriteriaEditorProps,
 } from '@/utils/search-criteria';
 
 export function GuestCountRow({ criteria, onChange }: CriteriaEditorProps): ReactElement {

@@ -7,7 +7,7 @@ import { ListGroup, ListRow } from '@/components/ui/list-row';
 import { Row } from '@/components/ui/stack';
 import { amenityIcons, propertyTypeIcons } from '@/constants/property-icons';
 import { amenities, governorates, propertyTypes } from '@/constants/vocabulary';
-import { toggleItem, type CriteriaEditorProps } from '@/utils/search-criteria';
+import { type CriteriaEditorProps, toggleItem } from '@/utils/search-criteria';
 
 import { DayUseRow, FamiliesOnlyRow, GuestCountRow } from './criteria-rows';
 

@@ -4,7 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { SearchCriteria } from '@/utils/search-criteria';
 
-import { FilterSheet, type FilterScope } from './filter-sheet';
+import { type FilterScope, FilterSheet } from './filter-sheet';
 
 const onSubmit = jest.fn();
 

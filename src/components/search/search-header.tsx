@@ -7,13 +7,13 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Column } from '@/components/ui/stack';
 import { spacing } from '@/constants/theme';
 import { useActiveFilters } from '@/hooks/use-active-filters';
-import { useSheetState } from '@/hooks/use-sheet-state';
 import { useSearchSummary } from '@/hooks/use-search-summary';
+import { useSheetState } from '@/hooks/use-sheet-state';
 import type { SearchCriteria } from '@/utils/search-criteria';
 import { joinDetails } from '@/utils/text';
 
 import { FilterChips } from './filter-chips';
-import { FilterSheet, type FilterScope } from './filter-sheet';
+import { type FilterScope, FilterSheet } from './filter-sheet';
 import { SearchBar } from './search-bar';
 
 interface SearchHeaderProps {

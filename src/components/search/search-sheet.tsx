@@ -1,5 +1,5 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
@@ -14,7 +14,7 @@ import { useSearchSummary } from '@/hooks/use-search-summary';
 import { countNights } from '@/utils/dates';
 import type { SearchCriteria } from '@/utils/search-criteria';
 
-import { STEP_SWITCH_HEIGHT, StepSwitch, type SearchStep } from './step-switch';
+import { type SearchStep, STEP_SWITCH_HEIGHT, StepSwitch } from './step-switch';
 import { WhenStep } from './when-step';
 import { WhereStep } from './where-step';
 import { WhoStep } from './who-step';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { DateRangeCalendar } from '@/components/ui/date-range-calendar';
+import { FullBleed } from '@/components/ui/full-bleed';
 import { Icon } from '@/components/ui/icon';
 import { LinkButton } from '@/components/ui/link-button';
 import { Column, Row } from '@/components/ui/stack';
@@ -12,7 +13,6 @@ import { dateShortcuts, getShortcutDates } from '@/utils/date-shortcuts';
 import type { CriteriaEditorProps } from '@/utils/search-criteria';
 
 import { DayUseRow } from './criteria-rows';
-import { FullBleed } from '@/components/ui/full-bleed';
 
 export function WhenStep({ criteria, onChange }: CriteriaEditorProps): ReactElement {
   const { t } = useTranslation(['search', 'common']);

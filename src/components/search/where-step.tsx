@@ -9,7 +9,7 @@ import { getAccentTone } from '@/constants/theme';
 import { governorates, wilayatsByGovernorate } from '@/constants/vocabulary';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useFormat } from '@/hooks/use-format';
-import { useListLocationSuggestionsQuery, type Location } from '@/store/api';
+import { type Location, useListLocationSuggestionsQuery } from '@/store/api';
 import type { CriteriaEditorProps } from '@/utils/search-criteria';
 import { joinDetails } from '@/utils/text';
 

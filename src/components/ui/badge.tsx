@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
+  type ColorName,
   colors,
   fontScaleLimits,
   iconSizes,
   radii,
   sizes,
   spacing,
-  tones,
-  type ColorName,
   type Tone,
+  tones,
 } from '@/constants/theme';
 
 import { Icon, type IconName } from './icon';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { colors, radii, sizes, spacing, type ColorName } from '@/constants/theme';
+import { type ColorName, colors, radii, sizes, spacing } from '@/constants/theme';
 
 import { Icon, type IconName } from './icon';
 import { Row } from './stack';

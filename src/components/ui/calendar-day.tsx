@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, fontScaleLimits, radii, sizes, spacing, type ColorName } from '@/constants/theme';
+import { type ColorName, colors, fontScaleLimits, radii, sizes, spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import type { DateSelection } from '@/utils/date-selection';
 import { getDayOfMonth } from '@/utils/dates';

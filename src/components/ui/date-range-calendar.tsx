@@ -1,12 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '@/constants/theme';
 import {
+  type DateSelection,
   isDateSelectable,
   selectDate,
-  type DateSelection,
   type SelectionRules,
 } from '@/utils/date-selection';
 import { addDaysToDate, getToday, MAX_DAYS_AHEAD } from '@/utils/dates';

@@ -1,4 +1,4 @@
-import { useId, type ReactElement } from 'react';
+import { type ReactElement, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, {
   Circle,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Controller, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { type Control, Controller, type FieldPath, type FieldValues } from 'react-hook-form';
 
 import { TextField, type TextFieldProps } from './text-field';
 

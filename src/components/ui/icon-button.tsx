@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, iconSizes, radii, sizes, spacing, type ColorName } from '@/constants/theme';
+import { type ColorName, colors, iconSizes, radii, sizes, spacing } from '@/constants/theme';
 
 import { CountBadge } from './badge';
 import { Icon, type IconName } from './icon';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { GlyphIcon } from '@/constants/property-icons';
-import { colors, iconSizes, type ColorName } from '@/constants/theme';
+import { type ColorName, colors, iconSizes } from '@/constants/theme';
 import { useIsRtl } from '@/hooks/use-is-rtl';
 
 import { directionalIcons, icons } from './icons';

@@ -34,7 +34,6 @@ import { CardIcon } from '@solar-icons/react-native/linear/card';
 import { ChatRoundLineIcon } from '@solar-icons/react-native/linear/chat-round-line';
 import { CheckIcon } from '@solar-icons/react-native/linear/check';
 import { CheckCircleIcon } from '@solar-icons/react-native/linear/check-circle';
-import { CheckReadIcon } from '@solar-icons/react-native/linear/check-read';
 import { ClockCircleIcon } from '@solar-icons/react-native/linear/clock-circle';
 import { CloseIcon } from '@solar-icons/react-native/linear/close';
 import { ConfettiMinimalisticIcon } from '@solar-icons/react-native/linear/confetti-minimalistic';
@@ -58,17 +57,15 @@ import { KeyIcon } from '@solar-icons/react-native/linear/key';
 import { LinkIcon } from '@solar-icons/react-native/linear/link';
 import { ListIcon } from '@solar-icons/react-native/linear/list';
 import { LockKeyholeMinimalisticIcon } from '@solar-icons/react-native/linear/lock-keyhole-minimalistic';
-import { Logout2Icon } from '@solar-icons/react-native/linear/logout-2';
+import { MagnifierIcon } from '@solar-icons/react-native/linear/magnifier';
 import { MapIcon } from '@solar-icons/react-native/linear/map';
 import { MapPointIcon } from '@solar-icons/react-native/linear/map-point';
 import { MenuDotsIcon } from '@solar-icons/react-native/linear/menu-dots';
 import { MinusIcon } from '@solar-icons/react-native/linear/minus';
-import { MoonIcon } from '@solar-icons/react-native/linear/moon';
 import { PenIcon } from '@solar-icons/react-native/linear/pen';
 import { PhoneIcon } from '@solar-icons/react-native/linear/phone';
 import { PlaneIcon } from '@solar-icons/react-native/linear/plane';
 import { RestartIcon } from '@solar-icons/react-native/linear/restart';
-import { MagnifierIcon } from '@solar-icons/react-native/linear/magnifier';
 import { Routing2Icon } from '@solar-icons/react-native/linear/routing-2';
 import { SettingsIcon } from '@solar-icons/react-native/linear/settings';
 import { ShareIcon } from '@solar-icons/react-native/linear/share';
@@ -83,7 +80,6 @@ import { TrashBinTrashIcon } from '@solar-icons/react-native/linear/trash-bin-tr
 import { Tuning2Icon } from '@solar-icons/react-native/linear/tuning-2';
 import { UserRoundedIcon } from '@solar-icons/react-native/linear/user-rounded';
 import { UsersGroupRoundedIcon } from '@solar-icons/react-native/linear/users-group-rounded';
-import { VerifiedCheckIcon } from '@solar-icons/react-native/linear/verified-check';
 import { WalletIcon } from '@solar-icons/react-native/linear/wallet';
 import { WiFiOffIcon } from '@solar-icons/react-native/linear/wi-fi-off';
 
@@ -103,7 +99,6 @@ export const icons = {
   check: CheckIcon,
   checkCircle: CheckCircleIcon,
   checkCircleFilled: CheckCircleBoldIcon,
-  checkDouble: CheckReadIcon,
   chevronDown: AltArrowDownIcon,
   clock: ClockCircleIcon,
   close: CloseIcon,
@@ -136,11 +131,9 @@ export const icons = {
   list: ListIcon,
   locate: GpsIcon,
   lock: LockKeyholeMinimalisticIcon,
-  logout: Logout2Icon,
   logoutFilled: Logout2BoldIcon,
   map: MapIcon,
   minus: MinusIcon,
-  moon: MoonIcon,
   more: MenuDotsIcon,
   offline: WiFiOffIcon,
   phone: PhoneIcon,
@@ -169,7 +162,6 @@ export const icons = {
   user: UserRoundedIcon,
   userFilled: UserRoundedBoldIcon,
   users: UsersGroupRoundedIcon,
-  verified: VerifiedCheckIcon,
   verifiedFilled: VerifiedCheckBoldIcon,
   wallet: WalletIcon,
   walletFilled: WalletBoldIcon,
@@ -182,7 +174,6 @@ export const directionalIcons = new Set<keyof typeof icons>([
   'back',
   'forward',
   'list',
-  'logout',
   'logoutFilled',
   'send',
   'sendFilled',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { sizes, spacing, type ColorName } from '@/constants/theme';
+import { type ColorName, sizes, spacing } from '@/constants/theme';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Svg, { Path } from 'react-native-svg';
 
 import { logoPaths } from '@/constants/brand-paths';
-import { colors, type ColorName } from '@/constants/theme';
+import { type ColorName, colors } from '@/constants/theme';
 
 import { Row } from './stack';
 import { Text } from './text';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, sizes, spacing, tones, type Tone } from '@/constants/theme';
+import { colors, radii, sizes, spacing, type Tone, tones } from '@/constants/theme';
 
 import { Icon, type IconName } from './icon';
 import { LinkButton } from './link-button';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing, type ColorName } from '@/constants/theme';
+import { type ColorName, colors, radii, spacing } from '@/constants/theme';
 
 interface ProgressBarProps {
   /** From 0 to 1. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { scribblePath } from '@/constants/brand-paths';
-import { colors, type ColorName } from '@/constants/theme';
+import { type ColorName, colors } from '@/constants/theme';
 
 const VIEW_BOX = { width: 32, height: 21 };
 

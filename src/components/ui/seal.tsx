@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { sealPaths } from '@/constants/brand-paths';
-import { colors, sizes, tones, type Tone } from '@/constants/theme';
+import { colors, sizes, type Tone, tones } from '@/constants/theme';
 
 import { Icon, type IconName } from './icon';
 

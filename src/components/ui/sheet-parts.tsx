@@ -1,7 +1,7 @@
 import {
-  useBottomSheet,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  useBottomSheet,
 } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';

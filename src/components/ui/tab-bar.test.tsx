@@ -1,6 +1,6 @@
 import {
-  createBottomTabNavigator,
   type BottomTabNavigationOptions,
+  createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import { renderWithProviders } from '@test/render';
 import { fireEvent, screen } from '@testing-library/react-native';

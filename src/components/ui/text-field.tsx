@@ -1,11 +1,11 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import {
-  use,
-  useState,
   type ComponentType,
   type ReactElement,
   type ReactNode,
   type Ref,
+  use,
+  useState,
 } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { colors, fonts, fontScaleLimits, typography, type ColorName } from '@/constants/theme';
+import { type ColorName, colors, fonts, fontScaleLimits, typography } from '@/constants/theme';
 import { useIsRtl } from '@/hooks/use-is-rtl';
 
 interface TextProps extends NativeTextProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CompareSkeleton } from '@/components/compare/compare-skeleton';
 
+import { CompareSkeleton } from '@/components/compare/compare-skeleton';
 import { CompareTable } from '@/components/compare/compare-table';
 import { OfflineBanner } from '@/components/state/offline-banner';
 import { QueryState } from '@/components/state/query-state';

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { HomeHeader } from '@/components/home/home-header';
 import { PosterSection } from '@/components/home/poster-section';
 import { RecentSearches } from '@/components/home/recent-searches';
-import { SearchBar } from '@/components/search/search-bar';
 import { TypeShortcuts } from '@/components/home/type-shortcuts';
+import { SearchBar } from '@/components/search/search-bar';
 import { OfflineBanner } from '@/components/state/offline-banner';
 import { QueryState } from '@/components/state/query-state';
 import { Button } from '@/components/ui/button';
@@ -21,9 +21,9 @@ import type { SearchStackParamList } from '@/navigation/discovery-screens';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import {
   homeGovernorateChanged,
+  type Search,
   searchStarted,
   selectHomeGovernorate,
-  type Search,
 } from '@/store/search-slice';
 
 function NoListingsState(): ReactElement {

@@ -8,7 +8,7 @@ import { SearchHeader } from '@/components/search/search-header';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { useSearchCriteria } from '@/hooks/use-search-criteria';
 import { useSearchSheet } from '@/hooks/use-search-sheet';
-import { OMAN_BOUNDS, type MapCamera } from '@/services/map';
+import { type MapCamera, OMAN_BOUNDS } from '@/services/map';
 import { useListMapPinsQuery } from '@/store/api';
 import { useAppDispatch } from '@/store/hooks';
 import { criteriaChanged } from '@/store/search-slice';
