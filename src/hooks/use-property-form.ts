@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, useState } from 'react';
 import { useForm, useFormContext, type UseFormReturn } from 'react-hook-form';
 
@@ -54,7 +54,7 @@ export function usePropertyForm(initialProperty: OwnerProperty | undefined): Pro
   const [restoredEdits, setRestoredEdits] = useState(() => selectEdits(store.getState(), editKey));
   const hasUnsavedEdits = useAppSelector((state) => selectEdits(state, editKey) !== undefined);
   const form = useForm({
-    resolver: zodResolver(propertySchema),
+    resolver: standardSchemaResolver(propertySchema),
     defaultValues: { ...savedValues, ...restoredEdits?.values },
     // An invalid field may be on a step that is not mounted.
     shouldFocusError: false,

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -38,7 +38,7 @@ export function ExternalBookingFormSheet({
   const [createBooking] = useCreateExternalBookingMutation();
   const [updateBooking] = useUpdateExternalBookingMutation();
   const form = useForm({
-    resolver: zodResolver(externalBookingSchema),
+    resolver: standardSchemaResolver(externalBookingSchema),
     values: getExternalBookingValues(booking),
   });
   const { control } = form;

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -54,7 +54,7 @@ export function SeasonalRateSheet({
   const isNightly = property.pricingUnit === 'night';
   const offersDayUse = isNightly && property.dayUsePriceWeekday !== undefined;
   const form = useForm({
-    resolver: zodResolver(seasonalRateSchema),
+    resolver: standardSchemaResolver(seasonalRateSchema),
     values: getSeasonalRateValues(offersDayUse ? rate : { ...rate, dayUsePrice: undefined }),
   });
   const { control } = form;
