@@ -9,12 +9,15 @@ import (
 	"time"
 
 	"github.com/hibiken/asynq"
+	"golang.org/x/sync/semaphore"
 
 	"areesh/server/internal/model"
 )
 
 const (
-	workerCount = 8
+	// A job that waits for an unresponsive provider outlasts its triggers. Without
+	// this limit on each instance, its runs would take the workers of every other job.
+	maxConcurrentRuns = 4
 	// An idle worker polls its queue at this interval; asynq's default is one second.
 	pollInterval = 100 * time.Millisecond
 	// Every instance has a scheduler. While a job is queued or running, other
@@ -43,7 +46,7 @@ func Run(ctx context.Context, redisURL, queueName string, jobs []Job) error {
 		Logger:   queueLogger{},
 	})
 	worker := asynq.NewServer(redisOptions, asynq.Config{
-		Concurrency:       workerCount,
+		Concurrency:       maxConcurrentRuns * len(jobs),
 		Queues:            map[string]int{queueName: 1},
 		TaskCheckInterval: pollInterval,
 		LogLevel:          asynq.WarnLevel,
@@ -74,7 +77,12 @@ func Run(ctx context.Context, redisURL, queueName string, jobs []Job) error {
 
 // newHandler reports no failure to asynq, because the next trigger is the retry.
 func newHandler(job Job) asynq.HandlerFunc {
+	runs := semaphore.NewWeighted(maxConcurrentRuns)
 	return func(ctx context.Context, _ *asynq.Task) error {
+		if !runs.TryAcquire(1) {
+			return nil
+		}
+		defer runs.Release(1)
 		if err := job.Run(ctx); err != nil {
 			slog.ErrorContext(ctx, "job failed", "job", job.Name, "error", err)
 		}
