@@ -27,5 +27,7 @@ func newRedisClient(url string) (*redis.Client, error) {
 	// Every request checks a rate limit, so during an outage a command must fail quickly.
 	options.ContextTimeoutEnabled = true
 	options.DialerRetries = 1
+	// One immediate retry replaces a stale pooled connection. -1 means no backoff.
+	options.MaxRetries, options.MinRetryBackoff = 1, -1
 	return redis.NewClient(options), nil
 }
