@@ -33,6 +33,26 @@ func TestHandshakeWithoutAValidTokenGets401(t *testing.T) {
 	}
 }
 
+func TestHandshakeCountsTowardsTheUsersRateLimit(t *testing.T) {
+	t.Parallel()
+	app := apptest.StartWithConversation(t, apptest.Settings{"RATE_LIMIT_USER_READS_PER_MINUTE": "1"})
+	connectSocket(t, app, app.Guest)
+
+	response := sendHandshake(app.NewClient(), app.URL+socketclient.Path, "bearer, "+app.Guest.Token)
+
+	response.RequireError(http.StatusTooManyRequests, "rate_limited")
+}
+
+func TestRefusedHandshakeCountsTowardsTheAddressRateLimit(t *testing.T) {
+	t.Parallel()
+	app := apptest.Start(t, apptest.Settings{"RATE_LIMIT_ADDRESS_REQUESTS_PER_MINUTE": "1"})
+	sendHandshake(app.NewClient(), app.URL+socketclient.Path, "bearer, invalid").RequireStatus(http.StatusUnauthorized)
+
+	response := sendHandshake(app.NewClient(), app.URL+socketclient.Path, "bearer, invalid")
+
+	response.RequireError(http.StatusTooManyRequests, "rate_limited")
+}
+
 func TestHandshakeSelectsTheBearerSubprotocol(t *testing.T) {
 	t.Parallel()
 	app := apptest.StartWithConversation(t)
