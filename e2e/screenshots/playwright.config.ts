@@ -5,12 +5,9 @@ import { defineConfig } from '@playwright/test';
 import baseConfig from '../playwright.config';
 import type { TestOptions } from '../support/fixtures';
 import { REPOSITORY_ROOT } from '../support/paths';
+import { LARGE_PHONE, SMALL_PHONE } from './viewports';
 
 const LANGUAGES = ['ar', 'en'] as const;
-const VIEWPORTS = [
-  { width: 360, height: 640 },
-  { width: 390, height: 844 },
-];
 
 export default defineConfig<TestOptions>({
   ...baseConfig,
@@ -18,7 +15,7 @@ export default defineConfig<TestOptions>({
   testIgnore: [],
   outputDir: path.join(REPOSITORY_ROOT, 'test-results', 'screenshots'),
   projects: LANGUAGES.flatMap((language) =>
-    VIEWPORTS.map((viewport) => ({
+    [SMALL_PHONE, LARGE_PHONE].map((viewport) => ({
       name: `${language}-${viewport.width}`,
       use: { language, viewport, deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
     })),
