@@ -12,5 +12,7 @@ styleElement.textContent = `
   textarea { field-sizing: content; }
   /* A checked Switch keeps its thumbColor. */
   div:has(+ input[role='switch']:checked) { background-color: ${colors.background} !important; }
+  /* A Switch that is hidden from screen readers takes no focus. */
+  [aria-hidden='true'] input[role='switch'] { display: none; }
 `;
 document.head.append(styleElement);

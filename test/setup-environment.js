@@ -36,11 +36,3 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 jest.mock('react-native-toast-message/lib/src/components/AnimatedContainer', () => ({
   AnimatedContainer: ({ isVisible, children }) => (isVisible ? children : null),
 }));
-
-// Testing Library recognises a switch only by the name and props of its iOS host component.
-jest.mock('react-native/Libraries/Components/Switch/AndroidSwitchNativeComponent', () => ({
-  __esModule: true,
-  Commands: { setNativeValue: () => {} },
-  default: ({ on, enabled, ...props }) =>
-    require('react').createElement('RCTSwitch', { ...props, value: on, disabled: !enabled }),
-}));

@@ -63,7 +63,7 @@ describe('FilterSheet', () => {
     ]) {
       fireEvent.press(screen.getByLabelText(label));
     }
-    fireEvent(screen.getByLabelText('Families only'), 'valueChange', true);
+    fireEvent.press(screen.getByLabelText('Families only'));
     fireEvent.press(getApplyButton());
 
     expect(onSubmit).toHaveBeenCalledWith({

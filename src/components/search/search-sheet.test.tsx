@@ -87,7 +87,7 @@ describe('When', () => {
   it('reduces a range to its first date for day use', () => {
     renderSheet('when', { startDate: '2027-04-15', endDate: '2027-04-17' });
 
-    fireEvent(screen.getByRole('switch', { name: 'Day use' }), 'valueChange', true);
+    fireEvent.press(screen.getByRole('switch', { name: 'Day use' }));
     submitSearch();
 
     expect(onSubmit).toHaveBeenCalledWith({ startDate: '2027-04-15', stayType: 'day_use' });

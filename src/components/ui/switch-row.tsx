@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { Switch, View } from 'react-native';
 
 import { colors } from '@/constants/theme';
 
 import { ListRow } from './list-row';
+import { Touchable } from './touchable';
 
 const trackColor = { false: colors.disabled, true: colors.primary };
 
@@ -15,6 +16,7 @@ interface SwitchRowProps {
   disabled?: boolean;
 }
 
+/** The whole row is the control, because the native switch is smaller than a touch target. */
 export function SwitchRow({
   title,
   subtitle,
@@ -23,19 +25,29 @@ export function SwitchRow({
   disabled,
 }: SwitchRowProps): ReactElement {
   return (
-    <ListRow
-      title={title}
-      subtitle={subtitle}
-      end={
-        <Switch
-          aria-label={title}
-          value={value}
-          onValueChange={onChange}
-          disabled={disabled}
-          trackColor={trackColor}
-          thumbColor={colors.background}
-        />
-      }
-    />
+    <Touchable
+      role="switch"
+      aria-label={title}
+      accessibilityHint={subtitle}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+    >
+      <ListRow
+        title={title}
+        subtitle={subtitle}
+        end={
+          <View aria-hidden>
+            <Switch
+              value={value}
+              onValueChange={onChange}
+              disabled={disabled}
+              trackColor={trackColor}
+              thumbColor={colors.background}
+            />
+          </View>
+        }
+      />
+    </Touchable>
   );
 }

@@ -2,7 +2,7 @@ import { apiMock, getRequestBodies } from '@test/api-mock';
 import { buildUser } from '@test/builders/user';
 import { renderScreen } from '@test/render';
 import { createMockServices } from '@test/services';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { NotificationSettingsScreen } from './notification-settings-screen';
 
@@ -14,8 +14,7 @@ beforeEach(() => {
 });
 
 async function turnOffMessages() {
-  const messagesSwitch = await screen.findByRole('switch', { name: 'Messages' });
-  await act(async () => fireEvent(messagesSwitch, 'valueChange', false));
+  await userEvent.press(await screen.findByRole('switch', { name: 'Messages' }));
 }
 
 test('saves a changed switch together with the unchanged ones', async () => {

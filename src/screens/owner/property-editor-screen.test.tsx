@@ -84,7 +84,7 @@ describe('a published listing', () => {
     await openEditor();
 
     await openStep('Prices');
-    await fireEventAsync(screen.getByLabelText('Offer day use'), 'valueChange', true);
+    await fireEventAsync.press(screen.getByLabelText('Offer day use'));
     await fillField('Weekday day use', '٢٥٫٥');
     await openStep('Rules');
     await pressButton('Day use ends');
