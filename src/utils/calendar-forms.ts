@@ -49,7 +49,7 @@ export const externalBookingSchema = z
     ...createRange(fromDate, dateCount),
   }));
 
-export type ExternalBookingValues = z.input<typeof externalBookingSchema>;
+type ExternalBookingValues = z.input<typeof externalBookingSchema>;
 
 export function getExternalBookingValues(booking: ExternalBookingDraft): ExternalBookingValues {
   return {

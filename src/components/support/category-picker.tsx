@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OptionTile } from '@/components/owner/editor/option-tile';
+import { OptionTile } from '@/components/ui/option-tile';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import type { TicketCategory } from '@/store/api';

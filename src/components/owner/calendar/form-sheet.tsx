@@ -1,13 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type Control, type FieldValues, useFormState } from 'react-hook-form';
+import type { Control, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormError } from '@/components/state/form-error';
 import { OfflineBanner } from '@/components/state/offline-banner';
-import { ActionBar } from '@/components/ui/action-bar';
-import { Button } from '@/components/ui/button';
+import { SubmitBar } from '@/components/state/submit-bar';
 import { Sheet } from '@/components/ui/sheet';
-import { useIsOnline } from '@/hooks/use-is-online';
 
 interface FormSheetProps<Values extends FieldValues, Output> {
   isOpen: boolean;
@@ -27,14 +24,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   ...sheetProps
 }: FormSheetProps<Values, Output>): ReactElement {
   const { t } = useTranslation('calendar');
-  const isOnline = useIsOnline();
-  const { isSubmitting } = useFormState({ control });
-  const footer = (
-    <ActionBar isVertical>
-      <FormError control={control} />
-      <Button label={submitLabel} isBusy={isSubmitting} disabled={!isOnline} onPress={onSubmit} />
-    </ActionBar>
-  );
+  const footer = <SubmitBar control={control} label={submitLabel} onSubmit={onSubmit} />;
   return (
     <Sheet {...sheetProps} footer={footer}>
       <OfflineBanner message={t('offline')} />

@@ -33,8 +33,8 @@ export function GuestRow({
           <Text weight="semibold" numberOfLines={1}>
             {guestName}
           </Text>
-          <Row isWrapping style={styles.captions}>
-            <Text variant="caption" numberOfLines={1}>
+          <Row isWrapping>
+            <Text variant="caption" numberOfLines={1} style={styles.propertyName}>
               {propertyName}
             </Text>
             <Text variant="caption" color="secondary">
@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  captions: { columnGap: spacing.sm },
+  propertyName: { flexShrink: 1, marginEnd: spacing.sm },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { OptionTile } from '@/components/ui/option-tile';
 import { Row } from '@/components/ui/stack';
 import { amenityIcons } from '@/constants/property-icons';
 import { getAccentTone } from '@/constants/theme';
@@ -9,7 +10,6 @@ import { amenities } from '@/constants/vocabulary';
 import { usePropertyFormContext } from '@/hooks/use-property-form';
 import type { Amenity } from '@/store/api';
 
-import { OptionTile } from './option-tile';
 import { StepHeading } from './step-heading';
 
 export function AmenitiesStep(): ReactElement {

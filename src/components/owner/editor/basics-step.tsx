@@ -7,6 +7,7 @@ import { CounterField } from '@/components/owner/counter-field';
 import { FieldError } from '@/components/ui/field-error';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { ListGroup } from '@/components/ui/list-row';
+import { OptionTile } from '@/components/ui/option-tile';
 import { Row } from '@/components/ui/stack';
 import { propertyTypeIcons } from '@/constants/property-icons';
 import { getAccentTone } from '@/constants/theme';
@@ -14,7 +15,6 @@ import { propertyTypes } from '@/constants/vocabulary';
 import { usePropertyFormContext } from '@/hooks/use-property-form';
 
 import { FormSection } from './form-section';
-import { OptionTile } from './option-tile';
 import { StepHeading } from './step-heading';
 
 /** The maximum of the contract's `RoomCount`. */

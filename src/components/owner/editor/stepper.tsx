@@ -70,16 +70,18 @@ export function Stepper({ currentStep, property, onSelect }: StepperProps): Reac
               <Seal icon={stepIcons[step]} size={STEP_SEAL_SIZE} {...sealsByStatus[status]} />
               <Connector status={items[index + 1] && status} />
             </Row>
-            <Text
-              variant="footnote"
-              weight={isCurrent ? 'semibold' : 'regular'}
-              color={isCurrent ? 'primary' : 'secondary'}
-              isCentered
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {t(`steps.${step}`)}
-            </Text>
+            <View style={styles.label}>
+              <Text
+                variant="footnote"
+                weight={isCurrent ? 'semibold' : 'regular'}
+                color={isCurrent ? 'primary' : 'secondary'}
+                isCentered
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {t(`steps.${step}`)}
+              </Text>
+            </View>
           </Touchable>
         );
       })}
@@ -89,8 +91,9 @@ export function Stepper({ currentStep, property, onSelect }: StepperProps): Reac
 
 const styles = StyleSheet.create({
   stepper: { padding: spacing.sm, paddingBottom: spacing.md },
-  // A longer label takes a wider share of the row.
-  step: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
+  step: { flex: 1, gap: spacing.xxs },
+  // The longest label is wider than its step on a small phone.
+  label: { marginHorizontal: -spacing.xs },
   connector: { flex: 1, height: sizes.outline },
   pending: { backgroundColor: colors.border },
   complete: { backgroundColor: colors.green },

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/icon';
-import { Seal } from '@/components/ui/seal';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { colors, radii, sizes, spacing, type Tone } from '@/constants/theme';
 import { playSelectionHaptic } from '@/utils/haptics';
+
+import { Icon, type IconName } from './icon';
+import { Seal } from './seal';
+import { Text } from './text';
+import { Touchable } from './touchable';
 
 interface OptionTileProps {
   role: 'radio' | 'checkbox';
