@@ -33,7 +33,16 @@ export function useMessageRows(conversation: Conversation): PagedList<MessageRow
   const list = usePagedList(
     useMessagePagesInfiniteQuery({ id }, { refetchOnMountOrArgChange: true }),
   );
-  const history = list.currentData;
+  const { currentData: history, refetch } = list;
+
+  // The history lacks the conversation's last message if its `message:new` event was lost.
+  const isHistoryCurrent = history?.some((message) => message.id === lastMessage?.id) ?? true;
+  const missingMessageId = isHistoryCurrent ? undefined : lastMessage?.id;
+  useEffect(() => {
+    if (missingMessageId) {
+      refetch();
+    }
+  }, [missingMessageId, refetch]);
 
   useReadReceipt(id, history?.find(({ senderId }) => senderId !== userId)?.id);
 

@@ -141,6 +141,7 @@ test.each([
   ['conversation:read', ['/conversations'], { readerId: 'owner-1' }],
   ['conversation:read', ['/conversations', '/notifications'], { readerId: 'user-1' }],
   ['notification:new', ['/notifications'], buildNotification()],
+  ['notification:new', ['/notifications', '/conversations'], { target: { conversationId: 'a' } }],
   ['notification:new', ['/notifications', '/support/tickets'], { target: { ticketId: 'a' } }],
   ['notification:new', ['/notifications', '/owner/payout-summary'], { target: { payoutId: 'a' } }],
 ] as const)('%s refetches %j', async (eventName, expectedUrls, payload) => {

@@ -47,6 +47,10 @@ function createEventListeners({ dispatch, getState }: AppStore): ServerEventList
     },
     'notification:new': ({ target }) => {
       dispatch(refetchChangedQueries(['Notification']));
+      // The server can lose `message:new` in a crash, but it retries this event.
+      if (target.conversationId) {
+        dispatch(refetchChangedQueries(['Conversation']));
+      }
       if (target.payoutId) {
         dispatch(refetchChangedQueries(['Payout']));
       }

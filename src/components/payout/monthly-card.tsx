@@ -26,8 +26,8 @@ export function MonthlyCard({ months }: { months: PayoutMonth[] }): ReactElement
   const choiceProps = { months, selectedMonth: totals.month, onSelect: setSelectedMonth };
   return (
     <Card gap="md">
-      <Row gap="sm">
-        <Column accessible isFlexible aria-live="polite">
+      <Row gap="sm" justify="space-between" isWrapping>
+        <Column accessible aria-live="polite">
           <Text variant="caption" color="secondary">
             {t('chart.total')}
           </Text>

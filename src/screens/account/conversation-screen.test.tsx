@@ -34,13 +34,17 @@ interface ConversationOptions extends TestStoreOptions {
   nextCursor?: string;
 }
 
-async function renderConversation(options: ConversationOptions = {}) {
-  const { conversation, history = [buildMessage()], nextCursor, ...storeOptions } = options;
+function mockConversation(options: ConversationOptions) {
+  const { conversation, history = [buildMessage()], nextCursor } = options;
   apiMock.onGet(`/conversations/${conversationId}`).reply(200, buildConversation(conversation));
   apiMock.onGet(historyUrl).replyOnce(200, { items: history, nextCursor });
-  apiMock.onGet(historyUrl).replyOnce(200, { items: [buildMessage({ text: 'Second page' })] });
-  const context = renderScreen(ConversationScreen, { ...renderOptions, ...storeOptions });
-  await screen.findByText(history[0]?.text ?? 'Say salam');
+  apiMock.onGet(historyUrl).replyOnce(200, { items: [buildMessage({ text: 'Second response' })] });
+}
+
+async function renderConversation(options: ConversationOptions = {}) {
+  mockConversation(options);
+  const context = renderScreen(ConversationScreen, { ...renderOptions, ...options });
+  await screen.findByText(options.history?.length === 0 ? 'Say salam' : 'Welcome');
   return context;
 }
 
@@ -154,7 +158,16 @@ describe('messages', () => {
   it('loads the next page when the oldest message is in view', async () => {
     await renderConversation({ nextCursor: 'cursor-1' });
 
-    expect(await screen.findByText('Second page')).toBeVisible();
+    expect(await screen.findByText('Second response')).toBeVisible();
+  });
+
+  it("reloads a history that lacks the conversation's last message", async () => {
+    const lastMessage = buildMessage({ text: 'Second response' });
+    mockConversation({ conversation: { lastMessage } });
+
+    renderScreen(ConversationScreen, renderOptions);
+
+    expect(await screen.findByText('Second response')).toBeVisible();
   });
 
   it('shows why a message was refused', async () => {

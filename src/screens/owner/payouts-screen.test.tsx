@@ -53,6 +53,15 @@ test.each([
   expect(bars?.map(({ stacks }) => stacks[0]?.value)).toEqual(expected);
 });
 
+test('omits the chart when no month has a payout', async () => {
+  const months = [{ month: '2027-04-01', paidAmount: 0, scheduledAmount: 0 }];
+  renderPayouts(buildPayoutSummary({ months }));
+
+  await screen.findByText('Upcoming earnings');
+
+  expect(screen.queryByText('Paid and scheduled')).toBeNull();
+});
+
 test('opens a payout', async () => {
   renderPayouts();
 
