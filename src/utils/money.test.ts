@@ -1,4 +1,4 @@
-import { formatAmount, formatCompactAmount, parsePrice } from './money';
+import { formatAmount, formatCompactAmount, formatShortAmount, parsePrice } from './money';
 
 describe('parsePrice', () => {
   it.each([
@@ -29,6 +29,15 @@ describe('parsePrice', () => {
 
   it.each([1, 1_603, 40_000, 9_999_999])('reverses formatAmount for %i baisa', (baisa) => {
     expect(parsePrice(formatAmount(baisa))).toEqual({ baisa });
+  });
+});
+
+describe('formatShortAmount', () => {
+  it.each([
+    [42_500, '42.5'],
+    [1_250_100, '1251'],
+  ])('formats %i baisa as %j', (baisa, expectedText) => {
+    expect(formatShortAmount(baisa)).toBe(expectedText);
   });
 });
 

@@ -15,6 +15,12 @@ export function formatCompactAmount(baisa: number): string {
   return formatAmount(baisa).replace(/\.000$/, '');
 }
 
+/** Fits a calendar cell: no trailing zeros, and from 100 rials the fraction is rounded up. */
+export function formatShortAmount(baisa: number): string {
+  const rials = baisa / BAISA_PER_RIAL;
+  return String(rials < 100 ? rials : Math.ceil(rials));
+}
+
 /** Inserts thousands separators into a formatted `amount`, for display only. */
 export function groupThousands(amount: string): string {
   return amount.replace(/\B(?=(\d{3})+(?!\d))/g, ',');

@@ -6,7 +6,7 @@ import { type ColorName, colors, fontScaleLimits, radii, sizes, spacing } from '
 import { useFormat } from '@/hooks/use-format';
 import type { DateSelection } from '@/utils/date-selection';
 import { getDayOfMonth } from '@/utils/dates';
-import { BAISA_PER_RIAL } from '@/utils/money';
+import { formatShortAmount } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
 import { Scribble } from './scribble';
@@ -96,7 +96,7 @@ export function CalendarDay({
             allowFontScaling={false}
             style={styles.price}
           >
-            {price / BAISA_PER_RIAL}
+            {formatShortAmount(price)}
           </Text>
         )}
         {isCrossedOut && (
