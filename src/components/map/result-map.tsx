@@ -98,7 +98,7 @@ export function ResultMap({ criteria, resultCamera }: ResultMapProps): ReactElem
       <MapView
         key={reloadCount}
         ref={mapRef}
-        initialCamera={viewport ?? resultCamera ?? MUSCAT_CAMERA}
+        initialCamera={resultCamera ?? MUSCAT_CAMERA}
         markers={markers}
         bottomInset={bottomInset}
         onViewportChange={setViewport}
