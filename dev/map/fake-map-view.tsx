@@ -13,6 +13,16 @@ import { getMapPosition, getScreenPoint, getViewport } from './projection';
 const IDLE_DELAY_MS = 100;
 const WHEEL_DELTA_PER_ZOOM_LEVEL = 300;
 
+/** Like the real map, it has no tiles when it mounts without a network. */
+function useOfflineError(onError?: () => void): void {
+  const reportError = useEffectEvent(() => onError?.());
+  useEffect(() => {
+    if (!navigator.onLine) {
+      reportError();
+    }
+  }, []);
+}
+
 /** An illustrative SVG map of Oman. Drag to pan; pinch or use the wheel to zoom. */
 export function FakeMapView({
   ref,
@@ -22,11 +32,13 @@ export function FakeMapView({
   bottomInset = 0,
   onViewportChange,
   onPress,
+  onError,
   style,
 }: MapViewProps): ReactElement {
   const [projection, setProjection] = useState({ ...initialCamera, width: 0, height: 0 });
   const idleProjection = useDebouncedValue(projection, IDLE_DELAY_MS);
   const reportViewport = useEffectEvent(() => onViewportChange?.(getViewport(idleProjection)));
+  useOfflineError(onError);
 
   useEffect(() => {
     if (idleProjection.width > 0) {
