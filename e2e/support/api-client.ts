@@ -198,7 +198,7 @@ export class ApiClient {
     return getWeekendStay((await this.getServerTime()).today);
   }
 
-  /** Resolves after the server has run every job that is due. Requires a private server. */
+  /** Resolves after the server has run every job that is due. */
   async setClock(now: Date | string): Promise<void> {
     await this.sendRequest('POST', '/dev/clock', { body: { now } });
   }

@@ -7,16 +7,13 @@ import type { Formatter } from '@/utils/formatter';
 
 import { ApiClient } from './api-client';
 import { AppDriver } from './app-driver';
-import { startTestServer, type TestServer } from './test-server';
+import { startTestServer, STARTUP_TIMEOUT_MS, type TestServer } from './test-server';
 import { getFormatter, getTranslate, type Translate } from './translator';
 
 export interface TestOptions {
   language: Locale;
-  /**
-   * `shared` is the worker's seeded server, on which a test uses only users and properties that it
-   * creates. `empty` and `seeded` are private to the test, which may move their clock.
-   */
-  serverMode: 'shared' | 'empty' | 'seeded';
+  /** Each test has a server of its own, with or without the sample data. */
+  serverMode: 'empty' | 'seeded';
 }
 
 interface TestFixtures {
@@ -29,10 +26,6 @@ interface TestFixtures {
   format: Formatter;
 }
 
-interface WorkerFixtures {
-  getSharedServer: () => Promise<TestServer>;
-}
-
 function collectPageErrors(context: BrowserContext): Error[] {
   const errors: Error[] = [];
   context.on('weberror', (event) => errors.push(event.error()));
@@ -41,36 +34,24 @@ function collectPageErrors(context: BrowserContext): Error[] {
 
 export const { expect } = base;
 
-export const test = base.extend<TestOptions & TestFixtures, WorkerFixtures>({
+export const test = base.extend<TestOptions & TestFixtures>({
   language: ['en', { option: true }],
-  serverMode: ['shared', { option: true }],
+  serverMode: ['seeded', { option: true }],
   locale: ({ language }, provide) => provide(language),
   t: ({ language }, provide) => provide(getTranslate(language)),
   format: ({ language }, provide) => provide(getFormatter(language)),
 
-  getSharedServer: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
-    async ({}, provide) => {
-      let server: TestServer | undefined;
-      await provide(async () => (server ??= await startTestServer({ isSeeded: true })));
-      await server?.stop();
-    },
-    { scope: 'worker' },
-  ],
-
-  server: async ({ serverMode, getSharedServer }, provide, testInfo) => {
-    const isShared = serverMode === 'shared';
-    const server = await (isShared
-      ? getSharedServer()
-      : startTestServer({ isSeeded: serverMode === 'seeded' }));
-    await provide(server);
-    if (testInfo.status !== testInfo.expectedStatus) {
-      await writeFile(testInfo.outputPath('server.log'), server.getLog());
-    }
-    if (!isShared) {
+  server: [
+    async ({ serverMode }, provide, testInfo) => {
+      const server = await startTestServer({ isSeeded: serverMode === 'seeded' });
+      await provide(server);
+      if (testInfo.status !== testInfo.expectedStatus) {
+        await writeFile(testInfo.outputPath('server.log'), server.getLog());
+      }
       await server.stop();
-    }
-  },
+    },
+    { timeout: STARTUP_TIMEOUT_MS },
+  ],
 
   api: ({ server, language }, provide) => provide(new ApiClient(server.url, language)),
 

@@ -9,6 +9,12 @@ import { promisify } from 'node:util';
 import sirv from 'sirv';
 
 import { REPOSITORY_ROOT, SERVER_BINARY } from './paths';
+import {
+  deleteNamespace,
+  generateNamespace,
+  getMediaDirectory,
+  getRunNamespace,
+} from './test-storage';
 
 const runCommand = promisify(execFile);
 
@@ -30,14 +36,9 @@ async function exportPreview(): Promise<string> {
   return outputDirectory;
 }
 
-/** Builds the dev server and serves the preview, unless E2E_PREVIEW_URL names a running one. */
-export default async function setUpTestRun(): Promise<(() => Promise<void>) | undefined> {
-  if (process.env.E2E_PREVIEW_URL) {
-    await buildServer();
-    return undefined;
-  }
-
-  const [previewDirectory] = await Promise.all([exportPreview(), buildServer()]);
+/** Sets E2E_PREVIEW_URL, and resolves to the function that stops and deletes the preview. */
+async function servePreview(): Promise<() => Promise<void>> {
+  const previewDirectory = await exportPreview();
   const previewServer = createServer(sirv(previewDirectory, { single: true }));
   await once(previewServer.listen(0, '127.0.0.1'), 'listening');
   const { port } = previewServer.address() as AddressInfo;
@@ -46,5 +47,21 @@ export default async function setUpTestRun(): Promise<(() => Promise<void>) | un
   return async () => {
     previewServer.close();
     await rm(previewDirectory, { recursive: true });
+  };
+}
+
+/** Builds the dev server and serves the preview, unless E2E_PREVIEW_URL names a running one. */
+export default async function setUpTestRun(): Promise<() => Promise<void>> {
+  process.env.E2E_RUN_NAMESPACE = generateNamespace();
+  const [stopPreview] = await Promise.all([
+    process.env.E2E_PREVIEW_URL ? undefined : servePreview(),
+    buildServer(),
+    mkdir(getMediaDirectory()),
+  ]);
+
+  return async () => {
+    await stopPreview?.();
+    await deleteNamespace(getRunNamespace());
+    await rm(getMediaDirectory(), { recursive: true });
   };
 }

@@ -1,19 +1,22 @@
 import { spawn } from 'node:child_process';
-import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 
-import { createClient } from '@redis/client';
 import getPort from 'get-port';
-import { Client } from 'pg';
 import waitOn from 'wait-on';
 
-import { DATABASE_URL, REDIS_URL } from '../../scripts/service-urls';
+import { REDIS_URL } from '../../scripts/service-urls';
 import { SERVER_BINARY } from './paths';
+import {
+  buildDatabaseUrl,
+  deleteNamespace,
+  generateNamespace,
+  getMediaDirectory,
+  getRunNamespace,
+  runAdminSession,
+} from './test-storage';
 
-const STARTUP_TIMEOUT_MS = 100_000;
+/** Seeding takes several minutes on an overloaded machine. */
+export const STARTUP_TIMEOUT_MS = 600_000;
 
 export interface TestServer {
   url: string;
@@ -21,35 +24,11 @@ export interface TestServer {
   stop: () => Promise<void>;
 }
 
-function buildDatabaseUrl(databaseName: string): string {
-  const url = new URL(DATABASE_URL);
-  url.pathname = databaseName;
-  return url.href;
-}
-
-async function dropDatabase(databaseName: string): Promise<void> {
-  const client = new Client(buildDatabaseUrl('postgres'));
-  await client.connect();
-  await client.query(`DROP DATABASE IF EXISTS ${databaseName} WITH (FORCE)`);
-  await client.end();
-}
-
-async function deleteRedisKeys(prefix: string): Promise<void> {
-  const client = await createClient({ url: REDIS_URL }).connect();
-  // asynq puts the prefix in the middle of its keys.
-  const keys = await client.keys(`*${prefix}*`);
-  await Promise.all(keys.map((key) => client.del(key)));
-  await client.close();
-}
-
-/** Starts the dev server with its own port, database, Redis prefix and media directory. */
-export async function startTestServer({ isSeeded }: { isSeeded: boolean }): Promise<TestServer> {
-  const namespace = `areesh_e2e_${randomBytes(6).toString('hex')}`;
-  const mediaDirectory = await mkdtemp(path.join(tmpdir(), namespace));
+/** Resolves when the server is ready. It creates the database `namespace` if that is missing. */
+async function spawnServer(namespace: string, shouldSeed: boolean): Promise<TestServer> {
   const address = `127.0.0.1:${await getPort({ host: '127.0.0.1' })}`;
   const url = `http://${address}`;
-
-  const child = spawn(SERVER_BINARY, [`-seed=${isSeeded}`], {
+  const child = spawn(SERVER_BINARY, [`-seed=${shouldSeed}`], {
     env: {
       ...process.env,
       DATABASE_URL: buildDatabaseUrl(namespace),
@@ -58,7 +37,7 @@ export async function startTestServer({ isSeeded }: { isSeeded: boolean }): Prom
       REDIS_PREFIX: namespace,
       HTTP_ADDRESS: address,
       PUBLIC_URL: url,
-      MEDIA_DIRECTORY: mediaDirectory,
+      MEDIA_DIRECTORY: getMediaDirectory(),
     },
   });
   let log = '';
@@ -67,14 +46,9 @@ export async function startTestServer({ isSeeded }: { isSeeded: boolean }): Prom
   }
   const exit = once(child, 'close');
 
-  async function stop(): Promise<void> {
+  async function stopProcess(): Promise<void> {
     child.kill('SIGKILL');
     await exit;
-    await Promise.all([
-      dropDatabase(namespace),
-      deleteRedisKeys(namespace),
-      rm(mediaDirectory, { recursive: true }),
-    ]);
   }
 
   try {
@@ -89,8 +63,41 @@ export async function startTestServer({ isSeeded }: { isSeeded: boolean }): Prom
       exit.then(() => Promise.reject(new Error(`exit code ${child.exitCode}`))),
     ]);
   } catch (cause) {
-    await stop();
+    await stopProcess();
+    await deleteNamespace(namespace);
     throw new Error(`the dev server at ${url} did not start:\n${log}`, { cause });
   }
-  return { url, getLog: () => log, stop };
+  return { url, getLog: () => log, stop: stopProcess };
+}
+
+/** Creates the database `namespace` from the run's template, which the first caller seeds. */
+async function cloneSeededDatabase(namespace: string): Promise<void> {
+  const templateName = getRunNamespace();
+  await runAdminSession(async (client) => {
+    await client.query('SELECT pg_advisory_lock(hashtext($1))', [templateName]);
+    const { rowCount } = await client.query('SELECT FROM pg_database WHERE datname = $1', [
+      templateName,
+    ]);
+    if (rowCount === 0) {
+      const seedingServer = await spawnServer(templateName, true);
+      await seedingServer.stop();
+    }
+    await client.query(`CREATE DATABASE ${namespace} TEMPLATE ${templateName}`);
+  });
+}
+
+/** Starts the dev server with its own port, database and Redis prefix. */
+export async function startTestServer({ isSeeded }: { isSeeded: boolean }): Promise<TestServer> {
+  const namespace = generateNamespace();
+  if (isSeeded) {
+    await cloneSeededDatabase(namespace);
+  }
+  const server = await spawnServer(namespace, false);
+  return {
+    ...server,
+    async stop() {
+      await server.stop();
+      await deleteNamespace(namespace);
+    },
+  };
 }
