@@ -17,8 +17,8 @@ type legalPageData struct {
 // newLegalPageHandler serves templates/legal/<name>.<locale>.html.
 func (s *Server) newLegalPageHandler(name string) gin.HandlerFunc {
 	pages := map[model.Locale]*template.Template{
-		model.LocaleArabic:  mustParsePage("legal/" + name + ".ar.html"),
-		model.LocaleEnglish: mustParsePage("legal/" + name + ".en.html"),
+		model.LocaleArabic:  mustParsePage("legal/page.html", "legal/"+name+".ar.html"),
+		model.LocaleEnglish: mustParsePage("legal/page.html", "legal/"+name+".en.html"),
 	}
 	return func(c *gin.Context) {
 		locale := getPageLocale(c)

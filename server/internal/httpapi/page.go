@@ -27,9 +27,14 @@ func (v pageView) Translate(messageID string) string {
 	return i18n.Translate(v.Locale, messageID, nil)
 }
 
-// mustParsePage combines the layout with a file that defines "content" and, optionally, "head".
-func mustParsePage(fileName string) *template.Template {
-	return template.Must(template.ParseFS(templateFiles, "templates/layout.html", "templates/logo.svg", "templates/"+fileName))
+// mustParsePage combines the layout with files that define "content" and, optionally, "head"
+// and "headerAction".
+func mustParsePage(fileNames ...string) *template.Template {
+	patterns := []string{"templates/layout.html", "templates/*.svg"}
+	for _, fileName := range fileNames {
+		patterns = append(patterns, "templates/"+fileName)
+	}
+	return template.Must(template.ParseFS(templateFiles, patterns...))
 }
 
 func renderPage(c *gin.Context, status int, page *template.Template, view pageView) {

@@ -42,13 +42,20 @@ func (s *Server) getShareURL(propertyID uuid.UUID) string {
 	return s.Config.PublicURL + sharePath + "/" + propertyID.String()
 }
 
+// buildAppURL returns the link that opens the app at path, which starts with a slash.
+func (s *Server) buildAppURL(path string) template.URL {
+	//nolint:gosec // The scheme is a setting, and html/template refuses custom schemes.
+	return template.URL(s.Config.Apps.URLScheme + ":/" + path)
+}
+
 // serveSharePage answers a share link on a device without the app.
 func (s *Server) serveSharePage(c *gin.Context) {
 	locale := getPageLocale(c)
 	view, err := s.findSharedListing(c)
 	if errors.Is(err, property.ErrNotFound) {
 		title := i18n.TranslateError(locale, property.ErrNotFound).Message
-		renderPage(c, http.StatusNotFound, shareUnavailablePage, pageView{Locale: locale, Title: title})
+		data := shareData{AppURL: s.buildAppURL("/")}
+		renderPage(c, http.StatusNotFound, shareUnavailablePage, pageView{Locale: locale, Title: title, Data: data})
 		return
 	}
 	if err != nil {
@@ -84,8 +91,7 @@ func (s *Server) toShareData(locale model.Locale, listing property.Listing) shar
 		PhotoURL:        s.Media.GetURL(coverID, media.SizeGallery),
 		PreviewPhotoURL: s.Media.GetURL(coverID, media.SizeCard),
 		ShareURL:        s.getShareURL(listing.ID),
-		//nolint:gosec // The scheme is a setting, and html/template refuses custom schemes.
-		AppURL: template.URL(s.Config.Apps.URLScheme + ":/" + sharePath + "/" + listing.ID.String()),
-		Apps:   s.Config.Apps,
+		AppURL:          s.buildAppURL(sharePath + "/" + listing.ID.String()),
+		Apps:            s.Config.Apps,
 	}
 }

@@ -19,6 +19,7 @@
     ul, ol { margin: 8px 0; padding-inline-start: 24px; }
     li { margin: 4px 0; }
     a { color: #035df9; }
+    a:active { opacity: .65; }
     .secondary { color: #5b6472; }
     .button {
       display: block; margin-top: 16px; padding: 14px 24px; border-radius: 26px; line-height: 24px;
@@ -29,7 +30,7 @@
   {{- block "head" .}}{{end}}
 </head>
 <body>
-  <header>{{template "logo.svg"}}{{.Translate "brand.name"}}</header>
+  <header>{{template "logo.svg"}}{{.Translate "brand.name"}}{{block "headerAction" .}}{{end}}</header>
   <main>{{template "content" .}}</main>
 </body>
 </html>

@@ -10,7 +10,7 @@
   <link rel="canonical" href="{{.Data.ShareURL}}">
   <style>
     .cover { display: block; width: 100%; aspect-ratio: 4 / 3; border-radius: 24px; object-fit: cover; background: #f0f5ff; }
-    .star { color: #f64200; }
+    .star { color: #ffb000; }
     .price { font-size: 20px; font-weight: 700; }
     .description { margin-top: 24px; white-space: pre-line; }
   </style>
@@ -20,7 +20,7 @@
   <img class="cover" src="{{.Data.PhotoURL}}" alt="{{.Title}}">
   <h1><bdi>{{.Title}}</bdi></h1>
   <p class="secondary">
-    {{with .Data.RatingAvg}}<span class="star">★</span> {{printf "%.1f" .}} ·{{end}}
+    {{with .Data.RatingAvg}}<span class="star" aria-hidden="true">★</span> {{printf "%.1f" .}} ·{{end}}
     {{.Data.Region}} · {{.Data.Capacity}}
   </p>
   <p class="price">{{.Data.Price}}</p>

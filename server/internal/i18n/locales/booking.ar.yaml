@@ -1,6 +1,6 @@
 error.booking_changed: تغيّر هذا الحجز للتو. راجع آخر التفاصيل ثم حاول مرة أخرى.
 error.price_changed: تغيّر السعر. راجع الإجمالي الجديد قبل المتابعة.
-error.own_property_booking: لا يمكنك حجز عقارك.
+error.own_property_booking: لا يمكنك حجز مكانك.
 error.hold_limit: لديك 3 حجوزات بانتظار الدفع. ادفع أحدها أو ألغِه أولًا.
 error.guest_at_hold_limit: لدى هذا الضيف حجوزات أخرى بانتظار الدفع. حاول بعد دقائق.
 error.request_limit: لديك 10 طلبات بانتظار الرد. ألغِ أحدها لترسل طلبًا جديدًا.

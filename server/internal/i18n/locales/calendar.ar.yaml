@@ -2,7 +2,7 @@ error.dates_unavailable: حُجزت هذه التواريخ للتو
 error.dates_booked: في بعض هذه التواريخ حجز قائم. اختر تواريخ بلا حجوزات.
 error.dates_already_free: هذه التواريخ متاحة الآن، ويمكنك حجزها.
 error.alert_limit: لديك 20 تنبيهًا قائمًا. احذف أحدها لتضيف تنبيهًا جديدًا.
-error.seasonal_rate_limit: لهذا العقار 100 سعر موسمي. احذف أحدها لتضيف سعرًا جديدًا.
+error.seasonal_rate_limit: لهذا المكان 100 سعر موسمي. احذف أحدها لتضيف سعرًا جديدًا.
 error.date_in_past: اختر تاريخ اليوم أو ما بعده.
 error.date_beyond_horizon: اختر تاريخًا خلال 365 يومًا من اليوم.
 error.date_range_reversed: لا يمكن أن يسبق تاريخ النهاية تاريخ البداية.

@@ -36,6 +36,7 @@ share.capacity:
   many: حتى {{.Count}} ضيفًا
   other: حتى {{.Count}} ضيف
 share.open_app: احجز في تطبيق عريش
+share.browse: تصفّح الأماكن في عريش
 share.app_store: حمّله من App Store
 share.play_store: حمّله من Google Play
 share.unavailable: لم يعد هذا المكان معروضًا. افتح تطبيق عريش لتجد غيره في أنحاء عُمان.

@@ -32,6 +32,7 @@ share.capacity:
   one: "{{.Count}} guest"
   other: Up to {{.Count}} guests
 share.open_app: Book in the Areesh app
+share.browse: Explore places in Areesh
 share.app_store: Download on the App Store
 share.play_store: Get it on Google Play
 share.unavailable: This place isn't listed any more. Open the Areesh app to find others across Oman.

@@ -1,6 +1,4 @@
-{{define "content"}}
-<h1>{{.Title}}</h1>
-<p><a href="?lang=ar" lang="ar">العربية</a></p>
+{{define "text"}}
 <p class="secondary">Deletion takes effect at once and can't be undone. You can register again later with the same number, as a new account.</p>
 
 <h2>How to delete it</h2>
@@ -9,7 +7,6 @@
   <li>In the Account tab, choose Delete account.</li>
   <li>Type DELETE to confirm.</li>
 </ol>
-<p>If you can't use the app, write to <a href="mailto:{{.Data.SupportEmail}}">{{.Data.SupportEmail}}</a> and we'll help.</p>
 
 <h2>Before you do</h2>
 <ul>
@@ -27,4 +24,7 @@
   <li>Records of bookings, payments and payouts, with the description of the property, but without your name or number.</li>
   <li>Copies of tickets already emailed to our support team, which you can ask us to remove, and backups until they expire.</li>
 </ul>
+
+<h2>Help</h2>
+<p>If you can't use the app, write to us and we'll help:</p>
 {{end}}

@@ -1,6 +1,4 @@
-{{define "content"}}
-<h1>{{.Title}}</h1>
-<p><a href="?lang=ar" lang="ar">العربية</a></p>
+{{define "text"}}
 <p class="secondary">Areesh keeps what it needs to run your bookings. We show no adverts and we don't sell your data.</p>
 
 <h2>What we keep</h2>
@@ -27,8 +25,8 @@
 </ul>
 
 <h2>Your choices</h2>
-<p>In the Account tab you can change your name and language, switch notifications off, download your data and <a href="/account-deletion?lang=en">delete your account</a>.</p>
+<p>In the Account tab you can change your name and language, switch notifications off, download your data and delete your account.</p>
 
 <h2>Contact</h2>
-<p>Open a support ticket in the app, or write to <a href="mailto:{{.Data.SupportEmail}}">{{.Data.SupportEmail}}</a>.</p>
+<p>Open a support ticket in the app, or write to us:</p>
 {{end}}

@@ -1,6 +1,4 @@
-{{define "content"}}
-<h1>{{.Title}}</h1>
-<p><a href="?lang=ar" lang="ar">العربية</a></p>
+{{define "text"}}
 <p class="secondary">Areesh brings guests and owners together and handles the payment. The owner provides the stay and is responsible for the listing. Prices are in Omani rials, and times are Oman time.</p>
 
 <h2>Booking</h2>
@@ -40,5 +38,5 @@
 <p>You can review a completed stay once, within 30 days of check-out. We may hide abusive reviews.</p>
 
 <h2>Help and complaints</h2>
-<p>Open a support ticket in the app, or write to <a href="mailto:{{.Data.SupportEmail}}">{{.Data.SupportEmail}}</a>. Our <a href="/privacy?lang=en">privacy policy</a> explains how we handle your data.</p>
+<p>Open a support ticket in the app, or write to us:</p>
 {{end}}
