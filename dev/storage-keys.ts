@@ -6,6 +6,8 @@ export const storageKeys = {
   apiUrl: 'areesh.dev.apiUrl',
   token: 'areesh.dev.token',
   passkey: 'areesh.dev.passkey',
+  /** If it is `false`, the fake phone does not support passkeys. */
+  hasPasskeySupport: 'areesh.dev.hasPasskeySupport',
   /** `rtl` or `ltr`. */
   direction: 'areesh.dev.direction',
   /** Each is `granted` or `denied`. If it is absent, the first request grants it. */

@@ -127,7 +127,7 @@ async function getCredential(options: WebAuthnJson): Promise<WebAuthnJson> {
 }
 
 export const fakePasskeys: PasskeyService = {
-  isSupported: () => true,
+  isSupported: () => localStorage.getItem(storageKeys.hasPasskeySupport) !== 'false',
   getDeviceName: () => 'Browser preview',
   createCredential,
   getCredential,

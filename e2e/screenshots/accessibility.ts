@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 
 const MIN_TARGET_SIZE = 44;
 const CONTROL_ROLES = ['button', 'checkbox', 'link', 'radio', 'switch', 'tab'];
+const CONTROL_SELECTORS = ['a[href]', 'button', ...CONTROL_ROLES.map((role) => `[role="${role}"]`)];
 
 export async function listSeriousViolations(page: Page): Promise<string[]> {
   // Legacy mode analyses the page in place instead of in a second tab.
@@ -18,7 +19,8 @@ export async function listSeriousViolations(page: Page): Promise<string[]> {
 /** Describes each visible control that is narrower or shorter than MIN_TARGET_SIZE. */
 export async function listSmallTargets(page: Page): Promise<string[]> {
   const controls = await page
-    .locator(CONTROL_ROLES.map((role) => `[role="${role}"]:visible`).join())
+    .locator(CONTROL_SELECTORS.join())
+    .filter({ visible: true })
     .evaluateAll((elements: HTMLElement[]) =>
       elements
         .filter((element) => !element.closest('[aria-hidden="true"]'))

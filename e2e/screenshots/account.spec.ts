@@ -1,13 +1,18 @@
+import { storageKeys } from '@dev/storage-keys';
+
 import type { Route } from '../support/app-driver';
 import { expect, test } from '../support/fixtures';
-import { disconnectServer } from '../support/network';
+import { setAirplaneMode } from '../support/network';
 import { captureQueryStates, captureScreen } from './capture';
+import { captureSheet } from './capture-sheet';
 
 const ACCOUNT_TAB: Route = ['Tabs', { screen: 'Account' }];
 const LONGEST_NAMES = {
   en: 'Abdulrahman bin Mohammed bin Abdullah bin Sulaiman Al Harthi',
   ar: 'عبد الرحمن بن محمد بن عبد الله بن سليمان بن إبراهيم الحارثي',
 };
+
+test.use({ serverMode: 'empty' });
 
 test('account tab', async ({ api, app, t }) => {
   await app.launch({ session: await api.createUser(), route: ACCOUNT_TAB });
@@ -33,15 +38,32 @@ test('account tab when signed out', async ({ app, t }) => {
   await captureScreen(app, 'licences');
 });
 
-test('account tab and profile with a long name', async ({ api, app, language, t }) => {
+test('owner with a long name', async ({ api, app, language, t }) => {
   const session = await api.createUser(LONGEST_NAMES[language]);
-  await app.launch({ session, route: ['EditProfile'] });
-  await captureScreen(app, 'edit-profile');
-
-  await disconnectServer(app);
+  await api.createDraft(session, { mediaIds: [] });
   await app.launch({ session, route: ACCOUNT_TAB });
+  await expect(app.getText(t('account:ownerCard.dashboard.title'))).toBeVisible();
+  await captureScreen(app, 'account-owner');
+
+  await setAirplaneMode(app, true);
   await expect(app.getText(t('account:offline'))).toBeVisible();
   await captureScreen(app, 'account-offline');
+
+  await app.getButton(t('account:signOut.action')).click();
+  await captureSheet(app, 'account-sign-out-sheet-offline');
+});
+
+test('edit profile', async ({ api, app, language, t }) => {
+  await app.launch({ session: await api.createUser(), route: ['EditProfile'] });
+  await captureScreen(app, 'edit-profile');
+
+  await app.getTextField(t('auth:profile.nameLabel')).fill(LONGEST_NAMES[language]);
+  await setAirplaneMode(app, true);
+  await expect(app.getText(t('account:offline'))).toBeVisible();
+  await captureScreen(app, 'edit-profile-offline');
+
+  await app.getButton(t('actions.back')).click();
+  await captureSheet(app, 'edit-profile-discard-sheet');
 });
 
 test('notification settings', async ({ api, app, t }) => {
@@ -70,26 +92,33 @@ test('passkeys', async ({ api, app, t }) => {
   await captureScreen(app, 'passkeys-remove-sheet');
 });
 
-test.describe('account deletion', () => {
-  test.use({ serverMode: 'empty' });
+test('passkeys on a phone that does not support them', async ({ api, app, t }) => {
+  await app.launch({ session: await api.createUser() });
+  await app.page.evaluate(
+    (key) => localStorage.setItem(key, 'false'),
+    storageKeys.hasPasskeySupport,
+  );
+  await app.navigate('Passkeys');
+  await expect(app.getHeading(t('account:passkeys.introTitle'))).toBeVisible();
+  await captureScreen(app, 'passkeys-unsupported');
+});
 
-  test('in each state', async ({ api, app, t }) => {
-    const [owner, guest] = await Promise.all([api.createUser(), api.createUser()]);
-    const openScreen = () => app.launch({ session: owner, route: ['DeleteAccount'] });
-    await openScreen();
-    await expect(app.getHeading(t('account:deletion.introTitle'))).toBeVisible();
-    await captureScreen(app, 'delete-account');
+test('account deletion', async ({ api, app, t }) => {
+  const [owner, guest] = await Promise.all([api.createUser(), api.createUser()]);
+  const openScreen = () => app.launch({ session: owner, route: ['DeleteAccount'] });
+  await openScreen();
+  await expect(app.getHeading(t('account:deletion.introTitle'))).toBeVisible();
+  await captureScreen(app, 'delete-account');
 
-    await api.createConfirmedBooking(guest, (await api.publishProperty(owner)).id);
-    await openScreen();
-    await expect(app.getHeading(t('account:deletion.blockedTitle'))).toBeVisible();
-    await captureScreen(app, 'delete-account-blocked');
+  await api.createConfirmedBooking(guest, (await api.publishProperty(owner)).id);
+  await openScreen();
+  await expect(app.getHeading(t('account:deletion.blockedTitle'))).toBeVisible();
+  await captureScreen(app, 'delete-account-blocked');
 
-    await api.advanceClock({ days: 30 });
-    await openScreen();
-    await expect(app.getButton(t('account:deletion.addBankAccount'))).toBeVisible();
-    await captureScreen(app, 'delete-account-money-owed');
-  });
+  await api.advanceClock({ days: 30 });
+  await openScreen();
+  await expect(app.getButton(t('account:deletion.addBankAccount'))).toBeVisible();
+  await captureScreen(app, 'delete-account-money-owed');
 });
 
 const QUERY_SCREENS: { name: string; route: Route; pathPattern: RegExp }[] = [

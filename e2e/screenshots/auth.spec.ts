@@ -1,8 +1,10 @@
 import { generatePhone } from '../support/api-client';
 import { expect, test } from '../support/fixtures';
-import { disconnectServer } from '../support/network';
+import { disconnectServer, setAirplaneMode } from '../support/network';
 import { requestCode } from '../support/sign-in';
 import { captureScreen } from './capture';
+
+test.use({ serverMode: 'empty' });
 
 test('welcome', async ({ app, t }) => {
   await app.launch({ isFirstLaunch: true });
@@ -29,6 +31,12 @@ test('sign-in, code and profile setup', async ({ api, app, t }) => {
   await codeField.fill('123');
   await captureScreen(app, 'verify-code');
 
+  await setAirplaneMode(app, true);
+  await expect(app.getText(t('offline.title'))).toBeVisible();
+  await captureScreen(app, 'verify-code-offline');
+  await setAirplaneMode(app, false);
+  await expect(app.getText(t('offline.title'))).toBeHidden();
+
   const code = await api.getSignInCode(phone);
   await codeField.fill(code === '123456' ? '654321' : '123456');
   await expect(app.page.getByRole('alert')).toBeVisible();
@@ -37,6 +45,11 @@ test('sign-in, code and profile setup', async ({ api, app, t }) => {
   await codeField.fill(code);
   await expect(app.getHeading(t('auth:profile.title'))).toBeVisible();
   await captureScreen(app, 'profile-setup');
+
+  await app.getButton(t('auth:profile.submit')).click();
+  await setAirplaneMode(app, true);
+  await expect(app.getText(t('offline.title'))).toBeVisible();
+  await captureScreen(app, 'profile-setup-invalid-offline');
 });
 
 test('expired session', async ({ api, app, t }) => {

@@ -3,7 +3,10 @@ import type { Page } from '@playwright/test';
 /** Scales font sizes and line heights as a phone's text size setting does. 1 restores them. */
 export async function setFontScale(page: Page, fontScale: number): Promise<void> {
   // react-native-web renders each Text as an element with a dir attribute, or as a nested span.
-  const textElements = page.locator('[dir], span, input, textarea, h1, h2, p, li, a');
+  // The glyphs of the icon font are Text too, and a phone does not scale them.
+  const textElements = page.locator(
+    ':is([dir], span, input, textarea, h1, h2, p, li, a):not([style*="material-community"])',
+  );
   await textElements.evaluateAll((elements: HTMLElement[], scale) => {
     const animationId = 'font-scale';
     const previousScaling = document.getAnimations().filter(({ id }) => id === animationId);
