@@ -12,13 +12,10 @@ export type AuthParamList = {
   ProfileSetup: undefined;
 };
 
-// Sign-in only looks like a modal, because a native iOS modal would cover the toasts.
-const signInOptions = { animation: 'slide_from_bottom' } as const;
-
 export const authScreens = (
   <>
     <RootStack.Screen name="Welcome" component={WelcomeScreen} />
-    <RootStack.Screen name="SignIn" component={SignInScreen} options={signInOptions} />
+    <RootStack.Screen name="SignIn" component={SignInScreen} />
     <RootStack.Screen name="VerifyCode" component={VerifyCodeScreen} />
     <RootStack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
   </>

@@ -35,10 +35,22 @@ function useOwnerAreaRestoration(): void {
   }, [store]);
 }
 
+/** Reopens profile setup above any launch route if the app was closed before a name was saved. */
+function useProfileSetupRestoration(): void {
+  const store = useAppStore();
+
+  useEffect(() => {
+    if (selectCurrentUser(store.getState())?.displayName === '') {
+      navigationRef.navigate('ProfileSetup');
+    }
+  }, [store]);
+}
+
 /** Navigation that no tap starts. It follows the navigator, whose effects must run first. */
 export function AutomaticNavigation(): null {
   useOwnerAreaRestoration();
   usePushRouting();
+  useProfileSetupRestoration();
   useSignInPrompt();
   return null;
 }

@@ -8,6 +8,7 @@ import { MapScreen } from '@/screens/guest/map-screen';
 import { ResultsScreen } from '@/screens/guest/results-screen';
 
 import { RootStack, Tabs } from './navigators';
+import { useStackOptions } from './use-stack-options';
 
 // The search criteria are in the store and not in route params, because three screens share them.
 export type SearchStackParamList = {
@@ -24,7 +25,7 @@ const SearchStack = createNativeStackNavigator<SearchStackParamList>();
 
 function SearchNavigator(): ReactElement {
   return (
-    <SearchStack.Navigator screenOptions={{ headerShown: false }}>
+    <SearchStack.Navigator screenOptions={useStackOptions()}>
       <SearchStack.Screen name="Home" component={HomeScreen} />
       <SearchStack.Screen name="Results" component={ResultsScreen} />
     </SearchStack.Navigator>

@@ -11,6 +11,7 @@ async function launchWithUrl(url: string | null) {
     <NavigationContainer ref={navigationRef} linking={createLinking('https://areesh.test')}>
       <RootStack.Navigator>
         <RootStack.Screen name="Tabs">{() => null}</RootStack.Screen>
+        <RootStack.Screen name="Payment">{() => null}</RootStack.Screen>
         <RootStack.Screen name="PropertyDetail">
           {({ route }) => <Text>{route.params.propertyId}</Text>}
         </RootStack.Screen>
@@ -48,8 +49,17 @@ test("a link's query does not reach the screen", async () => {
   expect(navigationRef.getCurrentRoute()?.params).toEqual({ propertyId: 'property-1' });
 });
 
+test('a cold start from the payment return link opens the payment above the tabs', async () => {
+  await launchWithUrl('areesh://payment-return/booking-1?ref=K7M2Q9XA');
+
+  expect(navigationRef.getRootState()?.routes).toMatchObject([
+    { name: 'Tabs' },
+    { name: 'Payment', params: { bookingId: 'booking-1' } },
+  ]);
+});
+
 test('an unknown link opens the tabs', async () => {
-  await launchWithUrl('areesh://payment-return?ref=K7M2Q9XA');
+  await launchWithUrl('areesh://unknown');
 
   expect(listRouteNames()).toEqual(['Tabs']);
 });

@@ -5,10 +5,8 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { colors } from '@/constants/theme';
 import { useIsRtl } from '@/hooks/use-is-rtl';
 import { useServices } from '@/services/context';
-import type { RootState } from '@/store/create-store';
 import { useAppStore } from '@/store/hooks';
 import { selectHasSeenWelcome } from '@/store/preferences-slice';
-import { selectCurrentUser } from '@/store/session-slice';
 
 import { accountScreens } from './account-screens';
 import { authScreens } from './auth-screens';
@@ -20,7 +18,7 @@ import { messagingScreens } from './messaging-screens';
 import { navigationRef, RootStack } from './navigators';
 import { ownerScreens } from './owner-screens';
 import { TabNavigator } from './tab-navigator';
-import type { RootStackParamList } from './types';
+import { useStackOptions } from './use-stack-options';
 
 const navigationTheme: Theme = {
   ...DefaultTheme,
@@ -32,19 +30,13 @@ function renderScreenLayout({ children }: { children: ReactElement }): ReactElem
   return <BottomSheetModalProvider>{children}</BottomSheetModalProvider>;
 }
 
-function selectInitialRouteName(state: RootState): keyof RootStackParamList {
-  if (selectCurrentUser(state)?.displayName === '') {
-    return 'ProfileSetup';
-  }
-  return selectHasSeenWelcome(state) ? 'Tabs' : 'Welcome';
-}
-
 export function RootNavigator({ onReady }: { onReady: () => void }): ReactElement {
   const { apiUrl } = useServices();
   const linking = useMemo(() => createLinking(apiUrl), [apiUrl]);
   const isRtl = useIsRtl();
   const store = useAppStore();
-  const [initialRouteName] = useState(() => selectInitialRouteName(store.getState()));
+  const [hasSeenWelcome] = useState(() => selectHasSeenWelcome(store.getState()));
+  const screenOptions = useStackOptions();
 
   return (
     <NavigationContainer
@@ -55,8 +47,8 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
       onReady={onReady}
     >
       <RootStack.Navigator
-        initialRouteName={initialRouteName}
-        screenOptions={{ headerShown: false }}
+        initialRouteName={hasSeenWelcome ? 'Tabs' : 'Welcome'}
+        screenOptions={screenOptions}
         screenLayout={renderScreenLayout}
       >
         <RootStack.Screen name="Tabs" component={TabNavigator} />

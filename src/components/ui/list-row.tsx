@@ -40,7 +40,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const sealVariant = tone === 'danger' || tone === 'neutral' ? 'tinted' : 'solid';
   const content = (
-    <Row gap="md" style={styles.row}>
+    <Row gap="md" style={[styles.row, Boolean(subtitle) && styles.rowWithSubtitle]}>
       {icon && <Seal icon={icon} tone={tone} variant={sealVariant} size={sizes.smallControl} />}
       {start}
       <Column isFlexible>
@@ -102,5 +102,6 @@ export function ListGroup({ title, children }: ListGroupProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.button, paddingVertical: spacing.sm },
+  rowWithSubtitle: { paddingVertical: spacing.md },
   groupContent: { paddingHorizontal: spacing.lg },
 });

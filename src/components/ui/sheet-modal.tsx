@@ -1,10 +1,11 @@
 import { BottomSheetModal, type BottomSheetModalProps } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/constants/theme';
+import { useDisableSwipeBack } from '@/hooks/use-disable-swipe-back';
 import { useSheetPresentation } from '@/hooks/use-sheet-presentation';
 
 import { IconButton } from './icon-button';
@@ -41,6 +42,10 @@ export function SheetModal({
 }: SheetModalProps): ReactElement {
   const { modalRef, handleDismiss } = useSheetPresentation(isOpen, onClose);
   const { top } = useSafeAreaInsets();
+  const isNested = use(IsInSheetContext);
+  // A horizontal drag on the sheet would otherwise pop its screen and discard its input.
+  useDisableSwipeBack(isOpen && !isNested);
+
   return (
     <BottomSheetModal
       {...commonSheetProps}

@@ -1,6 +1,8 @@
-import { renderWithProviders } from '@test/render';
+import { pressHardwareBack } from '@test/hardware-back';
+import { getCurrentRoute, renderWithProviders } from '@test/render';
 import { act, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 import { navigationRef } from '@/navigation/navigators';
 
@@ -8,12 +10,12 @@ import { Sheet } from './sheet';
 import { Text } from './text';
 
 const onClose = jest.fn();
-const backListeners = new Set<(event: never) => unknown>();
+const onInnerClose = jest.fn();
 
-function buildSheet(isOpen: boolean) {
+function buildSheet(isOpen: boolean, content: ReactNode = <Text>Newest</Text>) {
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title="Sort by">
-      <Text>Newest</Text>
+    <Sheet isOpen={isOpen} onClose={() => onClose()} title="Sort by">
+      {content}
     </Sheet>
   );
 }
@@ -23,34 +25,40 @@ function renderOpenSheet() {
   screen.rerender(buildSheet(true));
 }
 
-/** Android calls the listeners in reverse order until one returns true. */
-function pressHardwareBack() {
-  act(() => void [...backListeners].reverse().some((listener) => listener(undefined as never)));
+function setInnerSheetOpen(isOpen: boolean) {
+  const innerSheet = (
+    <Sheet isOpen={isOpen} onClose={onInnerClose} title="Dates">
+      <Text>April</Text>
+    </Sheet>
+  );
+  screen.rerender(buildSheet(true, innerSheet));
 }
 
-beforeEach(() => {
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
-    backListeners.add(listener);
-    return { remove: () => backListeners.delete(listener) };
-  });
-});
-
-describe('Sheet', () => {
-  it('shows its content when it opens', () => {
+describe('an open sheet', () => {
+  it('shows its content', () => {
     renderOpenSheet();
 
     expect(screen.getByText('Newest')).toBeOnTheScreen();
   });
 
-  it('closes on the hardware back button', () => {
+  it('dismisses the keyboard, which would cover it', () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    renderOpenSheet();
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  it('closes on the hardware back button, instead of its screen', () => {
     renderOpenSheet();
 
     pressHardwareBack();
 
     expect(onClose).toHaveBeenCalledTimes(1);
+    expect(getCurrentRoute().name).toBe('Tested');
   });
 
-  it('leaves the hardware back button to a screen that covers it', () => {
+  it('ignores the hardware back button while another screen covers it', () => {
     renderOpenSheet();
     act(() => navigationRef.navigate('SignIn'));
 
@@ -59,11 +67,44 @@ describe('Sheet', () => {
     expect(onClose).not.toHaveBeenCalled();
   });
 
-  it('does not call onClose when its owner closes it', () => {
+  it('disables the back swipe of its screen', () => {
     renderOpenSheet();
 
-    screen.rerender(buildSheet(false));
+    expect(navigationRef.getCurrentOptions()).toMatchObject({ gestureEnabled: false });
+  });
+});
 
+describe('a sheet that its parent closes', () => {
+  beforeEach(() => {
+    renderOpenSheet();
+    screen.rerender(buildSheet(false));
+  });
+
+  it('does not call onClose', () => {
     expect(onClose).not.toHaveBeenCalled();
+  });
+
+  it('restores the back swipe', () => {
+    expect(navigationRef.getCurrentOptions()).toMatchObject({ gestureEnabled: true });
+  });
+});
+
+describe('a sheet above another sheet', () => {
+  beforeEach(() => {
+    renderOpenSheet();
+    setInnerSheetOpen(true);
+  });
+
+  it('is the only one that the hardware back button closes', () => {
+    pressHardwareBack();
+
+    expect(onInnerClose).toHaveBeenCalledTimes(1);
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  it('leaves the back swipe disabled when it closes', () => {
+    setInnerSheetOpen(false);
+
+    expect(navigationRef.getCurrentOptions()).toMatchObject({ gestureEnabled: false });
   });
 });

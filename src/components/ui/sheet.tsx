@@ -14,7 +14,7 @@ interface SheetProps {
   isOpen: boolean;
   onClose: () => void;
   title: string;
-  /** Rendered in a portal, outside the screen's navigation and form contexts. */
+  /** Rendered in a portal, outside the contexts that the screen's components provide. */
   children: ReactNode;
   footer?: ReactNode;
   isFullHeight?: boolean;

@@ -7,7 +7,7 @@ import {
   use,
   useState,
 } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import {
   colors,
@@ -84,9 +84,12 @@ export function TextField({
       >
         {icon && <Icon name={icon} color="secondary" />}
         {prefix ? (
-          <Text variant="subheading" style={directionStyle}>
-            {prefix}
-          </Text>
+          <>
+            <Text variant="subheading" style={directionStyle}>
+              {prefix}
+            </Text>
+            <View style={styles.prefixDivider} />
+          </>
         ) : null}
         <Input
           aria-label={label}
@@ -134,6 +137,7 @@ const styles = StyleSheet.create({
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.danger },
   readOnly: { borderColor: colors.border, backgroundColor: colors.surface },
+  prefixDivider: { width: sizes.hairline, height: spacing.xl, backgroundColor: colors.border },
   input: {
     flex: 1,
     minWidth: 0,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -9,6 +10,8 @@ import type { IconName } from './icon';
 import { Seal } from './seal';
 import { Row } from './stack';
 import { Text } from './text';
+
+const INSTANT_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 interface ToastMessageProps {
   message?: string;
@@ -43,7 +46,10 @@ export function showToast(message: string, kind: 'info' | 'success' | 'error' = 
 
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={top + spacing.sm} />;
+  const animationConfig = useReducedMotion() ? INSTANT_ANIMATION : undefined;
+  return (
+    <Toast config={toastConfig} topOffset={top + spacing.sm} animationConfig={animationConfig} />
+  );
 }
 
 const styles = StyleSheet.create({
