@@ -36,3 +36,12 @@ test('hides the technical message of an exception', async () => {
 
   expect(errors.root?.message).toMatch(/Something went wrong/);
 });
+
+test('ignores a second call during a submission', async () => {
+  const submit = jest.fn(async () => {});
+  const { result } = renderHook(() => useFormSubmit(useForm(), submit));
+
+  await act(() => Promise.all([result.current(), result.current()]));
+
+  expect(submit).toHaveBeenCalledTimes(1);
+});

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 
 import { toApiError } from '@/store/api';
@@ -18,17 +19,33 @@ function setFormErrors<Input extends FieldValues, Output>(
   }
 }
 
-/** Returns a handler that validates `form`, calls `submit` and shows the error that it throws. */
+/**
+ * Returns a handler that validates `form`, calls `submit` and shows the error that it throws. It
+ * ignores calls during a submission, because a busy button does not disable the return key.
+ */
 export function useFormSubmit<Input extends FieldValues, Output>(
   form: UseFormReturn<Input, unknown, Output>,
   submit: (values: Output) => Promise<unknown>,
 ): () => Promise<void> {
-  return () =>
-    form.handleSubmit(async (values) => {
-      try {
-        await submit(values);
-      } catch (error) {
-        setFormErrors(form, error);
-      }
-    })();
+  const isSubmittingRef = useRef(false);
+
+  async function submitValues(values: Output): Promise<void> {
+    try {
+      await submit(values);
+    } catch (error) {
+      setFormErrors(form, error);
+    }
+  }
+
+  return async () => {
+    if (isSubmittingRef.current) {
+      return;
+    }
+    isSubmittingRef.current = true;
+    try {
+      await form.handleSubmit(submitValues)();
+    } finally {
+      isSubmittingRef.current = false;
+    }
+  };
 }

@@ -11,6 +11,13 @@ import { normalizeDigits } from '@/utils/digits';
 
 export const CODE_LENGTH = 6;
 
+/** Digits that do not fit after `currentCode` replace it, so that a second code can be pasted. */
+function parseCode(text: string, currentCode: string): string {
+  const digits = normalizeDigits(text).replace(/\D/g, '');
+  const isOverflowing = digits.length > CODE_LENGTH && digits.startsWith(currentCode);
+  return (isOverflowing ? digits.slice(currentCode.length) : digits).slice(0, CODE_LENGTH);
+}
+
 interface CodeFieldProps {
   code: string;
   /** Receives at most `CODE_LENGTH` Latin digits. */
@@ -25,9 +32,9 @@ export function CodeField({ code, onChange, error }: CodeFieldProps): ReactEleme
   const [isFocused, setIsFocused] = useState(false);
 
   function handleChangeText(text: string): void {
-    const digits = normalizeDigits(text).replace(/\D/g, '').slice(0, CODE_LENGTH);
-    if (digits !== code) {
-      onChange(digits);
+    const newCode = parseCode(text, code);
+    if (newCode !== code) {
+      onChange(newCode);
     }
   }
 

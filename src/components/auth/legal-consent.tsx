@@ -28,16 +28,20 @@ export function LegalConsent(): ReactElement {
       <Text variant="footnote" color="secondary">
         {t('signIn.consent')}
       </Text>
-      <LegalLink page="terms" />
-      <Text variant="footnote" color="secondary">
-        {t('signIn.conjunction')}
-      </Text>
-      <LegalLink page="privacy" />
+      <Row justify="center" isWrapping style={styles.links}>
+        <LegalLink page="terms" />
+        <Text variant="footnote" color="secondary">
+          {t('signIn.conjunction')}
+        </Text>
+        <LegalLink page="privacy" />
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  links: { flexShrink: 1 },
+  // The margin cancels the padding, which widens the target but not the gaps between the words.
   link: {
     justifyContent: 'center',
     minHeight: sizes.touchTarget,

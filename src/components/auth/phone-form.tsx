@@ -32,17 +32,24 @@ export function PhoneForm(): ReactElement {
     resolver: standardSchemaResolver(z.object({ phone: phoneSchema })),
   });
 
+  function openCodeScreen(phone: string, resendDelaySeconds?: number): void {
+    // The user may have closed sign-in during the request.
+    if (navigation.isFocused()) {
+      navigation.navigate('VerifyCode', { phone, resendDelaySeconds });
+    }
+  }
+
   const sendCode = useFormSubmit(form, async ({ phone }) => {
     try {
       await requestOtp({ otpRequest: { phone } }).unwrap();
-      navigation.navigate('VerifyCode', { phone });
+      openCodeScreen(phone);
     } catch (error) {
       const { code, retryAfterSeconds } = toApiError(error);
       if (code !== 'code_too_soon') {
         throw error;
       }
       // This number received a code within the last minute, and the user can still enter it.
-      navigation.navigate('VerifyCode', { phone, resendDelaySeconds: retryAfterSeconds });
+      openCodeScreen(phone, retryAfterSeconds);
     }
   });
 

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { useServerNow } from '@/hooks/use-server-time';
 import { useRequestOtpMutation } from '@/store/api';
 import { formatCountdown } from '@/utils/countdown';
@@ -25,6 +26,7 @@ export function ResendCode({
   onResend,
 }: ResendCodeProps): ReactElement {
   const { t } = useTranslation('auth');
+  const isOnline = useIsOnline();
   const [requestOtp] = useRequestOtpMutation();
   const now = useServerNow(SECOND_MS);
   // A deadline stays correct while timers are paused and the user reads the SMS in another app.
@@ -44,5 +46,13 @@ export function ResendCode({
       </Text>
     );
   }
-  return <Button label={t('code.resend')} variant="text" isBusy={isSending} onPress={resendCode} />;
+  return (
+    <Button
+      label={t('code.resend')}
+      variant="text"
+      isBusy={isSending}
+      disabled={!isOnline}
+      onPress={resendCode}
+    />
+  );
 }

@@ -1,7 +1,10 @@
 import { apiMock } from '@test/api-mock';
 import { buildUser } from '@test/builders/user';
+import { createDeferredReply } from '@test/deferred-reply';
 import { getCurrentRoute, renderScreen } from '@test/render';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { navigationRef } from '@/navigation/navigators';
 
 import { EditProfileScreen } from './edit-profile-screen';
 
@@ -16,6 +19,18 @@ test('goes back after saving', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Save' }));
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('Tabs'));
+});
+
+test('does not close a screen that was opened during the request', async () => {
+  const { handler, sendReply } = createDeferredReply();
+  apiMock.onPatch('/me').reply(handler);
+  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  act(() => navigationRef.navigate('Notifications'));
+
+  await sendReply(200, buildUser());
+
+  await screen.findByText('Your name is saved');
+  expect(getCurrentRoute().name).toBe('Notifications');
 });
 
 test('keeps the name when saving fails', async () => {

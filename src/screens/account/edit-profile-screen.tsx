@@ -22,7 +22,9 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
   const user = useCurrentUser();
   const { form, submitProfile } = useProfileForm(() => {
     showToast(t('profile.saved'), 'success');
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   });
   const { isDirty, isSubmitting } = form.formState;
 

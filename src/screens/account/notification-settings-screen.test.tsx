@@ -1,5 +1,6 @@
 import { apiMock, getRequestBodies } from '@test/api-mock';
 import { buildUser } from '@test/builders/user';
+import { createDeferredReply } from '@test/deferred-reply';
 import { renderScreen } from '@test/render';
 import { createMockServices } from '@test/services';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
@@ -26,6 +27,17 @@ test('saves a changed switch together with the unchanged ones', async () => {
   await waitFor(() =>
     expect(getRequestBodies('put', SETTINGS_URL)).toEqual([{ ...settings, messages: false }]),
   );
+});
+
+test('does not refetch after saving, which could undo the next change', async () => {
+  const { handler, sendReply } = createDeferredReply();
+  apiMock.onPut(SETTINGS_URL).reply(handler);
+  renderScreen(NotificationSettingsScreen, { user: buildUser() });
+  await turnOffMessages();
+
+  await sendReply(200, { ...settings, messages: false });
+
+  expect(apiMock.history.get).toHaveLength(1);
 });
 
 test('restores the switch when saving fails', async () => {

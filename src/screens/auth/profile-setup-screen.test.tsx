@@ -53,3 +53,9 @@ test('cancels the sign-in when closed without a name', async () => {
   await screen.findByText('Home');
   expect(selectCurrentUser(store.getState())).toBeNull();
 });
+
+test('opens on launch for a user who has no name yet', async () => {
+  renderSignInFlow({ FirstScreen: () => null, user: buildUser({ displayName: '' }) });
+
+  expect(await screen.findByLabelText('Your name')).toBeOnTheScreen();
+});

@@ -1,5 +1,6 @@
 import { apiMock, getRequestBodies } from '@test/api-mock';
 import { buildUser } from '@test/builders/user';
+import { createDeferredReply } from '@test/deferred-reply';
 import { renderScreen } from '@test/render';
 import { enterCode, renderSignInFlow, signInAs } from '@test/render-sign-in-flow';
 import { screen, userEvent } from '@testing-library/react-native';
@@ -36,6 +37,36 @@ test('shows why a code was refused and keeps it', async () => {
 
   expect(await screen.findByRole('alert')).toHaveTextContent('That code is not right.');
   expect(screen.getByLabelText('Verification code')).toHaveDisplayValue('111111');
+});
+
+test('replaces a partial code with a pasted one', async () => {
+  apiMock.onPost('/auth/otp/verify').reply(422, incorrectCodeError);
+  renderScreen(VerifyCodeScreen, { params: { phone } });
+  await enterCode('12');
+
+  await enterCode('12654321');
+
+  await screen.findByRole('alert');
+  expect(getRequestBodies('post', '/auth/otp/verify')).toEqual([{ phone, code: '654321' }]);
+});
+
+test('submits no second code while the first is being verified', async () => {
+  const { handler, sendReply } = createDeferredReply();
+  apiMock.onPost('/auth/otp/verify').reply(handler);
+  renderScreen(VerifyCodeScreen, { params: { phone } });
+  await enterCode('111111');
+
+  await enterCode('111112');
+
+  await sendReply(422, incorrectCodeError);
+  await screen.findByRole('alert');
+  expect(getRequestBodies('post', '/auth/otp/verify')).toHaveLength(1);
+});
+
+test('lets the system fill in the code from an SMS', () => {
+  renderScreen(VerifyCodeScreen, { params: { phone } });
+
+  expect(screen.getByLabelText('Verification code')).toHaveProp('autoComplete', 'one-time-code');
 });
 
 test('does not submit five digits', async () => {

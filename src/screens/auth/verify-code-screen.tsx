@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { ScreenIntro } from '@/components/ui/screen-intro';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { useSignInFlow } from '@/hooks/use-sign-in-flow';
 import type { RootScreenProps } from '@/navigation/types';
 import { toApiError, useVerifyOtpMutation } from '@/store/api';
@@ -19,21 +20,29 @@ export function VerifyCodeScreen({ route }: RootScreenProps<'VerifyCode'>): Reac
   const { phone, resendDelaySeconds } = route.params;
   const { t } = useTranslation('auth');
   const { completeSignIn } = useSignInFlow();
-  const [verifyOtp, { isLoading }] = useVerifyOtpMutation();
+  const isOnline = useIsOnline();
+  const [verifyOtp] = useVerifyOtpMutation();
+  const [isVerifying, setIsVerifying] = useState(false);
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
 
   async function verifyCode(completeCode: string): Promise<void> {
+    setIsVerifying(true);
     try {
       const session = await verifyOtp({ otpVerification: { phone, code: completeCode } }).unwrap();
       await completeSignIn(session);
     } catch (error) {
       playErrorHaptic();
       setErrorMessage(toApiError(error).message);
+      setIsVerifying(false);
     }
   }
 
   function changeCode(newCode: string): void {
+    // Each request uses one of the code's five attempts.
+    if (isVerifying) {
+      return;
+    }
     setCode(newCode);
     setErrorMessage(undefined);
     if (newCode.length === CODE_LENGTH) {
@@ -49,8 +58,8 @@ export function VerifyCodeScreen({ route }: RootScreenProps<'VerifyCode'>): Reac
         <ActionBar>
           <Button
             label={t('code.submit')}
-            isBusy={isLoading}
-            disabled={code.length < CODE_LENGTH}
+            isBusy={isVerifying}
+            disabled={!isOnline || code.length < CODE_LENGTH}
             onPress={() => verifyCode(code)}
           />
         </ActionBar>

@@ -1,5 +1,6 @@
 import { apiMock, getRequestBodies } from '@test/api-mock';
 import { buildUser } from '@test/builders/user';
+import { createDeferredReply } from '@test/deferred-reply';
 import { renderSignInFlow, submitPhone } from '@test/render-sign-in-flow';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
@@ -51,6 +52,18 @@ test('opens the code screen for a number that has just received a code', async (
   await submitPhone();
 
   expect(await screen.findByLabelText('Verification code')).toBeOnTheScreen();
+});
+
+test('stays on Home when a code is sent after sign-in was skipped', async () => {
+  const { handler, sendReply } = createDeferredReply();
+  renderSignInFlow();
+  apiMock.onPost('/auth/otp/request').reply(handler);
+  await submitPhone();
+  await userEvent.press(screen.getByRole('button', { name: 'Browse without signing in' }));
+
+  await sendReply(204);
+
+  expect(screen.queryByLabelText('Verification code')).toBeNull();
 });
 
 test('disables sending a code while offline', () => {

@@ -13,6 +13,8 @@ export const accountApi = api
     endpoints: {
       exportMyData: { keepUnusedDataFor: 0 },
       updateNotificationSettings: {
+        // A refetch would overwrite a later change that is still being saved.
+        invalidatesTags: [],
         onQueryStarted({ notificationSettings }, { dispatch, queryFulfilled }) {
           const optimisticUpdate = dispatch(
             api.util.updateQueryData(
