@@ -1,4 +1,5 @@
 import './browser-compatibility';
+import './browser-gestures';
 
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';

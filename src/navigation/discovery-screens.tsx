@@ -38,11 +38,7 @@ export const favouritesTab = <Tabs.Screen name="Favourites" component={Favourite
 
 export const discoveryScreens = (
   <>
-    <RootStack.Screen
-      name="Map"
-      component={MapScreen}
-      options={{ animation: 'fade', fullScreenGestureEnabled: false }}
-    />
+    <RootStack.Screen name="Map" component={MapScreen} options={{ animation: 'fade' }} />
     <RootStack.Screen name="Compare" component={CompareScreen} />
   </>
 );

@@ -9,6 +9,11 @@ export function useStackOptions(): GetScreenOptions {
   return ({ route }) => {
     // Sign-in only looks like a modal, because a native iOS modal would cover the toasts.
     const slideAnimation = route.name === 'SignIn' ? 'slide_from_bottom' : 'default';
-    return { headerShown: false, animation: isMotionReduced ? 'fade' : slideAnimation };
+    return {
+      headerShown: false,
+      animation: isMotionReduced ? 'fade' : slideAnimation,
+      // From iOS 26 a swipe anywhere goes back by default, which competes with carousels and maps.
+      fullScreenGestureEnabled: false,
+    };
   };
 }
