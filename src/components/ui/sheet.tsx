@@ -1,12 +1,12 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { useBarOffset } from '@/hooks/use-bottom-inset';
+import { useScrollToFocusedInput } from '@/hooks/use-scroll-to-focused-input';
 
 import { SheetHeader, SheetModal } from './sheet-modal';
-import { Column } from './stack';
 
 const STICKY_HEADER_INDICES = [0];
 
@@ -30,22 +30,27 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const [footerHeight, setFooterHeight] = useState(0);
   const barOffset = useBarOffset();
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<View>(null);
+  const handleScrollViewLayout = useScrollToFocusedInput(scrollRef, contentRef);
 
   // Dynamic sizing measures only the scroll content, so that content reserves the footer's height
   // and the footer overlaps it.
   return (
     <SheetModal isOpen={isOpen} onClose={onClose} label={title} isFullHeight={isFullHeight}>
       <BottomSheetScrollView
+        ref={scrollRef}
+        onLayout={handleScrollViewLayout}
         stickyHeaderIndices={STICKY_HEADER_INDICES}
         keyboardShouldPersistTaps="handled"
       >
         <SheetHeader title={title} onClose={onClose} />
-        <Column
-          gap="lg"
+        <View
+          ref={contentRef}
           style={[styles.content, { marginBottom: footer ? footerHeight : barOffset }]}
         >
           {children}
-        </Column>
+        </View>
       </BottomSheetScrollView>
       {footer ? (
         <View
@@ -60,5 +65,10 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+  },
 });
