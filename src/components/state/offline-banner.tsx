@@ -15,7 +15,7 @@ interface OfflineBannerProps {
   hasGutter?: boolean;
 }
 
-/** Renders nothing while online. */
+/** Renders nothing while online. Omit it without data, when `QueryState` reports the connection. */
 export function OfflineBanner({ message, hasGutter }: OfflineBannerProps): ReactElement | null {
   const { t } = useTranslation(['common', 'errors']);
   const dispatch = useAppDispatch();

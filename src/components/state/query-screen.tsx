@@ -5,7 +5,6 @@ import { Screen } from '@/components/ui/screen';
 import type { QueryResult } from '@/hooks/use-paged-list';
 import { toApiError } from '@/store/api';
 
-import { OfflineBanner } from './offline-banner';
 import { QueryState } from './query-state';
 
 interface QueryScreenProps<Data> {
@@ -25,7 +24,6 @@ export function QueryScreen<Data>({ title, ...stateProps }: QueryScreenProps<Dat
   }
   return (
     <Screen header={<Header title={title} />}>
-      <OfflineBanner />
       <QueryState {...stateProps} />
     </Screen>
   );

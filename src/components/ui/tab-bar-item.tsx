@@ -36,6 +36,11 @@ export function TabBarItem({
   const { labelKey, icon, focusedIcon } = tabs[name];
   const label = t(labelKey);
   const isCircular = name === 'Search';
+  const badge = badgeCount > 0 && (
+    <View style={[styles.badge, isFocused ? styles.badgeOnPill : styles.badgeOnIcon]}>
+      <CountBadge count={badgeCount} color="orange" />
+    </View>
+  );
 
   return (
     <Touchable
@@ -47,28 +52,25 @@ export function TabBarItem({
       onPress={onPress}
       style={[styles.tab, isCircular ? styles.circle : styles.pill, isFocused && styles.focused]}
     >
-      <View>
-        {isFocused ? (
+      {isFocused ? (
+        <>
           <Icon name={focusedIcon} color="primary" />
-        ) : (
+          <Text
+            variant={isCircular ? 'footnote' : 'caption'}
+            weight="semibold"
+            color="primary"
+            numberOfLines={1}
+            allowFontScaling={false}
+          >
+            {label}
+          </Text>
+          {badge}
+        </>
+      ) : (
+        <View>
           <Icon name={icon} size={iconSizes.lg} color="inverse" />
-        )}
-        {badgeCount > 0 && (
-          <View style={styles.badge}>
-            <CountBadge count={badgeCount} color="orange" />
-          </View>
-        )}
-      </View>
-      {isFocused && (
-        <Text
-          variant={isCircular ? 'footnote' : 'caption'}
-          weight="semibold"
-          color="primary"
-          numberOfLines={1}
-          allowFontScaling={false}
-        >
-          {label}
-        </Text>
+          {badge}
+        </View>
       )}
     </Touchable>
   );
@@ -86,11 +88,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   focused: { backgroundColor: colors.background },
-  badge: {
-    position: 'absolute',
-    top: -spacing.md,
-    end: -spacing.sm,
-    width: sizes.touchTarget,
-    alignItems: 'flex-end',
-  },
+  badge: { position: 'absolute', width: sizes.touchTarget, alignItems: 'flex-end' },
+  badgeOnIcon: { top: -spacing.md, end: -spacing.sm },
+  badgeOnPill: { top: -spacing.xs, end: -spacing.xs },
 });

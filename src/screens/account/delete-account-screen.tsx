@@ -25,7 +25,7 @@ export function DeleteAccountScreen(): ReactElement {
   const query = useGetDeletionCheckQuery();
   return (
     <Screen header={<Header title={t('deletion.title')} />}>
-      <OfflineBanner message={t('offline')} />
+      {query.currentData && <OfflineBanner message={t('offline')} />}
       <QueryState query={query} skeleton={<ListGroupSkeleton />}>
         {renderDeletionStep}
       </QueryState>

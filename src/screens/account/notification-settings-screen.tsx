@@ -59,7 +59,7 @@ export function NotificationSettingsScreen(): ReactElement {
   const query = useGetNotificationSettingsQuery();
   return (
     <Screen header={<Header title={t('notifications.title')} />}>
-      <OfflineBanner message={t('offline')} />
+      {query.currentData && <OfflineBanner message={t('offline')} />}
       <QueryState query={query} skeleton={<ListGroupSkeleton />}>
         {(settings) => <NotificationSwitches settings={settings} />}
       </QueryState>

@@ -70,7 +70,7 @@ export function PasskeysScreen(): ReactElement {
         </ActionBar>
       }
     >
-      <OfflineBanner message={t('offline')} />
+      {query.currentData && <OfflineBanner message={t('offline')} />}
       {!isSupported && <Notice tone="neutral" message={t('passkeys.unsupported')} />}
       <QueryState query={query} skeleton={<ListGroupSkeleton />}>
         {renderPasskeys}
