@@ -73,6 +73,7 @@ export function LargeHeader({ title, end }: LargeHeaderProps): ReactElement {
 
 const styles = StyleSheet.create({
   header: { minHeight: sizes.header, marginTop: spacing.xs, paddingHorizontal: spacing.gutter },
-  title: { flex: 1 },
+  // Truncated text is clipped to its box, and Arabic dots extend below the line.
+  title: { flex: 1, paddingVertical: spacing.xs },
   end: { minWidth: sizes.touchTarget },
 });
