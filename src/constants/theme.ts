@@ -91,6 +91,13 @@ export const typography = {
   footnote: { fontSize: 12, lineHeight: 18, fontFamily: fonts.regular },
 } as const;
 
+/** Text is clipped to its box, and the dots below Arabic letters need these taller lines. */
+export const arabicTypography: Partial<Record<keyof typeof typography, { lineHeight: number }>> = {
+  display: { lineHeight: 42 },
+  title: { lineHeight: 34 },
+  heading: { lineHeight: 28 },
+};
+
 /** Upper bounds on the system font scale: `fixed` applies to text in a fixed-size shape. */
 export const fontScaleLimits = { flowing: 2, fixed: 1.3 } as const;
 

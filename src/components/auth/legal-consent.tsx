@@ -24,7 +24,7 @@ function LegalLink({ page }: { page: 'terms' | 'privacy' }): ReactElement {
 export function LegalConsent(): ReactElement {
   const { t } = useTranslation('auth');
   return (
-    <Row justify="center" isWrapping>
+    <Row justify="center" isWrapping style={styles.consent}>
       <Text variant="footnote" color="secondary">
         {t('signIn.consent')}
       </Text>
@@ -40,6 +40,7 @@ export function LegalConsent(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  consent: { marginTop: spacing.xs },
   links: { flexShrink: 1 },
   // The margin cancels the padding, which widens the target but not the gaps between the words.
   link: {

@@ -73,7 +73,6 @@ export function LargeHeader({ title, end }: LargeHeaderProps): ReactElement {
 
 const styles = StyleSheet.create({
   header: { minHeight: sizes.header, marginTop: spacing.xs, paddingHorizontal: spacing.gutter },
-  // Truncated text is clipped to its box, and Arabic dots extend below the line.
-  title: { flex: 1, paddingVertical: spacing.xs },
+  title: { flex: 1 },
   end: { minWidth: sizes.touchTarget },
 });

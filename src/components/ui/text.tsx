@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { type ColorName, colors, fonts, fontScaleLimits, typography } from '@/constants/theme';
+import {
+  arabicTypography,
+  type ColorName,
+  colors,
+  fonts,
+  fontScaleLimits,
+  typography,
+} from '@/constants/theme';
 import { useIsRtl } from '@/hooks/use-is-rtl';
 
 interface TextProps extends NativeTextProps {
@@ -26,6 +33,7 @@ export function Text({
       {...textProps}
       style={[
         typography[variant],
+        isRtl && arabicTypography[variant],
         weight && { fontFamily: fonts[weight] },
         { color: colors[color] },
         isRtl ? styles.rtl : styles.ltr,
