@@ -5,7 +5,7 @@ export async function setFontScale(page: Page, fontScale: number): Promise<void>
   // react-native-web renders each Text as an element with a dir attribute, or as a nested span.
   // The glyphs of the icon font are Text too, and a phone does not scale them.
   const textElements = page.locator(
-    ':is([dir], span, input, textarea, h1, h2, p, li, a):not([style*="material-community"])',
+    ':is([dir], span, input, textarea, h1, h2, p, li, a, label, strong):not([style*="material-community"])',
   );
   await textElements.evaluateAll((elements: HTMLElement[], scale) => {
     const animationId = 'font-scale';
