@@ -49,7 +49,7 @@ type DeletionCheck struct {
 
 // CheckDeletion returns what prevents the deletion of a user's account now.
 func (s *Service) CheckDeletion(ctx context.Context, userID uuid.UUID) (DeletionCheck, error) {
-	return s.findObstacles(s.DB.WithContext(ctx), userID)
+	return s.loadDeletionCheck(s.DB.WithContext(ctx), userID)
 }
 
 // DeleteAccount ends a user's unpaid bookings and listings, and erases their
@@ -59,7 +59,7 @@ func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
 		// These two precede the check, so that no payment can confirm a booking after it.
 		s.Bookings.EndUnpaidBookings,
 		s.Publishing.EraseOwnerListings,
-		s.refuseIfBlocked,
+		s.checkDeletionAllowed,
 
 		s.Favourites.ErasePersonalData,
 		s.Bookings.ErasePersonalData,
@@ -83,8 +83,8 @@ func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
 	})
 }
 
-func (s *Service) refuseIfBlocked(tx *gorm.DB, userID uuid.UUID) error {
-	check, err := s.findObstacles(tx, userID)
+func (s *Service) checkDeletionAllowed(tx *gorm.DB, userID uuid.UUID) error {
+	check, err := s.loadDeletionCheck(tx, userID)
 	if err != nil {
 		return err
 	}
@@ -103,7 +103,7 @@ func (s *Service) refuseIfBlocked(tx *gorm.DB, userID uuid.UUID) error {
 	return nil
 }
 
-func (s *Service) findObstacles(db *gorm.DB, userID uuid.UUID) (DeletionCheck, error) {
+func (s *Service) loadDeletionCheck(db *gorm.DB, userID uuid.UUID) (DeletionCheck, error) {
 	bookings, err := s.Bookings.ListUpcomingConfirmed(db, userID)
 	if err != nil {
 		return DeletionCheck{}, err

@@ -57,7 +57,7 @@ func TestEverySeatIsInItsOwnWilayat(t *testing.T) {
 	}
 }
 
-func TestTheRealWilayatOfEveryTestPinRanksInTheFirstFive(t *testing.T) {
+func TestTheExpectedWilayatOfEveryTestPinRanksInTheFirstFive(t *testing.T) {
 	t.Parallel()
 	for _, pin := range readTestPins(t) {
 		if expected, isInOman := geo.GetWilayat(pin.expectedWilayat); isInOman {

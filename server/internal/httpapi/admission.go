@@ -8,6 +8,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"areesh/server/internal/apperror"
+	"areesh/server/internal/media"
 )
 
 // requestBounds limits the resources of one request.
@@ -19,8 +20,8 @@ type requestBounds struct {
 var (
 	// The timeout is below the app's 15 seconds, so that the app receives the error.
 	defaultBounds = requestBounds{maxBodySize: 64 << 10, timeout: 14 * time.Second}
-	// The size allows for the multipart framing around a 10 MB photo.
-	uploadBounds = requestBounds{maxBodySize: 10<<20 + 64<<10, timeout: 2 * time.Minute}
+	// The size allows for the multipart framing around the photo.
+	uploadBounds = requestBounds{maxBodySize: media.MaxFileBytes + 64<<10, timeout: 2 * time.Minute}
 )
 
 // admitOperationRequest applies the contract's rules before an operation's handler runs.

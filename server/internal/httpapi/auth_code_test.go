@@ -171,7 +171,7 @@ func TestParallelRequestsSendOneCodePerMinute(t *testing.T) {
 	require.Len(t, app.SMS.ListMessages(signInPhone), 1)
 }
 
-func TestSixthCodeWaitsUntilFirstIsAnHourOld(t *testing.T) {
+func TestSixthCodeInAnHourIsRefusedWithItsRetryDelay(t *testing.T) {
 	t.Parallel()
 	app := apptest.Start(t)
 	for range 5 {
@@ -183,7 +183,16 @@ func TestSixthCodeWaitsUntilFirstIsAnHourOld(t *testing.T) {
 
 	require.Contains(t, response.RequireError(http.StatusTooManyRequests, "too_many_codes").Message, "10 minutes")
 	require.Equal(t, "600", response.Header.Get("Retry-After"))
-	app.Clock.Advance(10 * time.Minute)
+}
+
+func TestSixthCodeIsSentOnceFirstIsAnHourOld(t *testing.T) {
+	t.Parallel()
+	app := apptest.Start(t)
+	for range 5 {
+		receiveCode(app)
+		app.Clock.Advance(12 * time.Minute)
+	}
+
 	requestCode(app.NewClient(), signInPhone).RequireStatus(http.StatusNoContent)
 }
 

@@ -7,9 +7,7 @@ import (
 
 	"github.com/gin-gonic/gin"
 
-	"areesh/server/api"
 	"areesh/server/internal/apperror"
-	"areesh/server/internal/model"
 )
 
 const readinessTimeout = 2 * time.Second
@@ -27,9 +25,4 @@ func (s *Server) serveReadiness(c *gin.Context) {
 		return
 	}
 	serveLiveness(c)
-}
-
-func (s *Server) GetServerTime(context.Context, api.GetServerTimeRequestObject) (api.GetServerTimeResponseObject, error) {
-	now := s.Clock.Now()
-	return api.GetServerTime200JSONResponse{Now: now.UTC(), Today: model.GetMuscatDate(now)}, nil
 }

@@ -181,7 +181,7 @@ func TestRatingSummaryCountsEachNumberOfStars(t *testing.T) {
 	require.Equal(t, api.RatingSummary{RatingAvg: 4, RatingCount: 3, Distribution: distribution}, actual)
 }
 
-func TestHiddenReviewLeavesListAndRatingUntilRestored(t *testing.T) {
+func TestHiddenReviewIsExcludedFromListAndRatingUntilRestored(t *testing.T) {
 	t.Parallel()
 	scenario := newReviewScenario(t)
 	scenario.addReview(5)

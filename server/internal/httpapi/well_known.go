@@ -12,7 +12,7 @@ import (
 func (s *Server) serveAppleAssociation(c *gin.Context) {
 	appIDs := append([]string{}, s.Config.Apps.IOSAppIDs...)
 	c.JSON(http.StatusOK, gin.H{
-		"applinks":       gin.H{"details": []gin.H{{"appIDs": appIDs, "components": []gin.H{{"/": "/p/*"}}}}},
+		"applinks":       gin.H{"details": []gin.H{{"appIDs": appIDs, "components": []gin.H{{"/": sharePath + "/*"}}}}},
 		"webcredentials": gin.H{"apps": appIDs},
 	})
 }

@@ -1,5 +1,5 @@
-// Package lexicon holds the words by which people search for property types and
-// regions, in Arabic and English.
+// Package lexicon holds the words by which people search for property types,
+// regions and amenities, in Arabic and English.
 package lexicon
 
 import (

@@ -23,13 +23,13 @@ var (
 	)
 	articlePrefixes = []string{"وال", "بال", "ال"}
 	stopWords       = []string{
-		"ال", "في", "و", "ولايه", "محافظه",
-		"al", "el", "the", "in", "at", "of", "and", "wa", "wal", "wilayat", "governorate",
+		"ال", "في", "و", "مع", "فيه", "فيها", "للايجار", "ولايه", "بولايه", "محافظه", "بمحافظه",
+		"al", "el", "the", "a", "in", "at", "on", "of", "and", "with", "for", "rent", "wa", "wal", "wilayat", "governorate",
 	}
 )
 
 // SearchWords splits text into words that are equal across case, diacritics,
-// tatweel and Arabic spelling variants. It drops articles and prepositions.
+// tatweel and Arabic spelling variants. It drops articles and stopWords.
 // The words contain only letters and digits.
 func SearchWords(text string) []string {
 	isSeparator := func(character rune) bool { return !unicode.In(character, unicode.Letter, unicode.Digit) }

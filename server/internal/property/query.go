@@ -18,14 +18,24 @@ const CardColumns = `id, type, name_ar, name_en, governorate, wilayat, capacity,
 // ErrNotFound reports a property that does not exist or that guests cannot see.
 var ErrNotFound = apperror.New(apperror.NotFound, "listing_unavailable")
 
+// FindProperty returns a property if query selects it, or ErrNotFound.
+func FindProperty(query *gorm.DB, propertyID uuid.UUID) (model.Property, error) {
+	return findRow[model.Property](query, propertyID)
+}
+
 // FindPublished returns a property that guests can see, or ErrNotFound.
 func FindPublished(db *gorm.DB, propertyID uuid.UUID) (model.Property, error) {
-	return findRow[model.Property](db.Where("status = ?", model.PropertyStatusPublished), propertyID)
+	return FindProperty(db.Where("status = ?", model.PropertyStatusPublished), propertyID)
+}
+
+// FindVisible is FindPublished, but it also returns any property of viewerID.
+func FindVisible(db *gorm.DB, viewerID, propertyID uuid.UUID) (model.Property, error) {
+	return FindProperty(filterVisible(db, viewerID), propertyID)
 }
 
 // LockProperty locks and returns a property of any status, or returns ErrNotFound.
 func LockProperty(tx *gorm.DB, propertyID uuid.UUID) (model.Property, error) {
-	return findRow[model.Property](tx.Clauses(database.ForUpdate), propertyID)
+	return FindProperty(tx.Clauses(database.ForUpdate), propertyID)
 }
 
 // FindOwned returns a property of ownerID, or apperror.ErrNotFound.
@@ -38,10 +48,14 @@ func LockOwned(tx *gorm.DB, ownerID, propertyID uuid.UUID) (model.Property, erro
 	return FindOwned(tx.Clauses(database.ForUpdate), ownerID, propertyID)
 }
 
+func filterVisible(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
+	return db.Where("status = ? OR owner_id = ?", model.PropertyStatusPublished, viewerID)
+}
+
 func findRow[Row any](query *gorm.DB, propertyID uuid.UUID) (Row, error) {
 	row, err := database.FindByID[Row](query, propertyID)
 	if errors.Is(err, apperror.ErrNotFound) {
-		return row, ErrNotFound.WithDetail("property %s is unknown or not published", propertyID)
+		return row, ErrNotFound.WithDetail("property %s is unknown or not visible", propertyID)
 	}
 	return row, err
 }

@@ -40,9 +40,8 @@ type OwnerView struct {
 // preview an unpublished listing that meets the publishing rules. viewerID is
 // uuid.Nil for a viewer who is not signed in.
 func (s *Service) GetGuestView(ctx context.Context, viewerID, propertyID uuid.UUID) (GuestView, error) {
-	query := s.DB.WithContext(ctx).Table("properties").
-		Select(listingColumns+", (SELECT display_name FROM users WHERE users.id = owner_id) AS owner_name").
-		Where("status = ? OR owner_id = ?", model.PropertyStatusPublished, viewerID)
+	query := filterVisible(s.DB.WithContext(ctx), viewerID).Table("properties").
+		Select(listingColumns + ", (SELECT display_name FROM users WHERE users.id = owner_id) AS owner_name")
 	view, err := findRow[GuestView](query, propertyID)
 	if err != nil || view.Status == model.PropertyStatusPublished {
 		return view, err

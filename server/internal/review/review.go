@@ -88,19 +88,6 @@ func SetHidden(tx *gorm.DB, reviewID uuid.UUID, isHidden bool) error {
 	return RecomputeRating(tx, review.PropertyID)
 }
 
-// RecomputeRating sets a property's rating from its visible reviews. It locks
-// the property first, so that it counts every review committed before it.
-func RecomputeRating(tx *gorm.DB, propertyID uuid.UUID) error {
-	if _, err := property.LockProperty(tx, propertyID); err != nil {
-		return err
-	}
-	rating, err := calculateRating(tx, propertyID)
-	if err != nil {
-		return err
-	}
-	return property.SetRating(tx, propertyID, rating.Average, rating.Count)
-}
-
 func (s *Service) findReviewableBooking(tx *gorm.DB, guestID, bookingID uuid.UUID) (model.Booking, error) {
 	booking, err := database.FindByID[model.Booking](tx.Where("guest_id = ?", guestID), bookingID)
 	switch {

@@ -1,7 +1,6 @@
 package search
 
 import (
-	"fmt"
 	"slices"
 	"strings"
 
@@ -13,8 +12,7 @@ import (
 	"areesh/server/internal/normalize"
 )
 
-// applyText requires every word of text to start a word of the property. A word
-// that starts no known word is treated as a typo.
+// applyText requires each amenity that text names, unless it is in the property's name, and each other word.
 func applyText(db, query *gorm.DB, text string) (*gorm.DB, error) {
 	text = normalize.Line(text)
 	if text == "" {
@@ -25,7 +23,20 @@ func applyText(db, query *gorm.DB, text string) (*gorm.DB, error) {
 		// Articles and punctuation are not indexed.
 		return query.Where("strpos(lower(name_ar || ' ' || name_en), lower(?)) > 0", text), nil
 	}
+	phrases, otherWords := lexicon.SplitAmenityPhrases(queryWords)
+	for _, phrase := range phrases {
+		query = query.Where(
+			"amenities && ? OR search_vector @@ ?::tsquery", pq.StringArray(phrase.Amenities), strings.Join(phrase.Words, " & "))
+	}
+	return applyWords(db, query, otherWords)
+}
 
+// applyWords requires each of queryWords to start a word of the property. A word
+// that starts no known word is treated as a typo.
+func applyWords(db, query *gorm.DB, queryWords []string) (*gorm.DB, error) {
+	if len(queryWords) == 0 {
+		return query, nil
+	}
 	similarWords, err := listSimilarWords(db, slices.DeleteFunc(slices.Clone(queryWords), lexicon.IsTermPrefix))
 	if err != nil {
 		return nil, err
@@ -49,45 +60,4 @@ func buildTextQuery(queryWords, similarWords []string) string {
 		conditions[index] = "(" + strings.Join(alternatives, " | ") + ")"
 	}
 	return strings.Join(conditions, " & ")
-}
-
-// listSimilarWords returns, for each of queryWords, the indexed words that share
-// a typo key with it, and the first one that it could be a prefix of.
-func listSimilarWords(db *gorm.DB, queryWords []string) ([]string, error) {
-	if len(queryWords) == 0 {
-		return nil, nil
-	}
-	var typoKeys pq.StringArray
-	for _, queryWord := range queryWords {
-		typoKeys = append(typoKeys, lexicon.ListTypoKeys(queryWord)...)
-	}
-	var words []string
-	err := db.Raw(`
-		SELECT word FROM search_words WHERE typo_key = ANY(?)
-		UNION ALL
-		SELECT word FROM unnest(?::text[]) AS query_word, LATERAL (
-			SELECT word FROM search_words WHERE typo_key = word AND word >= query_word ORDER BY word LIMIT 1
-		) next_word`, typoKeys, pq.StringArray(queryWords)).Scan(&words).Error
-	if err != nil {
-		return nil, fmt.Errorf("select similar search words: %w", err)
-	}
-	return words, nil
-}
-
-// listCorrections never corrects a type or region, so that a search for Ibra
-// does not show Ibri when Ibra has no properties.
-func listCorrections(queryWord string, similarWords []string) []string {
-	if lexicon.IsTermPrefix(queryWord) {
-		return nil
-	}
-	var corrections []string
-	for _, word := range similarWords {
-		if strings.HasPrefix(word, queryWord) {
-			return nil
-		}
-		if lexicon.IsTypo(queryWord, word) {
-			corrections = append(corrections, word)
-		}
-	}
-	return corrections
 }

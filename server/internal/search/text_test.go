@@ -16,12 +16,14 @@ var namedListings = []struct {
 	nameEn, nameAr string
 	propertyType   model.PropertyType
 	wilayat        string
+	amenities      []string
 }{
-	{"Al Yasmeen", "استراحة الياسمين", model.PropertyTypeRestHouse, "nizwa"},
-	{"Lemon Grove", "بستان الليمون", model.PropertyTypeFarm, "barka"},
-	{"Mango Grove", "", model.PropertyTypeFarm, "ibri"},
-	{"Old Farm", "", model.PropertyTypeResort, "barka"},
-	{`100% <b>"Sinbad's"</b>`, "", model.PropertyTypeYacht, "mutrah"},
+	{"Al Yasmeen", "استراحة الياسمين", model.PropertyTypeRestHouse, "nizwa", []string{"private_pool", "barbecue"}},
+	{"Lemon Grove", "بستان الليمون", model.PropertyTypeFarm, "barka", []string{"children_pool"}},
+	{"Mango Grove", "", model.PropertyTypeFarm, "ibri", []string{"barbecue"}},
+	{"Old Farm", "", model.PropertyTypeResort, "barka", []string{"garden"}},
+	{"Rose Garden", "", model.PropertyTypeCamp, "sur", []string{}},
+	{`100% <b>"Sinbad's"</b>`, "", model.PropertyTypeYacht, "mutrah", []string{}},
 }
 
 // assertTextResults searches namedListings for each text and compares the English names.
@@ -33,6 +35,7 @@ func assertTextResults(t *testing.T, expectedNamesByText map[string][]string) {
 		createListing(t, service, func(listing *model.Property) {
 			listing.NameEn, listing.NameAr, listing.Type = named.nameEn, named.nameAr, named.propertyType
 			listing.Governorate, listing.Wilayat = wilayat.Governorate.Code, wilayat.Code
+			listing.Amenities = named.amenities
 		})
 	}
 
@@ -72,6 +75,31 @@ func TestTextFindsTheSameListingsInBothLanguages(t *testing.T) {
 	expected := []string{"Lemon Grove", "Old Farm"}
 
 	assertTextResults(t, map[string][]string{"مزرعة في بركاء": expected, "مزارع بركاء": expected, "farms in Barka": expected})
+}
+
+func TestTextMatchesAmenities(t *testing.T) {
+	t.Parallel()
+	assertTextResults(t, map[string][]string{
+		"pool":              {"Al Yasmeen", "Lemon Grove"},
+		"farm with pool":    {"Lemon Grove"},
+		"شاليه مع مسبح":     {"Al Yasmeen"},
+		"مزرعة بمسبح وشواء": {},
+		"شاليه بمسبح وشواء": {"Al Yasmeen"},
+		"مسبح أطفال":        {"Lemon Grove"},
+	})
+}
+
+func TestAmenityNameAlsoMatchesAPropertyName(t *testing.T) {
+	t.Parallel()
+	assertTextResults(t, map[string][]string{"garden": {"Old Farm", "Rose Garden"}, "rose garden": {"Rose Garden"}})
+}
+
+func TestTextIgnoresStopWords(t *testing.T) {
+	t.Parallel()
+	assertTextResults(t, map[string][]string{
+		"مزرعة للإيجار بولاية عبري": {"Mango Grove"},
+		"a farm for rent in Ibri":   {"Mango Grove"},
+	})
 }
 
 func TestTextMatchesTheStartOfEachWord(t *testing.T) {

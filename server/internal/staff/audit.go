@@ -32,8 +32,8 @@ func newEntry(actor model.StaffToken, action string, targetID uuid.UUID) model.A
 	}
 }
 
-// audit runs an action and stores its entry in one transaction, so that neither exists without the other.
-func audit(ctx context.Context, db *gorm.DB, entry model.AuditEntry, run func(tx *gorm.DB) error) error {
+// runAudited runs an action and stores its entry in one transaction, so that neither exists without the other.
+func runAudited(ctx context.Context, db *gorm.DB, entry model.AuditEntry, run func(tx *gorm.DB) error) error {
 	return db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := run(tx); err != nil {
 			return err
@@ -42,11 +42,11 @@ func audit(ctx context.Context, db *gorm.DB, entry model.AuditEntry, run func(tx
 	})
 }
 
-func auditWithResult[Result any](
+func runAuditedWithResult[Result any](
 	ctx context.Context, db *gorm.DB, entry model.AuditEntry, run func(tx *gorm.DB) (Result, error),
 ) (Result, error) {
 	var result Result
-	err := audit(ctx, db, entry, func(tx *gorm.DB) (err error) {
+	err := runAudited(ctx, db, entry, func(tx *gorm.DB) (err error) {
 		result, err = run(tx)
 		return err
 	})

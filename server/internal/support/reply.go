@@ -74,12 +74,14 @@ func (s *Service) addReply(tx *gorm.DB, ticket model.SupportTicket, reply model.
 	if insertion.Error != nil {
 		return Thread{}, fmt.Errorf("insert reply to ticket %s: %w", ticket.ID, insertion.Error)
 	}
-	if isNew := insertion.RowsAffected > 0; isNew && reply.IsFromStaff {
-		err = s.markAnswered(tx, ticket)
-	} else if isNew {
-		err = s.markOpen(tx, ticket)
+	if insertion.RowsAffected == 0 {
+		return findThreadByID(tx, ticket.ID)
 	}
-	if err != nil {
+	updateStatus := s.markOpen
+	if reply.IsFromStaff {
+		updateStatus = s.markAnswered
+	}
+	if err := updateStatus(tx, ticket); err != nil {
 		return Thread{}, err
 	}
 	return findThreadByID(tx, ticket.ID)
