@@ -1,12 +1,9 @@
 -- +goose Up
--- PostgreSQL decodes a row from its first column, so the columns that search filters by come first.
 CREATE TABLE properties (
     id                    uuid PRIMARY KEY,
     owner_id              uuid NOT NULL REFERENCES users,
     status                text NOT NULL CHECK (status IN ('draft', 'published', 'suspended')),
     pricing_unit          text NOT NULL CHECK (pricing_unit IN ('night', 'event')),
-    -- Maintained by the triggers on blocked_days.
-    booked_dates          datemultirange NOT NULL DEFAULT '{}',
     type                  text NOT NULL,
     governorate           text NOT NULL,
     wilayat               text NOT NULL,
@@ -35,7 +32,7 @@ CREATE TABLE properties (
     restore_status        text NOT NULL,
     published_at          timestamptz,
     created_at            timestamptz NOT NULL,
-    card_images           json,
+    card_images           text NOT NULL,
     licence_number        text NOT NULL,
     licence_verified_at   timestamptz,
     name_ar               text NOT NULL,
@@ -54,7 +51,7 @@ CREATE TABLE photos (
     media_id    uuid NOT NULL REFERENCES media,
     blurhash    text NOT NULL,
     position    integer NOT NULL,
-    UNIQUE (property_id, position)
+    UNIQUE (property_id, position) INCLUDE (media_id, blurhash)
 );
 
 CREATE INDEX photos_media_index ON photos (media_id);

@@ -36,34 +36,28 @@ type Input struct {
 // CreateBooking holds the dates of an instant listing, or sends a request to the owner.
 // An unpaid booking with the same details is resumed, and one that overlaps is replaced.
 func (s *Service) CreateBooking(ctx context.Context, input Input) (Detail, error) {
-	summary, err := database.Transact(ctx, s.DB, func(tx *gorm.DB) (Summary, error) {
+	booking, err := database.Transact(ctx, s.DB, func(tx *gorm.DB) (model.Booking, error) {
 		// The guest's lock keeps their concurrent bookings from exceeding a limit.
 		guest, err := database.LockActiveUser(tx, input.GuestID)
 		if err != nil {
-			return Summary{}, err
+			return model.Booking{}, err
 		}
 		listing, err := property.FindPublished(tx.Clauses(database.ForUpdate), input.PropertyID)
 		if err != nil {
-			return Summary{}, err
+			return model.Booking{}, err
 		}
 		if listing.OwnerID == guest.ID {
-			return Summary{}, ErrOwnProperty.WithDetail("user %s owns property %s", guest.ID, listing.ID)
+			return model.Booking{}, ErrOwnProperty.WithDetail("user %s owns property %s", guest.ID, listing.ID)
 		}
 		if err := s.normalizeInput(listing, &input); err != nil {
-			return Summary{}, err
+			return model.Booking{}, err
 		}
-		booking, err := s.resumeOrCreate(tx, listing, input)
-		return Summary{Booking: booking, Property: listing, Guest: guest}, err
+		return s.resumeOrCreate(tx, listing, input)
 	})
 	if err != nil {
 		return Detail{}, err
 	}
-	// The transaction has read everything else that GetBooking would join.
-	db := s.DB.WithContext(ctx)
-	if summary.Owner, err = database.FindByID[model.User](db.Select("display_name"), summary.OwnerID); err != nil {
-		return Detail{}, err
-	}
-	return s.loadDetail(db, summary, input.GuestID)
+	return s.loadDetail(s.DB.WithContext(ctx), booking, input.GuestID)
 }
 
 func (s *Service) normalizeInput(listing model.Property, input *Input) (err error) {

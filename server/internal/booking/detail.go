@@ -18,9 +18,6 @@ import (
 	"areesh/server/internal/pricing"
 )
 
-const detailColumns = `bookings.*, owner.display_name AS owner_user_display_name,
-	guest.phone AS guest_user_phone, owner.phone AS owner_user_phone`
-
 // Detail is a booking as one viewer may see it now. Its Timeline includes the refund events.
 type Detail struct {
 	Summary
@@ -54,15 +51,25 @@ func (s *Service) FindByRef(ctx context.Context, ref string) (Detail, error) {
 
 // findDetail returns the booking that query selects. viewerID is uuid.Nil for staff.
 func (s *Service) findDetail(db, query *gorm.DB, viewerID uuid.UUID) (Detail, error) {
-	summary, err := database.FindOne[Summary](selectWithRelations(query, detailColumns))
+	booking, err := database.FindOne[model.Booking](query)
 	if err != nil {
 		return Detail{}, err
 	}
-	return s.loadDetail(db, summary, viewerID)
+	return s.loadDetail(db, booking, viewerID)
 }
 
-// loadDetail extends a summary that has every column of its booking.
-func (s *Service) loadDetail(db *gorm.DB, summary Summary, viewerID uuid.UUID) (Detail, error) {
+func bindDetailColumns(summary *Summary) database.Columns {
+	return bindRelatedColumns(summary).Merge(database.Columns{
+		"guest.phone": &summary.Guest.Phone, "owner.phone": &summary.Owner.Phone, "owner.display_name": &summary.Owner.DisplayName,
+	})
+}
+
+func (s *Service) loadDetail(db *gorm.DB, booking model.Booking, viewerID uuid.UUID) (Detail, error) {
+	summary, err := database.ScanOne(joinRelations(db).Where("bookings.id = ?", booking.ID), bindDetailColumns)
+	if err != nil {
+		return Detail{}, err
+	}
+	summary.Booking = booking
 	now := s.Clock.Now()
 	prepareSummary(&summary, viewerID, now)
 	detail := Detail{Summary: summary}

@@ -2,20 +2,21 @@ package calendar
 
 import (
 	"context"
-	"errors"
 	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"areesh/server/internal/apperror"
-	"areesh/server/internal/database"
 	"areesh/server/internal/model"
 	"areesh/server/internal/pricing"
 	"areesh/server/internal/property"
 )
 
 const maxAlternativeCount = 3
+
+// priceColumns selects the id of a property and the fields that pricing.PriceList reads.
+const priceColumns = `id, pricing_unit, price_weekday, price_weekend, thursday_is_weekend,
+	day_use_price_weekday, day_use_price_weekend`
 
 // Availability is what a guest's calendar shows for a date range.
 type Availability struct {
@@ -41,11 +42,7 @@ func loadAvailability(db *gorm.DB, viewerID uuid.UUID, listing model.Property, d
 // GetAvailability returns the availability of a published property, or of one that its owner previews.
 func (s *Service) GetAvailability(ctx context.Context, viewerID, propertyID uuid.UUID, dateRange model.DateRange) (Availability, error) {
 	db := s.DB.WithContext(ctx)
-	visibleProperties := db.Where("status = ? OR owner_id = ?", model.PropertyStatusPublished, viewerID)
-	listing, err := database.FindByID[model.Property](visibleProperties, propertyID)
-	if errors.Is(err, apperror.ErrNotFound) {
-		return Availability{}, property.ErrNotFound.WithDetail("property %s is unknown or not published", propertyID)
-	}
+	listing, err := property.FindVisible(db.Select(priceColumns), viewerID, propertyID)
 	if err != nil {
 		return Availability{}, err
 	}

@@ -13,10 +13,6 @@ import (
 	"areesh/server/internal/property"
 )
 
-// priceColumns selects the fields of model.Property that pricing.PriceList reads.
-const priceColumns = `pricing_unit, price_weekday, price_weekend, thursday_is_weekend,
-	day_use_price_weekday, day_use_price_weekend`
-
 const calendarDaysQuery = `
 	SELECT date, external_booking_id IS NOT NULL AS is_external, booking_id AS id, status, stay_type,
 		start_date, end_date, display_name AS guest_display_name, deleted_at AS guest_deleted_at

@@ -70,26 +70,44 @@ type TimeOrder[Item any] struct {
 
 // FindPage adds the order, keyset condition and limit to query, and runs it.
 func FindPage[Item any](query *gorm.DB, request PageRequest, order TimeOrder[Item]) (Page[Item], error) {
-	operator, direction := "<", "DESC"
-	if order.IsAscending {
-		operator, direction = ">", "ASC"
-	}
-	if request.Cursor != "" {
-		key, err := DecodeCursor[TimeKey](request.Cursor)
-		if err != nil {
-			return Page[Item]{}, err
-		}
-		condition := fmt.Sprintf("(%s, %s) %s (?, ?)", order.TimeColumn, order.IDColumn, operator)
-		query = query.Where(condition, key.Time, key.ID)
+	query, err := order.applyTo(query, request.Cursor)
+	if err != nil {
+		return Page[Item]{}, err
 	}
 	var rows []Item
-	err := query.
-		Order(order.TimeColumn + " " + direction).
-		Order(order.IDColumn + " " + direction).
-		Limit(request.Limit + 1).
-		Find(&rows).Error
-	if err != nil {
+	if err := query.Limit(request.Limit + 1).Find(&rows).Error; err != nil {
 		return Page[Item]{}, fmt.Errorf("select page of %T: %w", rows, err)
 	}
 	return NewPage(rows, request.Limit, order.GetKey)
+}
+
+// ScanPage is FindPage with the columns of ScanRows.
+func ScanPage[Item any](
+	query *gorm.DB, request PageRequest, order TimeOrder[Item], bindColumns func(*Item) Columns,
+) (Page[Item], error) {
+	query, err := order.applyTo(query, request.Cursor)
+	if err != nil {
+		return Page[Item]{}, err
+	}
+	rows, err := ScanRows(query.Limit(request.Limit+1), request.Limit+1, bindColumns)
+	if err != nil {
+		return Page[Item]{}, err
+	}
+	return NewPage(rows, request.Limit, order.GetKey)
+}
+
+// applyTo sorts query and, with a cursor, skips the rows up to and including that one.
+func (o TimeOrder[Item]) applyTo(query *gorm.DB, cursor string) (*gorm.DB, error) {
+	operator, direction := "<", "DESC"
+	if o.IsAscending {
+		operator, direction = ">", "ASC"
+	}
+	if cursor != "" {
+		key, err := DecodeCursor[TimeKey](cursor)
+		if err != nil {
+			return nil, err
+		}
+		query = query.Where(fmt.Sprintf("(%s, %s) %s (?, ?)", o.TimeColumn, o.IDColumn, operator), key.Time, key.ID)
+	}
+	return query.Order(o.TimeColumn + " " + direction).Order(o.IDColumn + " " + direction), nil
 }

@@ -20,11 +20,17 @@ type Service struct {
 	DB *gorm.DB
 }
 
-// SavedProperty is a favourite. Its Property has only the fields of property.CardColumns.
+// SavedProperty is a favourite. Its Property has only FromPrice and the fields of property.BindCardColumns.
 type SavedProperty struct {
 	model.Property
 
 	SavedAt time.Time
+}
+
+var lastSavedFirst = database.TimeOrder[SavedProperty]{
+	TimeColumn: "favourites.created_at",
+	IDColumn:   "property_id",
+	GetKey:     func(saved SavedProperty) database.TimeKey { return database.TimeKey{Time: saved.SavedAt, ID: saved.ID} },
 }
 
 // Add saves a published property. Saving it again changes nothing.
@@ -59,15 +65,11 @@ func (s *Service) ListProperties(
 	ctx context.Context, userID uuid.UUID, page database.PageRequest,
 ) (database.Page[SavedProperty], error) {
 	query := s.DB.WithContext(ctx).Table("favourites").
-		Select(property.CardColumns+", favourites.created_at AS saved_at").
 		Joins("JOIN properties ON properties.id = property_id").
 		Where("user_id = ? AND status = ?", userID, model.PropertyStatusPublished)
-	return database.FindPage(query, page, database.TimeOrder[SavedProperty]{
-		TimeColumn: "favourites.created_at",
-		IDColumn:   "property_id",
-		GetKey: func(saved SavedProperty) database.TimeKey {
-			return database.TimeKey{Time: saved.SavedAt, ID: saved.ID}
-		},
+	return database.ScanPage(query, page, lastSavedFirst, func(saved *SavedProperty) database.Columns {
+		return property.BindCardColumns(&saved.Property).
+			Merge(database.Columns{"from_price": &saved.FromPrice, "favourites.created_at": &saved.SavedAt})
 	})
 }
 

@@ -13,6 +13,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/bbrks/go-blurhash"
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"

@@ -61,7 +61,7 @@ type Property struct {
 	LicenceVerifiedAt *time.Time
 
 	// CardImages copies the first photos, so that lists need no photo query.
-	CardImages []Image `gorm:"serializer:json"`
+	CardImages Images `gorm:"type:text"`
 
 	RatingAvg   float64
 	RatingCount int

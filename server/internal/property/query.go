@@ -11,16 +11,13 @@ import (
 	"areesh/server/internal/model"
 )
 
-// CardColumns selects the fields of model.Property that a list shows.
-const CardColumns = `id, type, name_ar, name_en, governorate, wilayat, capacity, pricing_unit, from_price,
-	rating_avg, rating_count, licence_verified_at, card_images`
-
 // ErrNotFound reports a property that does not exist or that guests cannot see.
 var ErrNotFound = apperror.New(apperror.NotFound, "listing_unavailable")
 
 // FindProperty returns a property if query selects it, or ErrNotFound.
 func FindProperty(query *gorm.DB, propertyID uuid.UUID) (model.Property, error) {
-	return findRow[model.Property](query, propertyID)
+	property, err := database.FindByID[model.Property](query, propertyID)
+	return property, convertNotFound(err, propertyID)
 }
 
 // FindPublished returns a property that guests can see, or ErrNotFound.
@@ -52,10 +49,9 @@ func filterVisible(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 	return db.Where("status = ? OR owner_id = ?", model.PropertyStatusPublished, viewerID)
 }
 
-func findRow[Row any](query *gorm.DB, propertyID uuid.UUID) (Row, error) {
-	row, err := database.FindByID[Row](query, propertyID)
+func convertNotFound(err error, propertyID uuid.UUID) error {
 	if errors.Is(err, apperror.ErrNotFound) {
-		return row, ErrNotFound.WithDetail("property %s is unknown or not visible", propertyID)
+		return ErrNotFound.WithDetail("property %s is unknown or not visible", propertyID)
 	}
-	return row, err
+	return err
 }

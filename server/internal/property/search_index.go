@@ -14,9 +14,10 @@ import (
 // vocabulary against which search corrects typos.
 func updateSearchIndex(tx *gorm.DB, property model.Property) error {
 	words := lexicon.ListPropertyWords(property)
-	err := tx.Exec(
-		"UPDATE properties SET search_vector = array_to_tsvector(?) WHERE id = ?", pq.StringArray(words), property.ID,
-	).Error
+	err := tx.Exec(`
+		INSERT INTO property_words (property_id, search_vector) VALUES (?, array_to_tsvector(?))
+		ON CONFLICT (property_id) DO UPDATE SET search_vector = excluded.search_vector`,
+		property.ID, pq.StringArray(words)).Error
 	if err != nil {
 		return fmt.Errorf("update search vector of property %s: %w", property.ID, err)
 	}

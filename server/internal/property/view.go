@@ -10,16 +10,15 @@ import (
 	"areesh/server/internal/model"
 )
 
-const listingColumns = `properties.*, (
-	SELECT json_agg(json_build_object('mediaId', media_id, 'blurhash', blurhash) ORDER BY position)
-	FROM photos WHERE property_id = properties.id
-) AS images`
+const listingColumns = `properties.*, array_to_string(ARRAY(
+	SELECT media_id || ' ' || blurhash FROM photos WHERE property_id = properties.id ORDER BY position
+), E'\n') AS images`
 
 // Listing is a property with all its photos, in display order.
 type Listing struct {
 	model.Property
 
-	Images []model.Image `gorm:"serializer:json"`
+	Images model.Images `gorm:"type:text"`
 }
 
 // GuestView is a listing as guests see it.
@@ -42,9 +41,9 @@ type OwnerView struct {
 func (s *Service) GetGuestView(ctx context.Context, viewerID, propertyID uuid.UUID) (GuestView, error) {
 	query := filterVisible(s.DB.WithContext(ctx), viewerID).Table("properties").
 		Select(listingColumns + ", (SELECT display_name FROM users WHERE users.id = owner_id) AS owner_name")
-	view, err := findRow[GuestView](query, propertyID)
+	view, err := database.FindByID[GuestView](query, propertyID)
 	if err != nil || view.Status == model.PropertyStatusPublished {
-		return view, err
+		return view, convertNotFound(err, propertyID)
 	}
 	return view, CheckPublishable(view.Listing)
 }
@@ -76,7 +75,8 @@ func LockOwnerView(tx *gorm.DB, ownerID, propertyID uuid.UUID) (OwnerView, error
 
 // FindListing returns a listing of any status, or ErrNotFound.
 func FindListing(db *gorm.DB, propertyID uuid.UUID) (Listing, error) {
-	return findRow[Listing](db.Table("properties").Select(listingColumns), propertyID)
+	listing, err := database.FindByID[Listing](db.Table("properties").Select(listingColumns), propertyID)
+	return listing, convertNotFound(err, propertyID)
 }
 
 func selectOwnerViews(db *gorm.DB, ownerID uuid.UUID) *gorm.DB {

@@ -15,7 +15,6 @@ import (
 	"areesh/server/internal/model"
 	"areesh/server/internal/normalize"
 	"areesh/server/internal/outbox"
-	"areesh/server/internal/property"
 )
 
 const (

@@ -1,16 +1,18 @@
 package search
 
 import (
-	"fmt"
-
 	"gorm.io/gorm"
 
+	"areesh/server/internal/database"
 	"areesh/server/internal/model"
 	"areesh/server/internal/pricing"
 	"areesh/server/internal/property"
 )
 
-// Card is a search result. Its Property has only the fields of property.CardColumns.
+// cardJoin adds the card columns that a search entry lacks, to only the rows of one page.
+const cardJoin = "JOIN (SELECT id, name_ar, name_en, licence_verified_at, card_images FROM properties) card USING (id)"
+
+// Card is a search result. Its Property has only the fields of property.BindCardColumns.
 type Card struct {
 	model.Property
 
@@ -19,7 +21,7 @@ type Card struct {
 	// DistanceKm is nil unless the order is SortDistance.
 	DistanceKm *float64
 	// Stay is the zero value unless the filter has dates.
-	Stay PricedStay `gorm:"embedded"`
+	Stay PricedStay
 }
 
 // PricedStay is a stay that can be booked now.
@@ -34,21 +36,27 @@ func (s PricedStay) CalculateTotal() int64 {
 	return s.Subtotal + pricing.CalculateServiceFee(s.Subtotal)
 }
 
-func findCards(query *gorm.DB, filter Filter, extraColumns string, limit int) ([]Card, error) {
-	columns := property.CardColumns + ", " + extraColumns + ", " + filter.getPriceSQL() + " AS price"
-	if filter.hasDates() {
-		columns += ", stay.start_date, stay.subtotal"
-	}
-	// A Card is large, so growing the slice row by row would copy much memory.
-	cards := make([]Card, 0, limit)
-	if err := query.Select(columns).Limit(limit).Find(&cards).Error; err != nil {
-		return nil, fmt.Errorf("select property cards: %w", err)
-	}
+// findCards returns the cards of page, a result of selectPage that has up to limit rows.
+func findCards(page *gorm.DB, filter Filter, limit int, bindExtraColumns func(*Card) database.Columns) ([]Card, error) {
+	cards, err := database.ScanRows(page.Joins(cardJoin), limit, func(card *Card) database.Columns {
+		columns := property.BindCardColumns(&card.Property).Merge(bindExtraColumns(card))
+		columns[filter.getPriceSQL()] = &card.Price
+		if filter.hasDates() {
+			columns["start_date"], columns["subtotal"] = &card.Stay.StartDate, &card.Stay.Subtotal
+		}
+		return columns
+	})
 	if filter.hasDates() {
 		for index := range cards {
 			card := &cards[index]
 			card.Stay.Stay = filter.getStay(card.PricingUnit, card.Stay.StartDate)
 		}
 	}
-	return cards, nil
+	return cards, err
+}
+
+func bindComparedColumns(card *Card) database.Columns {
+	return database.Columns{
+		"amenities": &card.Amenities, "bedroom_count": &card.BedroomCount, "families_only": &card.FamiliesOnly,
+	}
 }

@@ -86,7 +86,8 @@ func (f Filter) applyAttributes(query *gorm.DB) *gorm.DB {
 		{f.GuestCount > 0, "capacity >= ?", f.GuestCount},
 		{f.MinPrice > 0, f.getPriceSQL() + " >= ?", f.MinPrice},
 		{f.MaxPrice != nil, f.getPriceSQL() + " <= ?", f.MaxPrice},
-		{len(f.Amenities) > 0, "amenities @> ?", pq.StringArray(f.Amenities)},
+		// Without coalesce, a cached plan expects 1 row in 200 to match, and sorts all rows instead of using an index's order.
+		{len(f.Amenities) > 0, "coalesce(amenities @> ?, false)", pq.StringArray(f.Amenities)},
 		{f.MinRating > 0, "rating_avg >= ?", f.MinRating},
 		{f.FamiliesOnly, "families_only = ?", true},
 		{f.MinBedrooms > 0, "bedroom_count >= ?", f.MinBedrooms},

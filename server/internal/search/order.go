@@ -27,12 +27,14 @@ const (
 	SortDistance  Sort = "distance"
 )
 
-// distanceJoin is the haversine formula, with the Earth's diameter in kilometres.
-const distanceJoin = `CROSS JOIN LATERAL (
-	SELECT 12742 * asin(least(1, sqrt(
-		sin(radians(lat - @lat) / 2) ^ 2 + cos(radians(lat)) * cos(radians(@lat)) * sin(radians(lng - @lng) / 2) ^ 2
+// entriesByDistance uses the haversine formula, with the Earth's diameter in kilometres.
+// It sorts the entries before any join, so only the nearest ones are priced.
+const entriesByDistance = `(
+	SELECT *, 12742 * asin(least(1, sqrt(
+		sin(radians(lat - ?) / 2) ^ 2 + cos(radians(lat)) * cos(radians(?)) * sin(radians(lng - ?) / 2) ^ 2
 	))) AS distance_km
-) origin`
+	FROM search_entries ORDER BY distance_km, id
+) search_entries`
 
 // Order sorts results. SortDistance requires Lat and Lng.
 type Order struct {
@@ -68,52 +70,65 @@ func (o Order) getSortKey(card Card) sortKey {
 	}
 }
 
-// getExtraColumn returns the column that a sortKey needs besides those of a card.
-func (o Order) getExtraColumn() string {
+// bindKeyColumns selects what a sortKey needs besides the columns of a card.
+func (o Order) bindKeyColumns(card *Card) database.Columns {
 	if o.Sort == SortDistance {
-		return "distance_km"
+		return database.Columns{"distance_km": &card.DistanceKm}
 	}
-	return "published_at"
+	return database.Columns{"published_at": &card.PublishedAt}
 }
 
 // applyTo sorts query and, with a cursor, skips the results up to and including that one.
 func (o Order) applyTo(query *gorm.DB, filter Filter, cursor string) (*gorm.DB, error) {
-	key, err := o.decodeCursor(cursor)
-	if err != nil {
-		return nil, err
-	}
-
-	var columns []string
-	var values []any
-	switch o.getSort() {
-	case SortNewest:
-		columns, values = []string{"published_at", "id"}, []any{key.PublishedAt, key.ID}
-	case SortRating:
-		columns, values = []string{"rating_avg", "rating_count", "id"}, []any{key.RatingAvg, key.RatingCount, key.ID}
-	case SortPriceAsc, SortPriceDesc:
-		columns, values = []string{filter.getPriceSQL(), "id"}, []any{key.Price, key.ID}
-	case SortDistance:
+	if o.Sort == SortDistance {
 		if o.Lat == nil || o.Lng == nil {
 			return nil, ErrPositionRequired.WithField("lat")
 		}
-		query = query.Joins(distanceJoin, map[string]any{"lat": o.Lat, "lng": o.Lng})
-		columns, values = []string{"distance_km", "id"}, []any{key.DistanceKm, key.ID}
-	}
-
-	operator, direction := "<", " DESC"
-	if o.Sort == SortPriceAsc || o.Sort == SortDistance {
-		operator, direction = ">", " ASC"
+		query = query.Table(entriesByDistance, *o.Lat, *o.Lat, *o.Lng)
 	}
 	if cursor != "" {
+		key, err := o.decodeCursor(cursor)
+		if err != nil {
+			return nil, err
+		}
+		operator := "<"
+		if o.isAscending() {
+			operator = ">"
+		}
+		columns, values := o.listSortColumns(filter, key)
 		query = query.Where("("+strings.Join(columns, ", ")+") "+operator+" ?", values)
 	}
-	return query.Order(strings.Join(columns, direction+", ") + direction), nil
+	return query.Order(o.getOrderSQL(filter)), nil
+}
+
+func (o Order) getOrderSQL(filter Filter) string {
+	direction := " DESC"
+	if o.isAscending() {
+		direction = " ASC"
+	}
+	columns, _ := o.listSortColumns(filter, sortKey{})
+	return strings.Join(columns, direction+", ") + direction
+}
+
+func (o Order) isAscending() bool {
+	return o.Sort == SortPriceAsc || o.Sort == SortDistance
+}
+
+// listSortColumns returns the columns of the order, and their values in key.
+func (o Order) listSortColumns(filter Filter, key sortKey) (columns []string, values []any) {
+	switch o.Sort {
+	case SortRating:
+		return []string{"rating_avg", "rating_count", "id"}, []any{key.RatingAvg, key.RatingCount, key.ID}
+	case SortPriceAsc, SortPriceDesc:
+		return []string{filter.getPriceSQL(), "id"}, []any{key.Price, key.ID}
+	case SortDistance:
+		return []string{"distance_km", "id"}, []any{key.DistanceKm, key.ID}
+	default:
+		return []string{"published_at", "id"}, []any{key.PublishedAt, key.ID}
+	}
 }
 
 func (o Order) decodeCursor(cursor string) (sortKey, error) {
-	if cursor == "" {
-		return sortKey{}, nil
-	}
 	key, err := database.DecodeCursor[sortKey](cursor)
 	if err == nil && key.Sort != o.getSort() {
 		err = database.ErrInvalidCursor.WithDetail("cursor has sort %q, not %q", key.Sort, o.getSort()).WithField("cursor")

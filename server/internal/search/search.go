@@ -1,5 +1,5 @@
-// Package search finds published properties. A result takes one SQL statement,
-// and one more if the text has a word that may be a typo.
+// Package search finds published properties in the table search_entries, which triggers keep
+// current. A result takes one SQL statement, and one more if the text has a word that may be a typo.
 package search
 
 import (
@@ -8,6 +8,7 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"github.com/jonboulle/clockwork"
 	"gorm.io/gorm"
 
@@ -58,7 +59,9 @@ func (s *Service) ListCards(
 	if err != nil {
 		return database.Page[Card]{}, err
 	}
-	cards, err := findCards(query, filter, order.getExtraColumn(), page.Limit+1)
+	rowCount := page.Limit + 1
+	query = s.selectPage(ctx, query, filter, rowCount).Order(order.getOrderSQL(filter))
+	cards, err := findCards(query, filter, rowCount, order.bindKeyColumns)
 	if err != nil {
 		return database.Page[Card]{}, err
 	}
@@ -72,9 +75,7 @@ func (s *Service) CountMatches(ctx context.Context, filter Filter) (Count, error
 		return Count{}, err
 	}
 	var matchCount int
-	err = s.DB.WithContext(ctx).
-		Raw("SELECT count(*) FROM (?) matches", query.Select("1").Limit(maxCount+1)).Scan(&matchCount).Error
-	if err != nil {
+	if err := s.selectPage(ctx, query, filter, maxCount+1).Select("count(*)").Scan(&matchCount).Error; err != nil {
 		return Count{}, fmt.Errorf("count properties: %w", err)
 	}
 	return Count{Value: min(matchCount, maxCount), IsCapped: matchCount > maxCount}, nil
@@ -89,22 +90,18 @@ func (s *Service) ListPins(ctx context.Context, filter Filter, viewport Viewport
 	if err != nil {
 		return nil, err
 	}
-	var pins []Pin
-	err = query.Select("id, lat, lng, "+filter.getPriceSQL()+" AS price").
-		Where("lat BETWEEN ? AND ?", viewport.South, viewport.North).
+	query = query.Where("lat BETWEEN ? AND ?", viewport.South, viewport.North).
 		Where("lng BETWEEN ? AND ?", viewport.West, viewport.East).
-		Order("rating_avg DESC, rating_count DESC, id DESC").Limit(maxPinCount).Find(&pins).Error
-	if err != nil {
-		return nil, fmt.Errorf("select map pins: %w", err)
-	}
-	return pins, nil
+		Order("rating_avg DESC, rating_count DESC, id DESC")
+	return database.ScanRows(s.selectPage(ctx, query, filter, maxPinCount), maxPinCount, func(pin *Pin) database.Columns {
+		return database.Columns{"id": &pin.ID, "lat": &pin.Lat, "lng": &pin.Lng, filter.getPriceSQL(): &pin.Price}
+	})
 }
 
 // ListCardsByID returns the published properties among propertyIDs, in that
 // order, with the fields that a comparison shows. It uses filter only to price
 // them: a property that cannot be booked for the dates has no Stay.
 func (s *Service) ListCardsByID(ctx context.Context, propertyIDs []uuid.UUID, filter Filter) ([]Card, error) {
-	const comparedColumns = "amenities, bedroom_count, families_only"
 	var cards []Card
 	// The second pass adds the properties that filter excludes.
 	for _, pass := range []Filter{filter, {}} {
@@ -112,7 +109,8 @@ func (s *Service) ListCardsByID(ctx context.Context, propertyIDs []uuid.UUID, fi
 		if err != nil {
 			return nil, err
 		}
-		found, err := findCards(query.Where("id IN ?", propertyIDs), pass, comparedColumns, len(propertyIDs))
+		page := s.selectPage(ctx, query.Where("id IN ?", propertyIDs), pass, len(propertyIDs))
+		found, err := findCards(page, pass, len(propertyIDs), bindComparedColumns)
 		if err != nil {
 			return nil, err
 		}
@@ -130,7 +128,17 @@ func (s *Service) selectMatches(ctx context.Context, filter Filter) (*gorm.DB, e
 		return nil, err
 	}
 	db := s.DB.WithContext(ctx)
-	// The status is a literal, because a parameter would hide the partial indexes from a cached plan.
-	query := filter.applyAttributes(db.Table("properties").Where("status = 'published'"))
+	query := filter.applyAttributes(db.Table("search_entries"))
 	return applyText(db, filter.applyDates(query, now), filter.Text)
+}
+
+// selectPage returns a statement that selects from the first limit rows of matches.
+func (s *Service) selectPage(ctx context.Context, matches *gorm.DB, filter Filter, limit int) *gorm.DB {
+	page := s.DB.WithContext(ctx).Table("(?) page", matches.Select("*").Limit(limit))
+	if filter.Text != "" {
+		// A common word needs a different plan from a rare one. This mode, which pgx
+		// takes as the first argument, makes PostgreSQL plan for the actual words.
+		page.Statement.Vars = []any{pgx.QueryExecModeCacheDescribe}
+	}
+	return page
 }

@@ -72,7 +72,12 @@ func TestPageWithTextAndDatesTakesTwoStatements(t *testing.T) {
 	createListing(t, service)
 	createListing(t, service)
 	statementCount := 0
-	countStatement := func(*gorm.DB) { statementCount++ }
+	countStatement := func(statement *gorm.DB) {
+		// GORM builds a subquery in a dry run.
+		if !statement.DryRun {
+			statementCount++
+		}
+	}
 	require.NoError(t, service.DB.Callback().Query().Register("count_statement", countStatement))
 	require.NoError(t, service.DB.Callback().Row().Register("count_statement", countStatement))
 

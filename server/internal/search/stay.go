@@ -40,7 +40,7 @@ func (f Filter) getStay(pricingUnit model.PricingUnit, startDate model.Date) mod
 func (f Filter) getPriceSQL() string {
 	switch {
 	case f.hasDates():
-		return "stay.price"
+		return "price"
 	case f.StayType == model.StayTypeDayUse:
 		return "least(day_use_price_weekday, day_use_price_weekend)"
 	default:

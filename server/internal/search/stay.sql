@@ -8,40 +8,38 @@ JOIN LATERAL (
            CAST(@dates AS daterange) AS searched_dates
 ) search ON CASE WHEN is_overnight THEN NOT booked_dates && searched_nights ELSE NOT booked_dates @> searched_dates END
 
--- The time from the midnight that begins a stay's first date to its check-out.
+-- A stay that starts on or before this date is past the booking cutoff.
 CROSS JOIN LATERAL (
-    SELECT CASE
-        WHEN is_overnight THEN make_interval(days => @nightCount) + check_out_time::interval
-        WHEN pricing_unit = 'event' THEN make_interval(days => (check_out_time <= check_in_time)::int) + check_out_time::interval
-        ELSE nullif(day_use_end_time, '')::interval
-    END AS check_out_offset
-) timing
+    SELECT date(CAST(@cutoff AS timestamp) - CASE WHEN @isDayUse THEN day_use_end_offset ELSE check_out_offset END)
+        - CASE WHEN is_overnight THEN @nightCount ELSE 0 END AS cutoff_date
+) cutoff
 
--- The searched dates on which a stay is not past the booking cutoff, less the blocked dates.
 JOIN LATERAL (
-    SELECT multirange(searched_dates * daterange(date(CAST(@cutoff AS timestamp) - check_out_offset), NULL, '()'))
-        - coalesce(range_agg(daterange(date, date + 1)), '{}') AS free_dates
+    SELECT multirange(searched_dates * daterange(cutoff_date + 1, NULL))
+        - booked_dates - coalesce(range_agg(daterange(date, date + 1)), '{}') AS free_dates
     FROM blocked_days
-    WHERE property_id = properties.id AND date >= lower(searched_dates) AND date < upper(searched_dates)
-        AND hold_guest_id IS DISTINCT FROM @viewerID
+    WHERE property_id = search_entries.id AND date >= lower(searched_dates) AND date < upper(searched_dates)
+        AND reason = 'hold' AND hold_guest_id <> @viewerID
 ) availability ON CASE WHEN is_overnight THEN free_dates @> searched_nights ELSE NOT isempty(free_dates) END
 
 JOIN LATERAL (
-    SELECT min(date) AS start_date, sum(date_price)::bigint AS subtotal, round(avg(date_price))::bigint AS price
+    SELECT min(date) AS start_date, sum(date_price) AS subtotal,
+           -- The average, rounded half up.
+           (sum(date_price) + count(*) / 2) / count(*) AS price
     -- The subquery hides the array's length from the planner, which then reuses one plan.
     FROM unnest((SELECT CAST(@dateList AS date[]))) AS date
     LEFT JOIN LATERAL (
         SELECT price, day_use_price, min_nights FROM seasonal_rates
-        WHERE property_id = properties.id AND date BETWEEN from_date AND to_date
+        WHERE seasonal_dates @> date AND property_id = search_entries.id AND date BETWEEN from_date AND to_date
         ORDER BY sequence DESC LIMIT 1
     ) rate ON true,
     LATERAL (SELECT date_part('isodow', date) BETWEEN 5 - thursday_is_weekend::int AND 6 AS is_weekend) weekday,
-    -- The only SQL expression of a date's price.
+    -- The only SQL expression of a date's price. A sum of bigint values would use slow decimal arithmetic.
     LATERAL (
         SELECT CASE WHEN @isDayUse
             THEN coalesce(rate.day_use_price, CASE WHEN is_weekend THEN day_use_price_weekend END, day_use_price_weekday)
             ELSE coalesce(rate.price, CASE WHEN is_weekend THEN price_weekend END, price_weekday)
-        END AS date_price
+        END::integer AS date_price
     ) priced
     WHERE CASE WHEN is_overnight THEN searched_nights @> date ELSE date = lower(free_dates) END
     HAVING NOT is_overnight OR count(*) >= coalesce(max(rate.min_nights), 1)

@@ -4,7 +4,6 @@ import (
 	"slices"
 	"strings"
 
-	"github.com/jackc/pgx/v5"
 	"github.com/lib/pq"
 	"gorm.io/gorm"
 
@@ -21,7 +20,7 @@ func applyText(db, query *gorm.DB, text string) (*gorm.DB, error) {
 	queryWords := normalize.SearchWords(text)
 	if len(queryWords) == 0 {
 		// Articles and punctuation are not indexed.
-		return query.Where("strpos(lower(name_ar || ' ' || name_en), lower(?)) > 0", text), nil
+		return query.Where("id IN (SELECT id FROM properties WHERE strpos(lower(name_ar || ' ' || name_en), lower(?)) > 0)", text), nil
 	}
 	phrases, otherWords := lexicon.SplitAmenityPhrases(queryWords)
 	for _, phrase := range phrases {
@@ -41,9 +40,6 @@ func applyWords(db, query *gorm.DB, queryWords []string) (*gorm.DB, error) {
 	if err != nil {
 		return nil, err
 	}
-	// A common word needs a different plan from a rare one. This mode, which pgx
-	// takes as the first argument, makes PostgreSQL plan for the actual words.
-	query.Statement.Vars = []any{pgx.QueryExecModeCacheDescribe}
 	return query.Where("search_vector @@ ?::tsquery", buildTextQuery(queryWords, similarWords)), nil
 }
 
