@@ -13,7 +13,11 @@ import (
 	"areesh/server/internal/notification"
 )
 
-const requestTimeout = 24 * time.Hour
+const (
+	requestTimeout = 24 * time.Hour
+	// Without this interval, a guest who keeps replacing a request sends the owner an SMS each time.
+	minRequestSMSInterval = time.Hour
+)
 
 // ApproveBooking accepts a request and holds its dates, or fails with calendar.ErrDatesUnavailable.
 func (s *Service) ApproveBooking(ctx context.Context, ownerID, bookingID uuid.UUID) (Detail, error) {
@@ -58,8 +62,14 @@ func (s *Service) sendRequest(tx *gorm.DB, booking *model.Booking, requestCount 
 	if err := s.applyEvent(tx, booking, model.BookingEventRequested); err != nil {
 		return err
 	}
+	recentRequestIDs, err := listBookingIDs(tx.
+		Where("guest_id = ? AND owner_id = ? AND id <> ?", booking.GuestID, booking.OwnerID, booking.ID).
+		Where("request_expires_at IS NOT NULL AND created_at > ?", booking.CreatedAt.Add(-minRequestSMSInterval)))
+	if err != nil {
+		return err
+	}
 	ownerInput := notification.NewOwnerInput(*booking, notification.BookingRequested)
-	ownerInput.SendSMS = true
+	ownerInput.SendSMS = len(recentRequestIDs) == 0
 	return s.sendNotifications(tx, ownerInput)
 }
 

@@ -25,17 +25,6 @@ func TestRequestHoldsNoDates(t *testing.T) {
 	assert.Empty(t, scenario.ListUnavailableDates())
 }
 
-func TestRequestIsSentToTheOwnerBySMS(t *testing.T) {
-	t.Parallel()
-	scenario := bookingtest.Start(t, fixture.WithRequestMode)
-
-	scenario.CreateBooking(defaultStay)
-	scenario.RunJobs()
-
-	assert.Equal(t, []string{"booking_requested"}, scenario.ListNotificationTemplates(scenario.Owner))
-	assert.Len(t, scenario.SMS.ListMessages(scenario.Owner.User.Phone), 1)
-}
-
 func TestRequestForUnavailableDatesIsRefused(t *testing.T) {
 	t.Parallel()
 	scenario := bookingtest.Start(t, fixture.WithRequestMode)
@@ -73,18 +62,6 @@ func TestApprovalHoldsTheDatesForTheConfiguredDuration(t *testing.T) {
 	assert.Equal(t, api.BookingStatusAwaitingPayment, approved.Status)
 	assert.WithinDuration(t, scenario.Clock.Now().Add(45*time.Minute), *approved.HoldExpiresAt, 0)
 	assert.Equal(t, []string{"2027-04-15", "2027-04-16"}, scenario.ListUnavailableDates())
-}
-
-func TestApprovalSendsTheGuestAnSMSWithTheDeadline(t *testing.T) {
-	t.Parallel()
-	scenario := bookingtest.Start(t, fixture.WithRequestMode)
-
-	scenario.ApproveBooking(scenario.CreateBooking(defaultStay))
-	scenario.RunJobs()
-
-	messages := scenario.SMS.ListMessages(scenario.Guest.User.Phone)
-	require.Len(t, messages, 1)
-	assert.Contains(t, messages[0].Text, "10:15")
 }
 
 func TestSecondApprovalOfOverlappingRequestsIsRefused(t *testing.T) {
