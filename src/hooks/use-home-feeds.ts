@@ -25,11 +25,11 @@ function useFeed(search: Search): HomeFeed {
 /** Loads the first properties of each search that Home previews. */
 export function useHomeFeeds(
   governorate?: Governorate,
-): Record<'newest' | 'freeThisWeekend' | 'topRated', HomeFeed> {
+): Record<'newest' | 'availableThisWeekend' | 'topRated', HomeFeed> {
   const weekend = getShortcutDates('thisWeekend', useToday());
   return {
     newest: useFeed({ criteria: { governorate } }),
-    freeThisWeekend: useFeed({
+    availableThisWeekend: useFeed({
       criteria: { governorate, ...weekend },
       order: { sort: 'price_asc' },
     }),

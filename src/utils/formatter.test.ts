@@ -47,6 +47,10 @@ describe('times', () => {
     expect(english.formatTime(time)).toBe(expectedText);
   });
 
+  it('uses the word for noon in Arabic', () => {
+    expect(arabic.formatTime('12:00')).toBe('12:00 ظهرًا');
+  });
+
   it('shows an instant in Muscat time', () => {
     expect(english.formatInstant('2027-01-15T21:00:00Z')).toBe('16 Jan, 1:00 AM');
   });

@@ -71,6 +71,9 @@ export function createFormatter(
   function formatTime(time: string): string {
     const hour = Number(time.slice(0, 2));
     const clockTime = `${hour % 12 || 12}:${time.slice(3, 5)}`;
+    if (hour === 12) {
+      return t('format.noonTime', { time: clockTime });
+    }
     return t(hour < 12 ? 'format.morningTime' : 'format.eveningTime', { time: clockTime });
   }
 

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CardPrice, type PropertyCardProps } from '@/components/search/card-price';
@@ -13,7 +13,7 @@ import { useOpenProperty } from '@/hooks/use-open-property';
 
 export const POSTER_SIZE = { width: 164, height: 252 };
 
-export function PosterCard({ property }: PropertyCardProps): ReactElement {
+export const PosterCard = memo(function PosterCard({ property }: PropertyCardProps): ReactElement {
   const { formatName, formatLocation } = useFormat();
   const openProperty = useOpenProperty();
   const [cover] = property.photos;
@@ -34,7 +34,7 @@ export function PosterCard({ property }: PropertyCardProps): ReactElement {
       <PhotoActions propertyId={property.id} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   poster: {

@@ -20,7 +20,7 @@ export function TypeShortcuts({
   const { t } = useTranslation('vocabulary');
   return (
     <FullBleed>
-      <ChipRow gap="md">
+      <ChipRow>
         {propertyTypes.map((type, index) => (
           <Touchable
             key={type}

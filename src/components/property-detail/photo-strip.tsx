@@ -19,8 +19,8 @@ interface PhotoStripProps {
 /** Thumbnails of the active photo and its neighbours. */
 export function PhotoStrip({ photos, activeIndex, onSelect }: PhotoStripProps): ReactElement {
   const { t } = useTranslation('property');
-  const centredStartIndex = activeIndex - Math.floor(VISIBLE_COUNT / 2);
-  const startIndex = Math.max(Math.min(centredStartIndex, photos.length - VISIBLE_COUNT), 0);
+  const centeredStartIndex = activeIndex - Math.floor(VISIBLE_COUNT / 2);
+  const startIndex = Math.max(Math.min(centeredStartIndex, photos.length - VISIBLE_COUNT), 0);
 
   return (
     <Row role="tablist" gap="xs" justify="center">

@@ -5,43 +5,47 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CAROUSEL_PRESS_DELAY_MS, PhotoCarousel } from '@/components/property/photo-carousel';
 import { Photo } from '@/components/ui/photo';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, radii, spacing } from '@/constants/theme';
 import type { Property } from '@/store/api';
 
-import { PhotoPager } from './photo-pager';
-
 interface PropertyHeroProps {
   property: Property;
+  width: number;
   height: number;
 }
 
 export const PropertyHero = memo(function PropertyHero({
   property: { id: propertyId, photos },
+  width,
   height,
 }: PropertyHeroProps): ReactElement {
   const { t } = useTranslation('property');
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const [photoIndex, setPhotoIndex] = useState(0);
+  const counter = { position: photoIndex + 1, total: photos.length };
 
   return (
     <View>
-      <PhotoPager
-        photos={photos}
-        onIndexChange={setPhotoIndex}
-        renderPhoto={(photo, label) => (
-          <Touchable
-            aria-label={label}
-            onPress={() => navigation.navigate('Gallery', { propertyId, photoIndex })}
-          >
-            <Photo uri={photo.url} blurhash={photo.blurhash} style={{ height }} />
-          </Touchable>
-        )}
-        style={{ height }}
-      />
+      <Touchable
+        aria-label={t('gallery.photo', counter)}
+        unstable_pressDelay={CAROUSEL_PRESS_DELAY_MS}
+        onPress={() => navigation.navigate('Gallery', { propertyId, photoIndex })}
+      >
+        <PhotoCarousel
+          photos={photos}
+          width={width}
+          onIndexChange={setPhotoIndex}
+          renderPhoto={({ url, blurhash }) => (
+            <Photo uri={url} blurhash={blurhash} style={{ height }} />
+          )}
+          style={{ height }}
+        />
+      </Touchable>
       {/* Keeps the white status bar legible over a bright photo. */}
       <LinearGradient
         colors={[colors.scrim, colors.transparent]}
@@ -49,7 +53,7 @@ export const PropertyHero = memo(function PropertyHero({
       />
       <View aria-hidden style={styles.position}>
         <Text variant="footnote" weight="semibold" color="inverse">
-          {t('gallery.position', { position: photoIndex + 1, total: photos.length })}
+          {t('gallery.position', counter)}
         </Text>
       </View>
     </View>

@@ -74,7 +74,7 @@ export function PropertyPage({
         </Header>
       </View>
       <Animated.ScrollView onScroll={handleScroll} bounces={false}>
-        <PropertyHero property={property} height={heroHeight} />
+        <PropertyHero property={property} width={width} height={heroHeight} />
         <Column gap="section" style={styles.content}>
           {children}
         </Column>

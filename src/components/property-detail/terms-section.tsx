@@ -10,12 +10,13 @@ export function TermsSection({ property }: { property: Property }): ReactElement
   const { t } = useTranslation(['property', 'vocabulary']);
   const { cancelPolicy, licenceNumber, isLicenceVerified } = property;
   const policy = t(`vocabulary:cancelPolicy.${cancelPolicy}.name`);
+  const description = t(`vocabulary:cancelPolicy.${cancelPolicy}.description`);
   return (
     <HouseRulesSection rules={property.rules}>
       <RuleRow
         icon="shield"
         title={t('rules.cancellation', { policy })}
-        detail={t(`vocabulary:cancelPolicy.${cancelPolicy}.description`)}
+        detail={t('rules.cancellationDetail', { description })}
       />
       {licenceNumber ? (
         <RuleRow

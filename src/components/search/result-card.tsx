@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CAROUSEL_PRESS_DELAY_MS } from '@/components/property/photo-carousel';
 import { Icon } from '@/components/ui/icon';
 import { Rating } from '@/components/ui/rating';
 import { Column, Row } from '@/components/ui/stack';
@@ -16,9 +17,6 @@ import { CardPhotos } from './card-photos';
 import { CardPrice, CardTotal, type PropertyCardProps } from './card-price';
 import { CompareToggle } from './compare-toggle';
 import { PhotoActions } from './photo-actions';
-
-/** Delays the pressed look, so that a swipe or scroll that starts on the card does not flash it. */
-const PRESS_DELAY_MS = 100;
 
 interface ResultCardProps extends PropertyCardProps {
   isComparable?: boolean;
@@ -44,7 +42,7 @@ export const ResultCard = memo(function ResultCard({
     <View style={styles.card}>
       <Touchable
         role="link"
-        unstable_pressDelay={PRESS_DELAY_MS}
+        unstable_pressDelay={CAROUSEL_PRESS_DELAY_MS}
         onPress={() => openProperty(property, criteria)}
       >
         {/* The key resets the carousel when FlashList recycles the card for another property. */}
@@ -68,7 +66,7 @@ export const ResultCard = memo(function ResultCard({
           </Text>
           {stay?.stayType === 'event' && (
             <Text variant="label" weight="medium" color="green">
-              {t('card.freeOn', { date: format.formatDate(stay.startDate) })}
+              {t('card.availableOn', { date: format.formatDate(stay.startDate) })}
             </Text>
           )}
           <Row justify="space-between" isWrapping>

@@ -1,11 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { CarouselRef } from 'react-native-reanimated-carousel';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { PhotoPager } from '@/components/property-detail/photo-pager';
+import { PhotoCarousel } from '@/components/property/photo-carousel';
 import { PhotoStrip } from '@/components/property-detail/photo-strip';
 import { PropertyLoader } from '@/components/property-detail/property-loader';
 import { ZoomablePhoto } from '@/components/property-detail/zoomable-photo';
@@ -27,14 +27,15 @@ interface GalleryProps {
 function Gallery({ property, initialIndex }: GalleryProps): ReactElement {
   const { t } = useTranslation('property');
   const { formatName } = useFormat();
+  const { width } = useWindowDimensions();
   const insetStyle = { paddingTop: useSafeAreaInsets().top, paddingBottom: useBottomInset() };
-  const pagerRef = useRef<CarouselRef>(null);
+  const carouselRef = useRef<CarouselRef>(null);
   const [activeIndex, setActiveIndex] = useState(initialIndex);
   const { photos } = property;
 
   function showPhoto(index: number): void {
     setActiveIndex(index);
-    pagerRef.current?.scrollTo({ index });
+    carouselRef.current?.scrollTo({ index, animated: false });
   }
 
   return (
@@ -50,13 +51,19 @@ function Gallery({ property, initialIndex }: GalleryProps): ReactElement {
           </Text>
         </Column>
       </Header>
-      <PhotoPager
-        ref={pagerRef}
+      <PhotoCarousel
+        ref={carouselRef}
         photos={photos}
+        width={width}
         initialIndex={initialIndex}
         onIndexChange={setActiveIndex}
-        renderPhoto={(photo, label) => <ZoomablePhoto photo={photo} label={label} />}
-        style={styles.pager}
+        renderPhoto={(photo, index) => (
+          <ZoomablePhoto
+            photo={photo}
+            label={t('gallery.photo', { position: index + 1, total: photos.length })}
+          />
+        )}
+        style={styles.carousel}
       />
       <PhotoStrip photos={photos} activeIndex={activeIndex} onSelect={showPhoto} />
     </Column>
@@ -84,5 +91,5 @@ export function GalleryScreen({ route }: RootScreenProps<'Gallery'>): ReactEleme
 
 const styles = StyleSheet.create({
   gallery: { backgroundColor: colors.text },
-  pager: { flex: 1 },
+  carousel: { flex: 1 },
 });

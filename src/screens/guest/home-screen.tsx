@@ -89,7 +89,7 @@ export function HomeScreen({
           />
         }
       />
-      <OfflineBanner message={t('results.offline')} />
+      {feeds.newest.query.currentData && <OfflineBanner message={t('results.offline')} />}
       <TypeShortcuts
         onSelect={(type) => startSearch({ criteria: { governorate, type: [type] } })}
       />
@@ -105,8 +105,8 @@ export function HomeScreen({
       />
       <RecentSearches onSelect={(criteria) => startSearch({ criteria })} />
       <PosterSection
-        title={t('home.freeThisWeekend')}
-        feed={feeds.freeThisWeekend}
+        title={t('home.availableThisWeekend')}
+        feed={feeds.availableThisWeekend}
         onSeeAll={startSearch}
       />
       <PosterSection title={t('home.topRated')} feed={feeds.topRated} onSeeAll={startSearch} />
