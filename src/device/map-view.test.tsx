@@ -1,5 +1,5 @@
 import { MapView, setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Text } from 'react-native';
 
@@ -98,6 +98,30 @@ describe('with an access token', () => {
     fireEvent(getNativeMap(), 'mapLoadingError');
 
     expect(onError).toHaveBeenCalled();
+  });
+});
+
+describe('the style timeout', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it('reports a style that has not loaded after 15 seconds', () => {
+    const onError = jest.fn();
+    renderMap({ onError });
+
+    act(() => jest.advanceTimersByTime(15_000));
+
+    expect(onError).toHaveBeenCalled();
+  });
+
+  it('is cancelled when the style loads', () => {
+    const onError = jest.fn();
+    renderMap({ onError });
+
+    fireEvent(getNativeMap(), 'didFinishLoadingStyle');
+    act(() => jest.advanceTimersByTime(15_000));
+
+    expect(onError).not.toHaveBeenCalled();
   });
 });
 

@@ -6,7 +6,14 @@ import {
   setAccessToken,
   setTelemetryEnabled,
 } from '@rnmapbox/maps';
-import { type ReactElement, useEffect, useImperativeHandle, useRef } from 'react';
+import {
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -16,6 +23,7 @@ import type { MapPosition, MapViewComponent, MapViewport, MapViewProps } from '@
 import { MAP_ZOOM_RANGE } from '@/utils/mercator';
 
 const STYLE_URL = 'mapbox://styles/mapbox/outdoors-v12';
+const STYLE_TIMEOUT_MS = 15_000;
 const anchors = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
 
 function convertToCoordinate({ lat, lng }: MapPosition): [number, number] {
@@ -30,6 +38,22 @@ function convertToViewport({ properties: { center, zoom, bounds } }: MapState): 
   const { lat: north, lng: east } = convertToPosition(bounds.ne);
   const { lat: south, lng: west } = convertToPosition(bounds.sw);
   return { center: convertToPosition(center), zoom, bounds: { north, south, east, west } };
+}
+
+/** Calls `onTimeout` unless the returned function is called within `STYLE_TIMEOUT_MS`. */
+function useStyleTimeout(onTimeout?: () => void): () => void {
+  const [isStyleLoaded, setIsStyleLoaded] = useState(false);
+  const reportTimeout = useEffectEvent(() => onTimeout?.());
+
+  useEffect(() => {
+    if (isStyleLoaded) {
+      return;
+    }
+    const timer = setTimeout(() => reportTimeout(), STYLE_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isStyleLoaded]);
+
+  return () => setIsStyleLoaded(true);
 }
 
 function MapboxMapView({
@@ -47,6 +71,8 @@ function MapboxMapView({
   const cameraRef = useRef<Camera>(null);
   const isMotionReduced = useReducedMotion();
   const ornamentOffset = bottomInset + spacing.sm;
+  // On Android, @rnmapbox/maps 10.3 never calls `onMapLoadingError`.
+  const cancelStyleTimeout = useStyleTimeout(onError);
 
   useImperativeHandle(ref, () => ({
     moveCamera: ({ center, zoom }) =>
@@ -61,6 +87,8 @@ function MapboxMapView({
     <View style={[styles.frame, style]}>
       <MapView
         styleURL={STYLE_URL}
+        // The fitted cameras and the clusters assume Mercator. iOS would use the style's projection.
+        projection="mercator"
         localizeLabels={{ locale: i18n.language }}
         scrollEnabled={isInteractive}
         zoomEnabled={isInteractive}
@@ -74,6 +102,7 @@ function MapboxMapView({
         attributionPosition={{ right: spacing.sm, bottom: ornamentOffset }}
         onMapIdle={(state) => onViewportChange?.(convertToViewport(state))}
         onPress={(feature) => onPress?.(convertToPosition(feature.geometry.coordinates))}
+        onDidFinishLoadingStyle={cancelStyleTimeout}
         onMapLoadingError={onError}
         style={styles.map}
       >
