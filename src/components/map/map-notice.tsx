@@ -5,10 +5,10 @@ import { OfflineBanner } from '@/components/state/offline-banner';
 import { Notice } from '@/components/ui/notice';
 import { useIsOnline } from '@/hooks/use-is-online';
 import type { QueryResult } from '@/hooks/use-paged-list';
-import { type MapPinList, toApiError } from '@/store/api';
+import type { MapPinList } from '@/store/api';
 
 interface MapNoticeProps {
-  pinsQuery: QueryResult<MapPinList>;
+  pinsQuery: QueryResult<MapPinList> & { isLoading: boolean };
   hasMapError: boolean;
   onReloadMap: () => void;
   onShowOman: () => void;
@@ -39,11 +39,14 @@ export function MapNotice({
       />
     );
   }
+  if (pinsQuery.isLoading) {
+    return <Notice icon="search" message={t('map.loading')} />;
+  }
   if (pinsQuery.error) {
     return (
       <Notice
         tone="danger"
-        message={toApiError(pinsQuery.error).message}
+        message={t('map.pinsError')}
         actionLabel={t('common:actions.retry')}
         onAction={pinsQuery.refetch}
       />

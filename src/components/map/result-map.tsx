@@ -1,19 +1,17 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useCenterOnUser } from '@/hooks/use-center-on-user';
 import { useServices } from '@/services/context';
 import {
-  isInsideBounds,
   type MapCamera,
   type MapHandle,
+  type MapPosition,
   type MapViewport,
-  MUSCAT_CAMERA,
-  OMAN_BOUNDS,
   OMAN_CAMERA,
 } from '@/services/map';
-import type { LocationService } from '@/services/services';
 import { useListMapPinsQuery } from '@/store/api';
 import { playSelectionHaptic } from '@/utils/haptics';
 import { clusterPins, type PinCluster } from '@/utils/pin-clusters';
@@ -26,32 +24,28 @@ import { PinSheet } from './pin-sheet';
 
 const NEARBY_ZOOM = 9;
 
-/** Moves to the user's position if it is in Oman, without prompting for the permission. */
-async function centerOnUser(location: LocationService, map: MapHandle | null): Promise<void> {
-  const isGranted = (await location.getPermissionStatus()) === 'granted';
-  const position = isGranted ? await location.getCurrentPosition() : null;
-  if (position && isInsideBounds(position, OMAN_BOUNDS)) {
-    map?.moveCamera({ center: position, zoom: NEARBY_ZOOM });
-  }
+/** A selection lasts only as long as `criteria`, because other criteria may exclude its pin. */
+function useSelectedId(criteria: SearchCriteria): [string | undefined, (id?: string) => void] {
+  const [selection, setSelection] = useState<{ id?: string; criteria: SearchCriteria }>();
+  const selectedId = selection?.criteria === criteria ? selection.id : undefined;
+  return [selectedId, (id) => setSelection({ id, criteria })];
 }
 
 interface ResultMapProps {
   criteria: SearchCriteria;
-  /** The initial camera of a search with a location. Otherwise the map starts at the user or Muscat. */
-  resultCamera?: MapCamera;
+  initialCamera: MapCamera;
 }
 
-export function ResultMap({ criteria, resultCamera }: ResultMapProps): ReactElement {
+export function ResultMap({ criteria, initialCamera }: ResultMapProps): ReactElement {
   const { MapView, location } = useServices();
   const { bottom } = useSafeAreaInsets();
   const mapRef = useRef<MapHandle>(null);
   const [viewport, setViewport] = useState<MapViewport>();
-  const [selectedId, setSelectedId] = useState<string>();
+  const [selectedId, setSelectedId] = useSelectedId(criteria);
   const [sheetHeight, setSheetHeight] = useState(0);
   const [hasMapError, setHasMapError] = useState(false);
   const [reloadCount, setReloadCount] = useState(0);
   const bottomInset = selectedId ? sheetHeight : bottom;
-  const hasResultCamera = resultCamera !== undefined;
 
   // Unlike `currentData`, `data` keeps the previous pins on the map while a new viewport loads.
   const pinsQuery = useListMapPinsQuery(viewport ? { ...criteria, ...viewport.bounds } : skipToken);
@@ -59,11 +53,11 @@ export function ResultMap({ criteria, resultCamera }: ResultMapProps): ReactElem
   const zoom = viewport?.zoom;
   const clusters = useMemo(() => (pins && zoom ? clusterPins(pins, zoom) : []), [pins, zoom]);
 
-  useEffect(() => {
-    if (!hasResultCamera) {
-      void centerOnUser(location, mapRef.current);
-    }
-  }, [hasResultCamera, location]);
+  function showUserPosition(center: MapPosition): void {
+    mapRef.current?.moveCamera({ center, zoom: NEARBY_ZOOM });
+  }
+
+  useCenterOnUser(viewport, showUserPosition);
 
   function reloadMap(): void {
     setHasMapError(false);
@@ -98,7 +92,7 @@ export function ResultMap({ criteria, resultCamera }: ResultMapProps): ReactElem
       <MapView
         key={reloadCount}
         ref={mapRef}
-        initialCamera={resultCamera ?? MUSCAT_CAMERA}
+        initialCamera={initialCamera}
         markers={markers}
         bottomInset={bottomInset}
         onViewportChange={setViewport}
@@ -116,7 +110,7 @@ export function ResultMap({ criteria, resultCamera }: ResultMapProps): ReactElem
             onShowOman={() => mapRef.current?.moveCamera(OMAN_CAMERA)}
           />
         }
-        onLocate={(center) => mapRef.current?.moveCamera({ center, zoom: NEARBY_ZOOM })}
+        onLocate={showUserPosition}
       />
       {selectedId && (
         <PinSheet

@@ -1,5 +1,6 @@
 import { apiMock } from '@test/api-mock';
 import { buildComparedProperty, buildMapPin } from '@test/builders/property-card';
+import { pressButton } from '@test/interactions';
 import { renderScreen } from '@test/render';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
@@ -16,6 +17,15 @@ async function renderMap(criteria: SearchCriteria = {}) {
   const map = await screen.findByTestId('map');
   await act(async () => fireEvent(map, 'viewportChange', { ...MUSCAT_CAMERA, bounds }));
   return screen.UNSAFE_getByType(services.MapView);
+}
+
+async function applyFarmFilter() {
+  apiMock.onGet('/search/count').reply(200, { count: 1, isCapped: false });
+  apiMock.onGet('/search/pins').reply(200, { items: [buildMapPin({ id: 'farm', price: 35_000 })] });
+  fireEvent.press(screen.getByLabelText('Filters'));
+  fireEvent.press(screen.getByLabelText('Farms'));
+  fireEvent.press(await screen.findByLabelText('Show 1 place'));
+  await screen.findByText('OMR 35');
 }
 
 beforeEach(() => {
@@ -39,6 +49,25 @@ describe('MapScreen', () => {
       lat: expect.closeTo(17.02),
       lng: expect.closeTo(54.09),
     });
+  });
+
+  it('keeps the map mounted when a filter changes', async () => {
+    await renderMap({ governorate: 'OM-DA' });
+    const map = screen.getByTestId('map');
+
+    await applyFarmFilter();
+
+    expect(map).toBeOnTheScreen();
+  });
+
+  it('closes the card when a filter changes', async () => {
+    await renderMap();
+    await pressButton('OMR 40');
+    await screen.findByText('Al Hajar Rest House');
+
+    await applyFarmFilter();
+
+    expect(screen.queryByText('Al Hajar Rest House')).not.toBeOnTheScreen();
   });
 
   it('requests the pins of the search inside the viewport', async () => {
@@ -73,7 +102,7 @@ describe('MapScreen', () => {
     ]);
   });
 
-  it('says so when the tiles fail', async () => {
+  it('shows a notice when the tiles fail', async () => {
     const map = await renderMap();
 
     fireEvent(map, 'error');
@@ -89,7 +118,7 @@ describe('MapScreen', () => {
     expect(screen.queryByText('The map isn’t available')).toBeNull();
   });
 
-  it('says so when the viewport has no matches', async () => {
+  it('shows a notice when the viewport has no matches', async () => {
     apiMock.onGet('/search/pins').reply(200, { items: [] });
 
     await renderMap();
