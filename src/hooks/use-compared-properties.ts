@@ -13,8 +13,10 @@ export function useComparedProperties(criteria: SearchCriteria): QueryResult<Com
   const selectedIds = useAppSelector(selectComparedItems).map((item) => item.propertyId);
   // The selection only shrinks while the comparison is open, so a removal needs no new request.
   const [ids] = useState(selectedIds);
+  // Without dates, `guests` would only replace the day-use price of a small property with its nightly one.
+  const guests = criteria.startDate ? criteria.guests : undefined;
   const query = useListPropertiesByIdQuery(
-    { ids, ...getStayCriteria(criteria) },
+    { ids, ...getStayCriteria(criteria), guests },
     { skip: ids.length === 0 },
   );
   const loadedProperties = query.currentData?.items;

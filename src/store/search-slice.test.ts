@@ -1,6 +1,6 @@
 import type { SearchCriteria } from '@/utils/search-criteria';
 
-import { searchRecorded, searchSlice } from './search-slice';
+import { comparedItemAdded, criteriaChanged, searchRecorded, searchSlice } from './search-slice';
 
 function recordSearches(...searches: SearchCriteria[]) {
   const actions = searches.map((criteria) => searchRecorded({ criteria }));
@@ -23,5 +23,21 @@ describe('recent searches', () => {
 
   it('ignores a search without text, type, location, dates or guests', () => {
     expect(recordSearches({ minRating: 4 })).toEqual([]);
+  });
+});
+
+describe('the compared items', () => {
+  const state = searchSlice.reducer(undefined, comparedItemAdded({ propertyId: 'property-1' }));
+
+  it('are kept when a filter changes', () => {
+    const { comparedItems } = searchSlice.reducer(state, criteriaChanged({ guests: 6 }));
+
+    expect(comparedItems).toHaveLength(1);
+  });
+
+  it('are cleared when the search switches to day use', () => {
+    const { comparedItems } = searchSlice.reducer(state, criteriaChanged({ stayType: 'day_use' }));
+
+    expect(comparedItems).toEqual([]);
   });
 });

@@ -42,16 +42,24 @@ export function getRecentSearchKey({ q, type, governorate, wilayat }: SearchCrit
   return JSON.stringify([q, type, governorate, wilayat]);
 }
 
+function replaceCriteria(state: SearchState, criteria: SearchCriteria): void {
+  // A property that was selected in an overnight search may have no day-use price to compare.
+  if (criteria.stayType === 'day_use' && state.criteria.stayType !== 'day_use') {
+    state.comparedItems = [];
+  }
+  state.criteria = criteria;
+}
+
 export const searchSlice = createSlice({
   name: 'search',
   initialState,
   reducers: {
     searchStarted: (state, { payload }: PayloadAction<Search>) => {
-      state.criteria = payload.criteria;
+      replaceCriteria(state, payload.criteria);
       state.order = payload.order ?? {};
     },
     criteriaChanged: (state, { payload }: PayloadAction<SearchCriteria>) => {
-      state.criteria = payload;
+      replaceCriteria(state, payload);
     },
     orderChanged: (state, { payload }: PayloadAction<SearchOrder>) => {
       state.order = payload;

@@ -1,6 +1,13 @@
 import type { PropertyCard, StayType } from '@/store/api';
 
-/** Returns the kind of stay that `property.price` is for, in a search for `searchedStayType`. */
-export function getPricedStayType(property: PropertyCard, searchedStayType?: StayType): StayType {
-  return property.pricingUnit === 'event' ? 'event' : (searchedStayType ?? 'overnight');
+import type { SearchCriteria } from './search-criteria';
+
+/** Returns the kind of stay that `property.price` is for, in the response to `criteria`. */
+export function getPricedStayType(property: PropertyCard, criteria: SearchCriteria = {}): StayType {
+  if (property.pricingUnit === 'event') {
+    return 'event';
+  }
+  // A compared property that is unavailable on the searched dates has its nightly price.
+  const isUnavailable = criteria.startDate !== undefined && !property.stay;
+  return criteria.stayType === 'day_use' && !isUnavailable ? 'day_use' : 'overnight';
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@/components/ui/icon';
-import { Column } from '@/components/ui/stack';
+import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { iconSizes } from '@/constants/theme';
 
@@ -22,7 +22,7 @@ export function TextCell({
   return (
     <Column accessible>
       <Text
-        variant={isLarge ? 'label' : 'footnote'}
+        variant={isLarge ? 'caption' : 'footnote'}
         weight={isLarge || isBest ? 'bold' : 'medium'}
         color={isBest ? 'green' : 'text'}
         isCentered
@@ -34,6 +34,34 @@ export function TextCell({
           {note}
         </Text>
       ) : null}
+    </Column>
+  );
+}
+
+interface RatingCellProps {
+  average: number;
+  count: number;
+  isBest?: boolean;
+}
+
+/** Stacks the review count below the average, because a column is too narrow for one line. */
+export function RatingCell({ average, count, isBest = false }: RatingCellProps): ReactElement {
+  const { t } = useTranslation(['common', 'vocabulary']);
+  if (count === 0) {
+    return <TextCell text={t('rating.new')} />;
+  }
+  const values = { average: average.toFixed(1), reviews: t('vocabulary:count.reviews', { count }) };
+  return (
+    <Column accessible role="img" aria-label={t('rating.summary', values)} align="center">
+      <Row gap="xs">
+        <Icon name="starFilled" size={iconSizes.xs} color="star" />
+        <Text variant="caption" weight="bold" color={isBest ? 'green' : 'text'}>
+          {values.average}
+        </Text>
+      </Row>
+      <Text variant="footnote" color="secondary" isCentered>
+        {values.reviews}
+      </Text>
     </Column>
   );
 }

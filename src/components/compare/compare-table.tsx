@@ -14,7 +14,8 @@ import { useOpenProperty } from '@/hooks/use-open-property';
 import { useSearchSummary } from '@/hooks/use-search-summary';
 
 import { COMPARE_PHOTO_HEIGHT, CompareGridRow } from './compare-grid';
-import { CompareRows, type ComparisonProps } from './compare-rows';
+import { CompareRows } from './compare-rows';
+import type { ComparisonProps } from './use-comparison-rows';
 
 const NAME_ROW_INDEX = 1;
 

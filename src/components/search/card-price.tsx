@@ -21,7 +21,7 @@ export function CardPrice({
 }: PropertyCardProps & { isOnPhoto?: boolean }): ReactElement {
   const { t } = useTranslation(['search', 'vocabulary']);
   const { formatPrice } = useFormat();
-  const unit = t(`vocabulary:perUnit.${getPricedStayType(property, criteria?.stayType)}`);
+  const unit = t(`vocabulary:perUnit.${getPricedStayType(property, criteria)}`);
   return (
     <Text variant={isOnPhoto ? 'footnote' : 'label'} color={isOnPhoto ? 'inverse' : 'secondary'}>
       {!isOnPhoto && !property.stay && `${t('card.from')} `}

@@ -23,7 +23,6 @@ const farm = buildComparedProperty({
 });
 
 async function renderComparison(criteria: SearchCriteria = {}, propertyIds = ['manor', 'farm']) {
-  apiMock.onGet('/search/cards').reply(200, { items: [manor, farm] });
   const actions = [
     criteriaChanged(criteria),
     ...propertyIds.map((propertyId) => comparedItemAdded({ propertyId })),
@@ -33,11 +32,32 @@ async function renderComparison(criteria: SearchCriteria = {}, propertyIds = ['m
   return store;
 }
 
+beforeEach(() => {
+  apiMock.onGet('/search/cards').reply(200, { items: [manor, farm] });
+});
+
 describe('CompareScreen', () => {
   it('marks the lowest price', async () => {
     await renderComparison();
 
     expect(screen.root).toHaveTextContent(/OMR 55per nightOMR 35lowest price/);
+  });
+
+  it('marks no lowest price among different units', async () => {
+    const hall = buildComparedProperty({
+      card: buildPropertyCard({ id: 'hall', pricingUnit: 'event', price: 30_000 }),
+    });
+    apiMock.onGet('/search/cards').reply(200, { items: [hall, farm] });
+
+    await renderComparison({}, ['hall', 'farm']);
+
+    expect(screen.root).toHaveTextContent(/OMR 30per eventOMR 35per night/);
+  });
+
+  it('prices a property per night when it is unavailable for the searched day use', async () => {
+    await renderComparison({ stayType: 'day_use', startDate: stay.startDate });
+
+    expect(screen.root).toHaveTextContent(/OMR 55per nightOMR 35per day/);
   });
 
   it('shows yes or no for an amenity in each column', async () => {

@@ -36,7 +36,7 @@ export function CompareScreen({ navigation }: RootScreenProps<'Compare'>): React
         />
       }
     >
-      <OfflineBanner hasGutter />
+      {query.currentData && <OfflineBanner hasGutter />}
       <QueryState query={query} skeleton={<CompareSkeleton />}>
         {(properties) =>
           properties.length < MIN_COMPARED_COUNT ? (
