@@ -23,7 +23,7 @@ export const LocationSection = memo(function LocationSection({
 }: {
   property: Property;
 }): ReactElement {
-  const { t } = useTranslation('property');
+  const { t } = useTranslation(['property', 'common']);
   const { formatLocation } = useFormat();
   const { MapView } = useServices();
   const [hasMapFailed, setHasMapFailed] = useState(false);
@@ -34,7 +34,13 @@ export const LocationSection = memo(function LocationSection({
     <Column gap="md">
       <SectionHeader title={t('location.title')} />
       {hasMapFailed ? (
-        <Notice tone="neutral" icon="map" message={t('location.mapError')} />
+        <Notice
+          tone="neutral"
+          icon="map"
+          message={t('location.mapError')}
+          actionLabel={t('common:actions.retry')}
+          onAction={() => setHasMapFailed(false)}
+        />
       ) : (
         <View style={styles.map}>
           <MapView

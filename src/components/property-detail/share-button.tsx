@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ListGroup, ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast';
+import { useAsyncAction } from '@/hooks/use-async-action';
 import { useFormat } from '@/hooks/use-format';
 import { useServices } from '@/services/context';
 import type { Property } from '@/store/api';
@@ -18,16 +19,16 @@ export function ShareButton({ property }: { property: Property }): ReactElement 
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const url = property.shareUrl;
 
-  async function shareLink(): Promise<void> {
+  const [shareLink] = useAsyncAction(async () => {
     setIsSheetOpen(false);
     await shareSheet.shareText(t('share.message', { name: formatName(property), url }));
-  }
+  }, t('share.error'));
 
-  async function copyLink(): Promise<void> {
+  const [copyLink] = useAsyncAction(async () => {
     setIsSheetOpen(false);
     await Clipboard.setStringAsync(url);
     showToast(t('share.linkCopied'), 'success');
-  }
+  }, t('share.error'));
 
   return (
     <>

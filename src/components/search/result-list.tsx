@@ -62,7 +62,8 @@ export function ResultList({ list, criteria, header, emptyState }: ResultListPro
       <ScrollView
         refreshControl={<RefreshControl refreshing={refreshing} onRefresh={onRefresh} />}
         contentContainerStyle={[styles.state, { paddingBottom: contentStyle.paddingBottom }]}
-        scrollEnabled={!list.isFetching}
+        // The skeleton does not scroll, but disabling a pull in progress would strand its spinner.
+        scrollEnabled={refreshing || !list.isFetching}
       >
         <QueryState query={list} skeleton={<ListSkeleton />}>
           {() => emptyState}

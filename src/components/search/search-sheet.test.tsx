@@ -1,6 +1,6 @@
 import { apiMock } from '@test/api-mock';
 import { renderWithProviders } from '@test/render';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { SearchCriteria } from '@/utils/search-criteria';
 
@@ -53,6 +53,23 @@ describe('Where', () => {
     submitSearch();
 
     expect(onSubmit).toHaveBeenCalledWith({ governorate: 'OM-BJ', wilayat: 'barka' });
+  });
+
+  it('drops the previous suggestions when the next request fails', async () => {
+    apiMock
+      .onGet('/search/suggestions')
+      .reply(({ params }) =>
+        params.q === 'bark'
+          ? [200, { items: [{ governorate: 'OM-BJ', wilayat: 'barka' }] }]
+          : [500],
+      );
+    renderSheet('where');
+    typeQuery('bark');
+    await screen.findByText('Barka');
+
+    typeQuery('nizwa');
+
+    await waitFor(() => expect(screen.queryByText('Barka')).not.toBeOnTheScreen());
   });
 
   it('searches all of Oman for typed text', () => {

@@ -21,11 +21,14 @@ const allGovernorates: Location[] = governorates.map((governorate) => ({ governo
 function useLocations(text: string): Location[] {
   const debouncedText = useDebouncedValue(text);
   // Unlike `currentData`, `data` keeps the previous suggestions until the next ones arrive.
-  const { data } = useListLocationSuggestionsQuery(
+  const { data, isError } = useListLocationSuggestionsQuery(
     { q: debouncedText },
     { skip: debouncedText === '' },
   );
-  return text === '' ? allGovernorates : (data?.items ?? []);
+  if (text === '') {
+    return allGovernorates;
+  }
+  return data && !isError ? data.items : [];
 }
 
 interface WhereStepProps extends CriteriaEditorProps {

@@ -32,7 +32,7 @@ export function FavouritesScreen(): ReactElement {
   }
   return (
     <Screen header={header} isScrollable={false}>
-      <OfflineBanner hasGutter />
+      {list.currentData && <OfflineBanner hasGutter />}
       <ResultList
         list={list}
         emptyState={

@@ -3,7 +3,7 @@ import { BOOKING_TIME, mockProperty, PROPERTY_PATH } from '@test/booking-api-moc
 import { STAY_DATES } from '@test/builders/booking';
 import { buildUser } from '@test/builders/user';
 import { getCurrentRoute, renderScreen } from '@test/render';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { PropertyDetailScreen } from './property-detail-screen';
@@ -126,11 +126,30 @@ test('sharing sends the name and link', async () => {
   const { services } = await renderDetail();
 
   fireEvent.press(screen.getByLabelText('Share'));
-  fireEvent.press(screen.getByText('Send to family and friends'));
+  await fireEventAsync.press(screen.getByText('Send to family and friends'));
 
   expect(services.shareSheet.shareText).toHaveBeenCalledWith(
     'Al Hajar Rest House on Areesh\nhttps://areesh.test/p/property-1',
   );
+});
+
+test('a share sheet that fails to open is reported', async () => {
+  const { services } = await renderDetail();
+  services.shareSheet.shareText.mockRejectedValue(new Error('No activity handles the intent'));
+
+  fireEvent.press(screen.getByLabelText('Share'));
+  fireEvent.press(screen.getByText('Send to family and friends'));
+
+  expect(await screen.findByText('We couldn’t share the link.')).toBeOnTheScreen();
+});
+
+test('a map that failed to load mounts again on retry', async () => {
+  await renderDetail();
+  fireEvent(screen.getByTestId('map'), 'error');
+
+  fireEvent.press(screen.getByLabelText('Retry'));
+
+  expect(screen.getByTestId('map')).toBeOnTheScreen();
 });
 
 test('the link can be copied', async () => {

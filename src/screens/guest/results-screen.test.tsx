@@ -166,11 +166,11 @@ describe('sorting', () => {
 });
 
 describe('comparison', () => {
-  async function selectForComparison(...placeNumbers: number[]) {
+  async function selectForComparison(...propertyNumbers: number[]) {
     apiMock.onGet('/properties').reply(200, { items: buildPropertyCards(4) });
     renderResults();
-    for (const placeNumber of placeNumbers) {
-      fireEvent.press(await screen.findByLabelText(`Compare Place ${placeNumber}`));
+    for (const propertyNumber of propertyNumbers) {
+      fireEvent.press(await screen.findByLabelText(`Compare Place ${propertyNumber}`));
     }
   }
 

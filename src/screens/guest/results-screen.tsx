@@ -40,7 +40,7 @@ export function ResultsScreen(): ReactElement {
         />
       }
     >
-      <OfflineBanner message={t('results.offline')} hasGutter />
+      {list.currentData && <OfflineBanner message={t('results.offline')} hasGutter />}
       <ResultList
         // The key resets the scroll position when a cached search replaces the current one.
         key={JSON.stringify([criteria, order])}
