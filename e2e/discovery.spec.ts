@@ -71,7 +71,7 @@ test('acceptance 12: a fourth property cannot be compared', async ({ api, app })
   await expect(app.getText('3 of 3')).toBeVisible();
 });
 
-test('a family searches, compares two places and saves one', async ({ api, app }) => {
+test('a family searches, compares two properties and saves one', async ({ api, app }) => {
   await publishProperties(api, [alHamraRestHouse, nizwaFarm, bahlaManor, barkaFarm]);
   await app.launch({ session: await api.createUser() });
 

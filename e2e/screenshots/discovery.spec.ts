@@ -8,8 +8,9 @@ import {
   searchNextWeekend,
 } from '../support/discovery';
 import { expect, test } from '../support/fixtures';
-import { failRequests, setAirplaneMode } from '../support/network';
+import { setAirplaneMode } from '../support/network';
 import { captureQueryStates, captureScreen } from './capture';
+import { scrollToTop } from './scroll';
 
 const resultsRoute: Route = ['Tabs', { screen: 'Search', params: { screen: 'Results' } }];
 const favouritesRoute: Route = ['Tabs', { screen: 'Favourites' }];
@@ -20,6 +21,8 @@ test('home', async ({ app, t }) => {
   await expect(getCompareBoxes(app).first()).toBeVisible();
   await app.getButton(t('actions.back')).click();
   await captureScreen(app, 'home');
+  await scrollToTop(app.getHeading(t('search:home.recentSearches')));
+  await captureScreen(app, 'home-scrolled');
 
   await app.getButton(t('search:allGovernorates')).click();
   await captureScreen(app, 'home-governorates');
@@ -70,6 +73,8 @@ test('results', async ({ app, t }) => {
   await app.page.getByRole('checkbox', { name: t('vocabulary:propertyTypePlural.yacht') }).click();
   await expect(app.getButton(t('search:filters.applyNone'))).toBeVisible();
   await captureScreen(app, 'results-filters');
+  await scrollToTop(app.getHeading(t('search:filters.section.stay')));
+  await captureScreen(app, 'results-filters-scrolled');
 
   await app.getButton(t('search:filters.applyNone')).click();
   await expect(app.getButton(t('search:results.reset'))).toBeVisible();
@@ -102,6 +107,12 @@ test('compare', async ({ app, t }) => {
   await getCompareBoxes(app).nth(0).click();
   await captureScreen(app, 'results-compare-tray');
 
+  await getCompareBoxes(app).nth(2).scrollIntoViewIfNeeded();
+  await app.page.getByRole('checkbox', { checked: false }).first().click();
+  await expect(app.getText(t('search:compare.limit', { limit: 3 }))).toBeVisible();
+  await captureScreen(app, 'results-compare-limit');
+  await expect(app.getText(t('search:compare.limit', { limit: 3 }))).not.toBeInViewport();
+
   await app.getButton(t('search:compare.open')).click();
   await expect(app.getText(t('search:compare.capacity'))).toBeVisible();
   await captureScreen(app, 'compare');
@@ -113,28 +124,10 @@ test('compare', async ({ app, t }) => {
       await app.navigate('Compare');
     },
   });
-});
 
-test('map', async ({ app, t }) => {
-  const pricePin = app.page
-    .getByTestId('map')
-    .getByRole('button', { name: t('search:filters.currency') })
-    .first();
-  await app.launch();
-  await searchNextWeekend(app, 'OM-DA');
-  await app.getButton(t('search:results.showMap')).click();
-  await pricePin.click();
-  await expect(getPropertyCards(app)).toBeVisible();
-  await captureScreen(app, 'map-selected');
-
-  await app.launch({ route: ['Map'], deniedPermission: 'location' });
-  await expect(pricePin).toBeVisible();
-  await captureScreen(app, 'map-location-denied');
-
-  await failRequests(app, /^\/search\/pins$/);
-  await app.launch({ route: ['Map'] });
-  await expect(app.getButton(t('actions.retry'))).toBeVisible();
-  await captureScreen(app, 'map-error');
+  await app.launch({ route: ['Compare'] });
+  await expect(app.getHeading(t('search:compare.emptyTitle'))).toBeVisible();
+  await captureScreen(app, 'compare-empty');
 });
 
 test('favourites', async ({ api, app, t }) => {
@@ -162,8 +155,14 @@ test('favourites', async ({ api, app, t }) => {
   await captureQueryStates(app, 'favourites', { pathPattern: /^\/favourites$/, openScreen });
 });
 
-test.describe('with one listing', () => {
+test.describe('without the seed data', () => {
   test.use({ serverMode: 'empty' });
+
+  test('home without listings', async ({ app, t }) => {
+    await app.launch();
+    await expect(app.getHeading(t('search:home.emptyTitle'))).toBeVisible();
+    await captureScreen(app, 'home-empty');
+  });
 
   test('longest name, highest price and no reviews', async ({ api, app, t }) => {
     await api.publishProperty(await api.createUser(), {

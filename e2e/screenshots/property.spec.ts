@@ -92,6 +92,11 @@ test('a viewed property offline', async ({ api, app, owner, t }) => {
   await setAirplaneMode(app, true);
   await expect(app.getText(t('offline.title'))).toBeVisible();
   await captureScreen(app, 'property-offline-cached');
+
+  await app.getButton(t('actions.back')).click();
+  await app.navigate('PropertyDetail', { propertyId });
+  await scrollToTop(app.getText(t('property:location.mapError')));
+  await captureScreen(app, 'property-map-failed');
 });
 
 test('property states', async ({ app, t }) => {
