@@ -28,7 +28,7 @@ export function CompareGridRow({ label, cells, align, style }: CompareGridRowPro
 }
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: spacing.md, paddingStart: spacing.sm, paddingEnd: spacing.xs },
-  label: { width: '26%' },
+  row: { marginHorizontal: spacing.sm, paddingStart: spacing.sm, paddingEnd: spacing.xs },
+  label: { width: '27.5%' },
   cell: { flex: 1 },
 });

@@ -93,10 +93,10 @@ const styles = StyleSheet.create({
   photo: {
     width: PHOTO_SIZE,
     height: PHOTO_SIZE,
-    marginEnd: -spacing.lg,
+    marginEnd: -spacing.xl,
     borderRadius: radii.full,
     borderWidth: sizes.outline,
     borderColor: colors.inverse,
   },
-  count: { marginStart: spacing.xl },
+  count: { marginStart: spacing.xxl },
 });

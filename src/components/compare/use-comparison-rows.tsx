@@ -6,6 +6,7 @@ import { amenityIcons } from '@/constants/property-icons';
 import { useFormat } from '@/hooks/use-format';
 import type { ComparedProperty } from '@/store/api';
 import { flagBestValues, listComparedAmenities } from '@/utils/comparison';
+import { formatAmount, groupThousands } from '@/utils/money';
 import { getPricedStayType } from '@/utils/property-card';
 import type { SearchCriteria } from '@/utils/search-criteria';
 
@@ -25,7 +26,7 @@ interface ComparisonRow {
 
 function usePriceRows({ properties, criteria }: ComparisonProps): ComparisonRow[] {
   const { t } = useTranslation('search');
-  const { formatMoney, formatPrice } = useFormat();
+  const { formatPrice } = useFormat();
   const stayTypes = properties.map(({ card }) => getPricedStayType(card, criteria));
   // A price per night is not comparable with a price per event or per day.
   const hasOneUnit = new Set(stayTypes).size === 1;
@@ -58,7 +59,7 @@ function usePriceRows({ properties, criteria }: ComparisonProps): ComparisonRow[
       isHidden: criteria.startDate === undefined,
       renderCell: ({ card: { stay } }, columnIndex) => (
         <TextCell
-          text={stay ? formatMoney(stay.total) : t('compare.unavailable')}
+          text={stay ? groupThousands(formatAmount(stay.total)) : t('compare.unavailable')}
           isBest={isLowestTotal[columnIndex]}
         />
       ),

@@ -37,7 +37,7 @@ interface ResultMapProps {
 }
 
 export function ResultMap({ criteria, initialCamera }: ResultMapProps): ReactElement {
-  const { MapView, location } = useServices();
+  const { MapView } = useServices();
   const { bottom } = useSafeAreaInsets();
   const mapRef = useRef<MapHandle>(null);
   const [viewport, setViewport] = useState<MapViewport>();

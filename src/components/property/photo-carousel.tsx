@@ -31,12 +31,12 @@ export function PhotoCarousel<Item extends { url: string }>({
   ref,
   photos,
   width,
-  initialIndex,
+  initialIndex = 0,
   onIndexChange,
   renderPhoto,
   style,
 }: PhotoCarouselProps<Item>): ReactElement {
-  const scrollOffset = useSharedValue(0);
+  const scrollOffset = useSharedValue(-initialIndex * width);
   const draggedOffset = useSharedValue(0);
 
   function recordDraggedOffset(): void {

@@ -72,7 +72,7 @@ describe('CompareScreen', () => {
   it('marks the property that is not free on the searched dates', async () => {
     await renderComparison({ startDate: stay.startDate, endDate: stay.endDate });
 
-    expect(screen.root).toHaveTextContent(/Stay totalNot availableOMR 89\.250/);
+    expect(screen.root).toHaveTextContent(/Total \(OMR\)Not available89\.250/);
   });
 
   it('asks for another property when only one remains', async () => {

@@ -10,6 +10,8 @@ import type { SearchCriteria } from '@/utils/search-criteria';
 
 import { ResultsScreen } from './results-screen';
 
+jest.useFakeTimers();
+
 const stay = {
   stayType: 'overnight',
   startDate: '2099-01-22',
