@@ -94,8 +94,9 @@ export const typography = {
 /** Text is clipped to its box, and the dots below Arabic letters need these taller lines. */
 export const arabicTypography: Partial<Record<keyof typeof typography, { lineHeight: number }>> = {
   display: { lineHeight: 42 },
-  title: { lineHeight: 34 },
-  heading: { lineHeight: 28 },
+  title: { lineHeight: 36 },
+  heading: { lineHeight: 30 },
+  subheading: { lineHeight: 26 },
 };
 
 /** Upper bounds on the system font scale: `fixed` applies to text in a fixed-size shape. */
