@@ -66,7 +66,6 @@ import { PenIcon } from '@solar-icons/react-native/linear/pen';
 import { PhoneIcon } from '@solar-icons/react-native/linear/phone';
 import { PlaneIcon } from '@solar-icons/react-native/linear/plane';
 import { RestartIcon } from '@solar-icons/react-native/linear/restart';
-import { Routing2Icon } from '@solar-icons/react-native/linear/routing-2';
 import { SettingsIcon } from '@solar-icons/react-native/linear/settings';
 import { ShareIcon } from '@solar-icons/react-native/linear/share';
 import { ShieldCheckIcon } from '@solar-icons/react-native/linear/shield-check';
@@ -104,7 +103,6 @@ export const icons = {
   close: CloseIcon,
   confetti: ConfettiMinimalisticIcon,
   copy: CopyIcon,
-  directions: Routing2Icon,
   document: DocumentTextIcon,
   documentFilled: DocumentTextBoldIcon,
   download: DownloadMinimalisticIcon,
