@@ -69,14 +69,13 @@ func (s *Service) SyncPayment(ctx context.Context, paymentID uuid.UUID) error {
 }
 
 // HandlePaymentReturn syncs the payment whose card form the guest has left, and returns its
-// booking's reference. A processor outage does not keep the guest from returning to the app.
-func (s *Service) HandlePaymentReturn(ctx context.Context, paymentID uuid.UUID) (string, error) {
+// booking's ID and Ref. A processor outage does not keep the guest from returning to the app.
+func (s *Service) HandlePaymentReturn(ctx context.Context, paymentID uuid.UUID) (model.Booking, error) {
 	if err := ignoreProcessorOutage(ctx, s.SyncPayment(ctx, paymentID)); err != nil {
-		return "", err
+		return model.Booking{}, err
 	}
-	query := s.DB.WithContext(ctx).Select("ref").Where("id = (SELECT booking_id FROM payments WHERE id = ?)", paymentID)
-	booking, err := database.FindOne[model.Booking](query)
-	return booking.Ref, err
+	query := s.DB.WithContext(ctx).Select("id", "ref").Where("id = (SELECT booking_id FROM payments WHERE id = ?)", paymentID)
+	return database.FindOne[model.Booking](query)
 }
 
 // HandlePaymentWebhook syncs the payment that a correctly signed webhook names.

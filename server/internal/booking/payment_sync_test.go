@@ -117,9 +117,10 @@ func TestReturnPageOpensTheAppInTheGuestsLanguage(t *testing.T) {
 
 	page := string(scenario.SubmitCard(scenario.OpenCardForm(booking), fake.AuthorisedCard).Body)
 
+	expectedLink := "areesh://payment-return/" + booking.ID.String() + "?ref=" + booking.Ref
 	assert.Contains(t, page, `<html lang="ar"`)
-	assert.Contains(t, page, `content="0; url=areesh://payment-return?ref=`+booking.Ref)
-	assert.Contains(t, page, `href="areesh://payment-return?ref=`+booking.Ref)
+	assert.Contains(t, page, `content="0; url=`+expectedLink)
+	assert.Contains(t, page, `href="`+expectedLink)
 }
 
 func TestReturnPageOpensTheAppDuringAProcessorOutage(t *testing.T) {

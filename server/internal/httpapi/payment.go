@@ -35,18 +35,24 @@ func (s *Server) showPaymentReturn(c *gin.Context) {
 		respondWithError(c, apperror.ErrNotFound.WithDetail("parse paymentId: %v", err))
 		return
 	}
-	bookingRef, err := s.Bookings.HandlePaymentReturn(c.Request.Context(), paymentID)
+	booking, err := s.Bookings.HandlePaymentReturn(c.Request.Context(), paymentID)
 	if err != nil {
 		respondWithError(c, err)
 		return
 	}
-	appLink := url.URL{Scheme: s.Config.Apps.URLScheme, Host: "payment-return", RawQuery: url.Values{"ref": {bookingRef}}.Encode()}
+	// The path lets the app open the booking if the system ended its process during the payment.
+	appLink := url.URL{
+		Scheme:   s.Config.Apps.URLScheme,
+		Host:     "payment-return",
+		Path:     booking.ID.String(),
+		RawQuery: url.Values{"ref": {booking.Ref}}.Encode(),
+	}
 	locale := getPageLocale(c)
 	renderPage(c, http.StatusOK, paymentReturnPage, pageView{
 		Locale: locale,
 		Title:  i18n.Translate(locale, "payment.return.title", nil),
 		// html/template accepts a custom scheme only in a template.URL. No part of it comes from the request.
-		Data: paymentReturnData{BookingRef: bookingRef, AppLink: template.URL(appLink.String())},
+		Data: paymentReturnData{BookingRef: booking.Ref, AppLink: template.URL(appLink.String())},
 	})
 }
 
