@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useServices } from '@/services/context';
@@ -12,6 +13,7 @@ interface PaymentFlow {
 
 export function usePayment(bookingId: string): PaymentFlow {
   const { browser } = useServices();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const [createPayment] = useCreatePaymentMutation();
   const [isPageOpen, setIsPageOpen] = useState(false);
@@ -22,7 +24,10 @@ export function usePayment(bookingId: string): PaymentFlow {
     setError(undefined);
     try {
       const { url } = await createPayment({ id: bookingId }).unwrap();
-      await browser.openPaymentPage(url);
+      // After the guest has gone back, no screen would show the outcome of a payment.
+      if (navigation.isFocused()) {
+        await browser.openPaymentPage(url);
+      }
       // The page also closes when the guest switches apps, so only the server knows the outcome.
       dispatch(api.util.invalidateTags(['Booking']));
     } catch (cause) {
@@ -31,5 +36,6 @@ export function usePayment(bookingId: string): PaymentFlow {
     setIsPageOpen(false);
   }
 
-  return { openPaymentPage, isPageOpen, error };
+  // The offline banner reports a lost connection, and only for as long as it lasts.
+  return { openPaymentPage, isPageOpen, error: error?.code === 'offline' ? undefined : error };
 }

@@ -69,7 +69,7 @@ export function PaymentForm({ booking }: { booking: Booking }): ReactElement {
       gap="md"
     >
       <OfflineBanner message={t('payment.offline')} />
-      {error && isOnline && <Notice tone="danger" message={error.message} />}
+      {error && <Notice tone="danger" message={error.message} />}
       {!error && payment?.status === 'refused' && <RefusalNotice payment={payment} />}
       {!error && payment?.status === 'pending' && (
         <Notice icon="hourglass" title={t('payment.pending')} message={t('payment.pendingHint')} />

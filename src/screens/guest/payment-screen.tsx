@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BookingLoader } from '@/components/booking/booking-loader';
@@ -13,7 +13,9 @@ export function PaymentScreen({ navigation, route }: RootScreenProps<'Payment'>)
   const { t } = useTranslation('booking');
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
-  const { bookingId, payerCount } = route.params;
+  const { bookingId } = route.params;
+  // On Android the payment return link also reaches the navigator, and replaces the params.
+  const [payerCount] = useState(route.params.payerCount);
   const status = api.endpoints.getBooking.useQueryState({ id: bookingId }).currentData?.status;
 
   useEffect(() => {
@@ -22,7 +24,7 @@ export function PaymentScreen({ navigation, route }: RootScreenProps<'Payment'>)
     }
     // Polling found the outcome, so no mutation has invalidated the lists and calendars.
     dispatch(api.util.invalidateTags(['Booking', 'Availability']));
-    // Going back must not lead to the form of a booking that is over.
+    // Going back must not lead to the form of a resolved booking.
     navigation.popToTop();
     if (status === 'confirmed') {
       navigation.navigate('BookingConfirmed', { bookingId, payerCount });
