@@ -18,7 +18,13 @@ interface TicketForm {
 }
 
 export function useTicketForm(
-  { category = 'inquiry', bookingId, propertyId, reviewId }: Partial<TicketInput>,
+  {
+    category = 'inquiry',
+    text: initialText = '',
+    bookingId,
+    propertyId,
+    reviewId,
+  }: Partial<TicketInput>,
   onCreated: (ticketId: string) => void,
 ): TicketForm {
   const { t } = useTranslation('support');
@@ -37,7 +43,7 @@ export function useTicketForm(
       .refine((text) => countCharacters(text) <= MAX_TEXT_LENGTH, tooLongMessage),
   });
   const form = useForm({
-    defaultValues: { category, bookingId: bookingId ?? null, text: '' },
+    defaultValues: { category, bookingId: bookingId ?? null, text: initialText },
     resolver: standardSchemaResolver(schema),
   });
 

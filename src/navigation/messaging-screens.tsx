@@ -10,7 +10,7 @@ import { TicketScreen } from '@/screens/account/ticket-screen';
 import { BankAccountScreen } from '@/screens/owner/bank-account-screen';
 import { PayoutDetailScreen } from '@/screens/owner/payout-detail-screen';
 import { PayoutsScreen } from '@/screens/owner/payouts-screen';
-import type { TicketCategory } from '@/store/api';
+import type { TicketInput } from '@/store/api';
 
 import { RootStack, Tabs } from './navigators';
 
@@ -18,9 +18,7 @@ export type MessagingParamList = {
   Conversation: { conversationId: string };
   Notifications: undefined;
   Support: undefined;
-  NewTicket:
-    | { category?: TicketCategory; bookingId?: string; propertyId?: string; reviewId?: string }
-    | undefined;
+  NewTicket: Partial<Omit<TicketInput, 'clientId'>> | undefined;
   Ticket: { ticketId: string };
   Payouts: undefined;
   PayoutDetail: { payoutId: string };

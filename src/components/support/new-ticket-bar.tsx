@@ -5,12 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 
-export function NewTicketBar(): ReactElement {
+/** `text` prefills the new ticket. */
+export function NewTicketBar({ text }: { text?: string }): ReactElement {
   const { t } = useTranslation('support');
   const navigation = useNavigation();
   return (
     <ActionBar>
-      <Button label={t('newTicket')} icon="plus" onPress={() => navigation.navigate('NewTicket')} />
+      <Button
+        label={t('newTicket')}
+        icon="plus"
+        onPress={() => navigation.navigate('NewTicket', { text })}
+      />
     </ActionBar>
   );
 }

@@ -7,9 +7,12 @@ import { DiscardGuard } from '@/components/state/discard-guard';
 import { useClientId } from '@/hooks/use-client-id';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useReplyToTicketMutation } from '@/store/api';
+import { type Ticket, useReplyToTicketMutation } from '@/store/api';
 
-export function ReplyComposer({ ticketId }: { ticketId: string }): ReactElement {
+import { NewTicketBar } from './new-ticket-bar';
+
+/** If staff close the ticket while a reply is being typed, its text moves to a new ticket. */
+export function ReplyComposer({ ticket }: { ticket: Ticket }): ReactElement {
   const { t } = useTranslation('support');
   const isOnline = useIsOnline();
   const [replyToTicket] = useReplyToTicketMutation();
@@ -20,11 +23,14 @@ export function ReplyComposer({ ticketId }: { ticketId: string }): ReactElement 
 
   const submitReply = useFormSubmit(form, async ({ text }) => {
     await sendWithClientId({ text: text.trim() }, (ticketReplyInput) =>
-      replyToTicket({ id: ticketId, ticketReplyInput }).unwrap(),
+      replyToTicket({ id: ticket.id, ticketReplyInput }).unwrap(),
     );
     form.reset();
   });
 
+  if (ticket.status === 'closed') {
+    return <NewTicketBar text={field.value} />;
+  }
   return (
     <>
       <Composer

@@ -19,7 +19,6 @@ import { useFormat } from '@/hooks/use-format';
 import type { Ticket, TicketReply, TicketThread } from '@/store/api';
 import { isolateLtr, joinDetails } from '@/utils/text';
 
-import { NewTicketBar } from './new-ticket-bar';
 import { ReplyComposer } from './reply-composer';
 import { TicketHeading } from './ticket-heading';
 
@@ -72,7 +71,7 @@ export function TicketView({ ticket, replies }: TicketThread): ReactElement {
     <Screen
       isScrollable={false}
       header={<Header title={t('thread.title')} />}
-      footer={isClosed ? <NewTicketBar /> : <ReplyComposer ticketId={ticket.id} />}
+      footer={<ReplyComposer ticket={ticket} />}
     >
       <OfflineBanner hasGutter message={isClosed ? undefined : t('thread.offline')} />
       <ScrollView

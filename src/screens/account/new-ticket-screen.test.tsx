@@ -2,6 +2,7 @@ import { apiMock, getRequestBodies } from '@test/api-mock';
 import { buildBookingSummary, buildPropertySummary } from '@test/builders/booking';
 import { buildTicket } from '@test/builders/ticket';
 import { buildUser } from '@test/builders/user';
+import { createDeferredReply } from '@test/deferred-reply';
 import { getCurrentRoute, renderScreen } from '@test/render';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
@@ -51,6 +52,25 @@ test('opens the created ticket', async () => {
 
   const expectedRoute = { name: 'Ticket', params: { ticketId: 'ticket-1' } };
   await waitFor(() => expect(getCurrentRoute()).toEqual(expectedRoute));
+});
+
+test('does not replace the previous screen if the user went back during the request', async () => {
+  const reply = createDeferredReply();
+  renderForm();
+  apiMock.onPost('/support/tickets').reply(reply.handler);
+  await submitText();
+  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  await reply.sendReply(200, { ticket: buildTicket(), replies: [] });
+
+  await screen.findByText('Thank you. We have your message.');
+  expect(getCurrentRoute().name).toBe('Tabs');
+});
+
+test('starts with the text of its route', async () => {
+  renderForm({ text });
+
+  expect(await screen.findByLabelText('Your message')).toHaveDisplayValue(text);
 });
 
 test.each([

@@ -26,7 +26,10 @@ export function NewTicketScreen({
   const { form, submitTicket } = useTicketForm(params, (ticketId) => {
     playSuccessHaptic();
     showToast(t('form.submitted'), 'success');
-    navigation.replace('Ticket', { ticketId });
+    // `replace` acts on the focused screen, which is another one if the user has gone back.
+    if (navigation.isFocused()) {
+      navigation.replace('Ticket', { ticketId });
+    }
   });
   const { control, formState } = form;
   const { dirtyFields, isSubmitting } = formState;
@@ -60,7 +63,7 @@ export function NewTicketScreen({
           render={({ field }) => <BookingField bookingId={field.value} onChange={field.onChange} />}
         />
       )}
-      <DiscardGuard hasUnsavedInput={Boolean(dirtyFields.text) && !isSubmitting} />
+      <DiscardGuard hasUnsavedInput={Boolean(dirtyFields.text || params.text) && !isSubmitting} />
     </Screen>
   );
 }

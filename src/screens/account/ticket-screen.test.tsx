@@ -1,16 +1,22 @@
 import { apiMock, getRequestBodies } from '@test/api-mock';
 import { buildTicket } from '@test/builders/ticket';
 import { buildUser } from '@test/builders/user';
-import { renderScreen } from '@test/render';
+import { getCurrentRoute, renderScreen } from '@test/render';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import type { Ticket } from '@/store/api';
 
 import { TicketScreen } from './ticket-screen';
 
 const repliesUrl = '/support/tickets/ticket-1/replies';
 
-async function renderTicket({ ticket = buildTicket(), isOnline = true } = {}) {
+function mockThread(ticket: Ticket) {
   const replies = [{ id: 'a', isFromStaff: true, text: 'Next week', createdAt: ticket.updatedAt }];
   apiMock.onGet('/support/tickets/ticket-1').reply(200, { ticket, replies });
+}
+
+async function renderTicket({ ticket = buildTicket(), isOnline = true } = {}) {
+  mockThread(ticket);
   renderScreen(TicketScreen, { params: { ticketId: ticket.id }, user: buildUser(), isOnline });
   await screen.findByText(ticket.text);
 }
@@ -59,4 +65,15 @@ test('offers a new ticket instead of a reply when the ticket is closed', async (
 
   expect(screen.getByRole('button', { name: 'New ticket' })).toBeVisible();
   expect(screen.queryByLabelText('Write a reply')).toBeNull();
+});
+
+test('moves a reply to a new ticket if the ticket was closed meanwhile', async () => {
+  await renderTicket();
+  apiMock.onPost(repliesUrl).reply(409, { code: 'ticket_closed', message: 'It is closed.' });
+  mockThread(buildTicket({ status: 'closed' }));
+  await sendReply('One more question');
+
+  await userEvent.press(await screen.findByRole('button', { name: 'New ticket' }));
+
+  expect(getCurrentRoute()).toEqual({ name: 'NewTicket', params: { text: 'One more question' } });
 });
