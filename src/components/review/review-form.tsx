@@ -57,7 +57,9 @@ export function ReviewForm({ booking, deadline }: ReviewFormProps): ReactElement
     await createReview({ id: booking.id, reviewInput }).unwrap();
     playSuccessHaptic();
     showToast(t('form.submitted'), 'success');
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   });
 
   return (

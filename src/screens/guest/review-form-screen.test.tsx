@@ -1,8 +1,11 @@
 import { apiMock, getRequestBodies } from '@test/api-mock';
 import { BOOKING_PATH, mockBooking } from '@test/booking-api-mock';
 import { buildUser } from '@test/builders/user';
+import { createDeferredReply } from '@test/deferred-reply';
 import { getCurrentRoute, renderScreen } from '@test/render';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { api } from '@/store/api';
 
 import { ReviewFormScreen } from './review-form-screen';
 
@@ -21,7 +24,7 @@ beforeEach(() => {
 });
 
 function renderForm() {
-  renderScreen(ReviewFormScreen, { user: buildUser(), params: { bookingId: 'booking-1' } });
+  return renderScreen(ReviewFormScreen, { user: buildUser(), params: { bookingId: 'booking-1' } });
 }
 
 async function submitReview(text: string, stars?: number) {
@@ -78,4 +81,15 @@ test('a reviewed booking has no form', async () => {
   renderForm();
 
   expect(await screen.findByText('You’ve already reviewed this stay')).toBeOnTheScreen();
+});
+
+test('a booking that was cached before check-out is not refused while it reloads', async () => {
+  mockBooking({ status: 'confirmed' });
+  const { store } = renderForm();
+  await screen.findByText('This stay can’t be reviewed');
+  apiMock.onGet(BOOKING_PATH).reply(createDeferredReply().handler);
+
+  await act(async () => store.dispatch(api.util.invalidateTags(['Booking'])));
+
+  expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
 });
