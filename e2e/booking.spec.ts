@@ -81,7 +81,7 @@ test('acceptance 7: a request expires after 24 hours without an answer', async (
   await expect(app.getText('Expired')).toBeVisible();
 });
 
-test('acceptance 11: in airplane mode the booking screen cannot be submitted', async ({
+test('acceptance 11: in airplane mode the booking screen disables its Book button', async ({
   api,
   app,
   guest,
@@ -95,7 +95,8 @@ test('acceptance 11: in airplane mode the booking screen cannot be submitted', a
   await setAirplaneMode(app, true);
   await app.getButton('Book').click();
 
-  await expect(app.getButton('Continue to payment')).toBeDisabled();
+  await expect(app.getHeading('Your booking')).toBeVisible();
+  await expect(app.getButton('Book')).toBeDisabled();
   await expect(app.getText("You're offline")).toBeVisible();
 });
 

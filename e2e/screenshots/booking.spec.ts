@@ -112,7 +112,7 @@ test('a changed price, and airplane mode', async ({ api, app, guest, owner, stay
   await captureScreen(app, 'booking-price-changed');
 
   await setAirplaneMode(app, true);
-  await expect(submitButton).toBeDisabled();
+  await expect(app.getButton(t('booking:form.book'))).toBeDisabled();
   await captureScreen(app, 'booking-offline-cached');
 });
 

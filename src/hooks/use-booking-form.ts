@@ -9,13 +9,21 @@ import { countCharacters } from '@/utils/text';
 const DEFAULT_GUEST_COUNT = 2;
 const MAX_NOTE_LENGTH = 500;
 
+export interface BookingFormValues {
+  guests: number;
+  note: string;
+}
+
 export type BookingFormMethods = UseFormReturn<
   { guests: string; note: string },
   unknown,
-  { guests: number; note: string }
+  BookingFormValues
 >;
 
-export function useBookingForm(capacity: number, initialGuestCount?: number): BookingFormMethods {
+export function useBookingForm(
+  capacity: number,
+  initialValues: Partial<BookingFormValues>,
+): BookingFormMethods {
   const { t } = useTranslation('booking');
   const schema = z.object({
     guests: z
@@ -30,10 +38,10 @@ export function useBookingForm(capacity: number, initialGuestCount?: number): Bo
         t('form.noteTooLong', { max: MAX_NOTE_LENGTH }),
       ),
   });
-  const guestCount = Math.min(Number(initialGuestCount) || DEFAULT_GUEST_COUNT, capacity);
+  const guestCount = Math.min(initialValues.guests ?? DEFAULT_GUEST_COUNT, capacity);
   return useForm({
     resolver: standardSchemaResolver(schema),
-    defaultValues: { guests: String(guestCount), note: '' },
+    defaultValues: { guests: String(guestCount), note: initialValues.note ?? '' },
     mode: 'onTouched',
   });
 }

@@ -29,7 +29,7 @@ export type BookingParamList = {
   PropertyDetail: StayParams & { isPreview?: boolean };
   Gallery: { propertyId: string; photoIndex?: number };
   Reviews: { propertyId: string };
-  Booking: StayParams;
+  Booking: StayParams & { note?: string };
   Payment: BookingParams;
   BookingConfirmed: BookingParams;
   BookingDetail: BookingParams;

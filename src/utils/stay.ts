@@ -1,6 +1,3 @@
-import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
-
 import type { Property, StayType } from '@/store/api';
 
 import type { DateSelection } from './date-selection';
@@ -24,11 +21,6 @@ export function createEmptyStay(stayType: StayType): StaySelection {
   return { stayType, startDate: undefined, endDate: undefined };
 }
 
-/** The query string of a share link becomes route parameters, so `text` can be anything. */
-function isIsoDate(text?: string): text is string {
-  return typeof text === 'string' && /^\d{4}-\d\d-\d\d$/.test(text) && isValid(parseISO(text));
-}
-
 function resolveStayType(property: StayOptions, requestedType?: StayType): StayType {
   if (property.pricingUnit === 'event') {
     return 'event';
@@ -44,13 +36,13 @@ export function resolveStay(
 ): StaySelection {
   const stayType = resolveStayType(property, requested.stayType);
   const { startDate, endDate } = requested;
-  if (!isIsoDate(startDate) || startDate < today) {
+  if (!startDate || startDate < today) {
     return createEmptyStay(stayType);
   }
   if (stayType !== 'overnight') {
     return { stayType, startDate, endDate: startDate };
   }
-  if (!isIsoDate(endDate)) {
+  if (!endDate) {
     return { stayType, startDate, endDate: undefined };
   }
   // A search for one date means that night.

@@ -22,13 +22,27 @@ function renderHold() {
   );
 }
 
-test('the countdown advances without re-rendering the card', async () => {
+test('the hold countdown advances without re-rendering the card', async () => {
   renderHold();
   jest.mocked(Thumbnail).mockClear();
 
   await act(() => jest.advanceTimersByTimeAsync(5_000));
 
   expect(screen.getByRole('timer')).toHaveTextContent(/14:55$/);
+  expect(Thumbnail).not.toHaveBeenCalled();
+});
+
+test('the request countdown advances without re-rendering the card', async () => {
+  const request = buildBookingSummary({
+    status: 'requested',
+    requestExpiresAt: '2027-04-01T11:12:00Z',
+  });
+  renderWithProviders(<BookingCard booking={request} role="owner" />);
+  jest.mocked(Thumbnail).mockClear();
+
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+  expect(screen.getByText('You have 5 h 11 min left to reply')).toBeOnTheScreen();
   expect(Thumbnail).not.toHaveBeenCalled();
 });
 

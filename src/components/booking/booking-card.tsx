@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
 import { Icon } from '@/components/ui/icon';
@@ -12,12 +11,12 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { BookingRole } from '@/hooks/use-booking';
 import { useFormat } from '@/hooks/use-format';
-import { useIsOnline } from '@/hooks/use-is-online';
 import type { BookingSummary } from '@/store/api';
 import { joinDetails } from '@/utils/text';
 
 import { BookingStatusBadge } from './booking-status-badge';
 import { HoldCountdown } from './hold-countdown';
+import { NextStepButton } from './next-step-button';
 import { RequestCountdownCaption } from './request-countdown';
 
 export const BOOKING_PHOTO_SIZE = 96;
@@ -69,15 +68,11 @@ export const BookingCard = memo(function BookingCard({
   booking,
   role,
 }: BookingCardProps): ReactElement {
-  const { t } = useTranslation(['booking', 'review']);
-  const { formatMoney } = useFormat();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
-  const params = { bookingId: booking.id };
 
   return (
     <Card padding="md" gap="md">
-      <Touchable onPress={() => navigation.navigate('BookingDetail', params)}>
+      <Touchable onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}>
         <BookingOverview booking={booking} role={role} />
       </Touchable>
       <HoldCountdown booking={booking} role={role} />
@@ -87,23 +82,7 @@ export const BookingCard = memo(function BookingCard({
           <RequestCountdownCaption expiresAt={booking.requestExpiresAt} role={role} />
         </>
       )}
-      {booking.allowedActions.includes('pay') && (
-        <Button
-          label={t('payment.pay', { amount: formatMoney(booking.total) })}
-          size="small"
-          disabled={!isOnline}
-          onPress={() => navigation.navigate('Payment', params)}
-        />
-      )}
-      {booking.allowedActions.includes('review') && (
-        <Button
-          label={t('review:form.title')}
-          icon="star"
-          variant="tinted"
-          size="small"
-          onPress={() => navigation.navigate('ReviewForm', params)}
-        />
-      )}
+      <NextStepButton booking={booking} isInCard />
     </Card>
   );
 });

@@ -12,7 +12,7 @@ import { Rating } from '@/components/ui/rating';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { useBookingForm } from '@/hooks/use-booking-form';
+import { type BookingFormValues, useBookingForm } from '@/hooks/use-booking-form';
 import { useRouteStay } from '@/hooks/use-route-stay';
 import { useStayQuote } from '@/hooks/use-stay-quote';
 import type { Property } from '@/store/api';
@@ -20,11 +20,12 @@ import { getDefaultPayerCount } from '@/utils/cost-split';
 import { parseInteger } from '@/utils/digits';
 import { hasDates, type StaySelection } from '@/utils/stay';
 
-import { GuestCountField, NoteField } from './booking-form-fields';
 import { BookingSubmitBar } from './booking-submit-bar';
 import { CancellationTerms } from './cancellation-terms';
 import { CostSplit } from './cost-split';
+import { GuestCountField } from './guest-count-field';
 import { HouseRulesSection } from './house-rules';
+import { NoteField } from './note-field';
 import { PriceBreakdown } from './price-breakdown';
 import { PropertyHeading } from './property-heading';
 import { QuoteError } from './quote-error';
@@ -34,15 +35,15 @@ import { StayDatesField } from './stay-dates-field';
 
 interface BookingFormProps {
   property: Property;
-  initialGuestCount?: number;
+  initialValues: Partial<BookingFormValues>;
 }
 
-export function BookingForm({ property, initialGuestCount }: BookingFormProps): ReactElement {
+export function BookingForm({ property, initialValues }: BookingFormProps): ReactElement {
   const { t } = useTranslation('booking');
   const { stay, onStayChange } = useRouteStay(property);
   const stayQuote = useStayQuote(property, stay);
   const { quote } = stayQuote;
-  const form = useBookingForm(property.capacity, initialGuestCount);
+  const form = useBookingForm(property.capacity, initialValues);
   const { control } = form;
   const { dirtyFields, errors, isSubmitting, isSubmitSuccessful } = form.formState;
   const hasUnsentNote = Boolean(dirtyFields.note) && !isSubmitting && !isSubmitSuccessful;

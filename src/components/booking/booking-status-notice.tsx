@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/notice';
 import type { BookingViewProps } from '@/hooks/use-booking';
-import { useFormat } from '@/hooks/use-format';
-import type { Refund } from '@/store/api';
 
 import { statusAppearances } from './booking-status-badge';
 import { HoldCountdown } from './hold-countdown';
@@ -27,19 +25,6 @@ export function BookingStatusNotice({ booking, role }: BookingViewProps): ReactE
       title={t(`status.${role}.${status}`)}
       message={t(`statusHint.${role}.${status}`)}
       {...statusAppearances[status]}
-    />
-  );
-}
-
-export function RefundNotice({ refund }: { refund: Refund }): ReactElement {
-  const { t } = useTranslation('booking');
-  const { formatMoney } = useFormat();
-  return (
-    <Notice
-      tone={refund.status === 'done' ? 'success' : 'primary'}
-      icon="card"
-      title={t(`refund.${refund.status}.title`, { amount: formatMoney(refund.amount) })}
-      message={t(`refund.${refund.status}.hint`)}
     />
   );
 }

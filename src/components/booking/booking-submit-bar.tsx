@@ -14,6 +14,8 @@ import type { StayQuote } from '@/hooks/use-stay-quote';
 import type { Property } from '@/store/api';
 import { hasDates, type StaySelection } from '@/utils/stay';
 
+import { OfflineBookBar } from './offline-book-bar';
+
 interface BookingSubmitBarProps {
   property: Property;
   stay: StaySelection;
@@ -45,6 +47,9 @@ export function BookingSubmitBar({
     }
   });
 
+  if (!isOnline) {
+    return <OfflineBookBar />;
+  }
   return (
     <ActionBar isVertical>
       <FormError control={form.control} />
@@ -52,7 +57,7 @@ export function BookingSubmitBar({
         label={t(hasTimedOut ? 'common:actions.retry' : `form.submit.${property.bookingMode}`)}
         icon={property.bookingMode === 'instant' ? 'lock' : 'send'}
         isBusy={isSubmitting}
-        disabled={!isOnline || !quote || isFetching}
+        disabled={!quote || isFetching}
         onPress={() => requireSignIn(submitBooking)}
       />
     </ActionBar>

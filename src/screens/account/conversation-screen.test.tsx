@@ -8,6 +8,7 @@ import type { TestStoreOptions } from '@test/store';
 import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 
 import { Bubble } from '@/components/chat/bubble';
+import { sessionExpired } from '@/store/actions';
 import { api, type Conversation, type Message } from '@/store/api';
 import { cacheMessage } from '@/store/chat-cache';
 import {
@@ -17,6 +18,7 @@ import {
   selectQueuedMessages,
   selectQueuedReceipts,
 } from '@/store/chat-slice';
+import { expiredSessionClosed } from '@/store/session-slice';
 
 import { ConversationScreen } from './conversation-screen';
 
@@ -253,4 +255,15 @@ test("says that another user's conversation was not found", async () => {
   renderScreen(ConversationScreen, renderOptions);
 
   expect(await screen.findByText('Chat not found')).toBeVisible();
+});
+
+test('offers sign-in instead of the cached history after the session has expired', async () => {
+  const { store } = await renderConversation();
+
+  await act(async () => {
+    store.dispatch(sessionExpired());
+    store.dispatch(expiredSessionClosed());
+  });
+
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeVisible();
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConversationView } from '@/components/chat/conversation-view';
 import { ThreadSkeleton } from '@/components/chat/thread-skeleton';
 import { QueryScreen } from '@/components/state/query-screen';
+import { SignInGuard } from '@/components/state/sign-in-guard';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useConversation } from '@/hooks/use-conversation';
 import type { RootScreenProps } from '@/navigation/types';
@@ -24,8 +25,15 @@ export function ConversationScreen({
     />
   );
   return (
-    <QueryScreen query={query} title={t('title')} skeleton={<ThreadSkeleton />} notFound={notFound}>
-      {(conversation) => <ConversationView conversation={conversation} />}
-    </QueryScreen>
+    <SignInGuard title={t('title')}>
+      <QueryScreen
+        query={query}
+        title={t('title')}
+        skeleton={<ThreadSkeleton />}
+        notFound={notFound}
+      >
+        {(conversation) => <ConversationView conversation={conversation} />}
+      </QueryScreen>
+    </SignInGuard>
   );
 }

@@ -21,6 +21,7 @@ import { useSharePlan } from '@/hooks/use-share-plan';
 import type { RootScreenProps } from '@/navigation/types';
 import type { Booking } from '@/store/api';
 import { getDefaultPayerCount } from '@/utils/cost-split';
+import { getFirstName } from '@/utils/first-name';
 import { playSuccessHaptic } from '@/utils/haptics';
 import { isolateText } from '@/utils/text';
 
@@ -58,7 +59,7 @@ function Confirmation({
           </Text>
           <Text color="secondary" isCentered>
             {t('confirmed.message', {
-              name: isolateText(booking.owner.displayName),
+              name: isolateText(getFirstName(booking.owner.displayName)),
               date: formatDate(booking.startDate),
             })}
           </Text>

@@ -2,8 +2,9 @@ import { apiMock, getRequestBodies } from '@test/api-mock';
 import { BOOKING_PATH, BOOKING_TIME, HOLD_FIELDS, mockBooking } from '@test/booking-api-mock';
 import { buildBooking, STAY_DATES } from '@test/builders/booking';
 import { buildUser } from '@test/builders/user';
+import { pressButton } from '@test/interactions';
 import { getCurrentRoute, renderScreen } from '@test/render';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Booking } from '@/store/api';
 
@@ -24,10 +25,6 @@ async function renderDetail(overrides: Partial<Booking>, user = buildUser()) {
   mockBooking(overrides);
   renderScreen(BookingDetailScreen, { user, params: { bookingId: 'booking-1' } });
   await screen.findByText('Timeline');
-}
-
-async function pressButton(name: string) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 test('an action that the server does not allow is not offered', async () => {
@@ -59,6 +56,14 @@ test('getting help links the booking to a new ticket', async () => {
   expect(getCurrentRoute()).toEqual({ name: 'NewTicket', params: { bookingId: 'booking-1' } });
 });
 
+test('a signed-out user is asked to sign in', async () => {
+  mockBooking();
+
+  renderScreen(BookingDetailScreen, { params: { bookingId: 'booking-1' } });
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
 describe('an expired booking', () => {
   const expiredFields: Partial<Booking> = { status: 'expired', allowedActions: ['book_again'] };
 
@@ -74,13 +79,14 @@ describe('an expired booking', () => {
     expect(getCurrentRoute()).toEqual({ name: 'Payment', params: { bookingId: 'booking-2' } });
   });
 
-  test('opens the booking form if its price has changed', async () => {
+  test('opens the booking form with its dates and note if its price has changed', async () => {
     apiMock.onPost('/bookings').reply(409, { code: 'price_changed', message: 'New price' });
-    await renderDetail(expiredFields);
+    const note = 'We arrive at sunset';
+    await renderDetail({ ...expiredFields, note });
 
     await pressButton('Book again');
 
-    expect(getCurrentRoute()).toMatchObject({ name: 'Booking', params: STAY_DATES });
+    expect(getCurrentRoute()).toMatchObject({ name: 'Booking', params: { ...STAY_DATES, note } });
   });
 });
 

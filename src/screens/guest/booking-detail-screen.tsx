@@ -6,22 +6,20 @@ import { BookingActionBar, hasBarAction } from '@/components/booking/booking-act
 import { BookingCounterpart } from '@/components/booking/booking-counterpart';
 import { BookingLoader } from '@/components/booking/booking-loader';
 import { BookingMenu } from '@/components/booking/booking-menu';
-import { BookingStatusNotice, RefundNotice } from '@/components/booking/booking-status-notice';
+import { BookingReviewCard } from '@/components/booking/booking-review-card';
+import { BookingStatusNotice } from '@/components/booking/booking-status-notice';
 import { BookingTimeline } from '@/components/booking/booking-timeline';
 import { CancellationTerms } from '@/components/booking/cancellation-terms';
 import { CostSplit } from '@/components/booking/cost-split';
 import { HouseRulesSection } from '@/components/booking/house-rules';
 import { EarningsBreakdown, PriceBreakdown } from '@/components/booking/price-breakdown';
+import { RefundNotice } from '@/components/booking/refund-notice';
 import { StayCard } from '@/components/booking/stay-card';
 import { OfflineBanner } from '@/components/state/offline-banner';
-import { Card } from '@/components/ui/card';
+import { SignInGuard } from '@/components/state/sign-in-guard';
 import { Header } from '@/components/ui/header';
 import { IconText } from '@/components/ui/icon-text';
-import { Stars } from '@/components/ui/rating';
 import { Screen } from '@/components/ui/screen';
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
-import { UserText } from '@/components/ui/user-text';
 import { useCurrentUser } from '@/hooks/use-current-user';
 import type { RootScreenProps } from '@/navigation/types';
 import type { Booking, BookingStatus } from '@/store/api';
@@ -58,17 +56,7 @@ function BookingDetail({
       <BookingCounterpart booking={booking} role={role} />
       <StayCard booking={booking} hasReference={!isIncomingRequest} />
       {booking.status === 'confirmed' && <ArrivalLinks booking={booking} role={role} />}
-      {review && (
-        <Card gap="sm">
-          <Row justify="space-between">
-            <Text role="heading" weight="semibold">
-              {t(`review:ownReview.${role}`)}
-            </Text>
-            <Stars value={review.stars} />
-          </Row>
-          <UserText variant="label">{review.text}</UserText>
-        </Card>
-      )}
+      {review && <BookingReviewCard review={review} role={role} />}
       {role === 'owner' ? (
         <EarningsBreakdown booking={booking} />
       ) : (
@@ -103,9 +91,11 @@ function BookingDetail({
 export function BookingDetailScreen(props: ScreenProps): ReactElement {
   const { t } = useTranslation('booking');
   return (
-    <BookingLoader bookingId={props.route.params.bookingId} title={t('detail.title')}>
-      {/* A new status remounts the page, which returns it to the notice at its top. */}
-      {(booking) => <BookingDetail key={booking.status} booking={booking} {...props} />}
-    </BookingLoader>
+    <SignInGuard title={t('detail.title')}>
+      <BookingLoader bookingId={props.route.params.bookingId} title={t('detail.title')}>
+        {/* A new status remounts the page, which returns it to the notice at its top. */}
+        {(booking) => <BookingDetail key={booking.status} booking={booking} {...props} />}
+      </BookingLoader>
+    </SignInGuard>
   );
 }

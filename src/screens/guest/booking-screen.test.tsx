@@ -176,8 +176,24 @@ test('a timeout offers a retry', async () => {
   await waitFor(() => expect(screen.getByLabelText('Retry')).toBeEnabled());
 });
 
-test('booking is disabled offline', async () => {
-  await renderForm({ isOnline: false });
+test('the note of an expired booking is shown for editing', async () => {
+  await renderForm({ params: { note: 'We arrive at sunset' } });
 
-  expect(screen.getByLabelText('Continue to payment')).toBeDisabled();
+  expect(screen.getByLabelText('Note for the owner')).toHaveDisplayValue('We arrive at sunset');
+});
+
+describe('offline, the Book button is disabled', () => {
+  test('for a cached property', async () => {
+    await renderForm({ isOnline: false });
+
+    expect(screen.getByLabelText('Book')).toBeDisabled();
+  });
+
+  test('with nothing cached', async () => {
+    apiMock.onGet(PROPERTY_PATH).networkError();
+
+    renderScreen(BookingScreen, { params: { propertyId: 'property-1' } });
+
+    expect(await screen.findByLabelText('Book')).toBeDisabled();
+  });
 });

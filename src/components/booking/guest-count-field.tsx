@@ -1,17 +1,12 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Counter } from '@/components/ui/counter';
 import { FieldError } from '@/components/ui/field-error';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { Icon } from '@/components/ui/icon';
 import { LabelledValue } from '@/components/ui/labelled-value';
 import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
-import { sizes, spacing } from '@/constants/theme';
 import type { BookingFormMethods } from '@/hooks/use-booking-form';
 
 /** Above this capacity, typing the guest count is faster than tapping. */
@@ -62,41 +57,3 @@ export function GuestCountField({ control, capacity }: GuestCountFieldProps): Re
     />
   );
 }
-
-export function NoteField({ control }: Pick<BookingFormMethods, 'control'>): ReactElement {
-  const { t } = useTranslation('booking');
-  const [isExpanded, setIsExpanded] = useState(false);
-
-  if (isExpanded) {
-    return (
-      <FormTextField
-        control={control}
-        name="note"
-        label={t('form.note')}
-        placeholder={t('form.notePlaceholder')}
-        multiline
-        autoFocus
-      />
-    );
-  }
-  return (
-    <Touchable onPress={() => setIsExpanded(true)} style={styles.noteButton}>
-      <Icon name="edit" color="secondary" />
-      <Text variant="label" color="secondary">
-        {t('form.addNote')}
-      </Text>
-    </Touchable>
-  );
-}
-
-const styles = StyleSheet.create({
-  // The touch target overlaps the card's gap and padding.
-  noteButton: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: sizes.touchTarget,
-    marginTop: -spacing.sm,
-    marginBottom: -spacing.md,
-  },
-});
