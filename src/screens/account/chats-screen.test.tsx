@@ -3,8 +3,9 @@ import { buildConversation, buildMessage } from '@test/builders/chat';
 import { buildUser } from '@test/builders/user';
 import { getCurrentRoute, renderScreen } from '@test/render';
 import type { TestStoreOptions } from '@test/store';
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
+import { api } from '@/store/api';
 import { messageQueued } from '@/store/chat-slice';
 
 import { ChatsScreen } from './chats-screen';
@@ -13,7 +14,7 @@ const conversation = buildConversation({ lastMessage: buildMessage(), unreadCoun
 
 function renderChats(items = [conversation], options: TestStoreOptions = {}) {
   apiMock.onGet('/conversations').reply(200, { items });
-  renderScreen(ChatsScreen, { user: buildUser(), ...options });
+  return renderScreen(ChatsScreen, { user: buildUser(), ...options });
 }
 
 test('shows the last message and unread count of a conversation', async () => {
@@ -30,6 +31,17 @@ test('shows a queued message instead of the last stored one', async () => {
 
   expect(await screen.findByText('Thank you')).toBeVisible();
   expect(screen.getByText('Waiting:')).toBeVisible();
+});
+
+test('lists a conversation whose first message is still queued', async () => {
+  const { id } = conversation;
+  const actions = [messageQueued({ conversationId: id, text: 'Is it free?' })];
+  apiMock.onGet(`/conversations/${id}`).reply(200, buildConversation());
+  const { store } = renderChats([], { actions });
+
+  await act(() => store.dispatch(api.endpoints.getConversation.initiate({ id })));
+
+  expect(await screen.findByText('Is it free?')).toBeVisible();
 });
 
 test('opens a conversation', async () => {

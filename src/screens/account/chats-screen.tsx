@@ -11,31 +11,33 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { LargeHeader } from '@/components/ui/header';
 import { RowSkeletons } from '@/components/ui/row-skeletons';
 import { Screen } from '@/components/ui/screen';
+import { useConversationList } from '@/hooks/use-conversation-list';
 import { useIsSignedIn } from '@/hooks/use-current-user';
-import { usePagedList } from '@/hooks/use-paged-list';
-import { useConversationPagesInfiniteQuery } from '@/store/api';
 
 function ConversationList(): ReactElement {
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
-  const list = usePagedList(useConversationPagesInfiniteQuery());
+  const list = useConversationList();
   return (
-    <PagedListView
-      list={list}
-      skeleton={<RowSkeletons rowCount={5} pictureSize={CONVERSATION_PHOTO_SIZE} />}
-      renderItem={({ item }) => <ConversationItem conversation={item} />}
-      ItemSeparatorComponent={Divider}
-      ListEmptyComponent={
-        <EmptyState
-          icon="chat"
-          title={t('list.empty.title')}
-          hint={t('list.empty.hint')}
-          actionLabel={t('list.empty.action')}
-          actionIcon="search"
-          onAction={() => navigation.navigate('Tabs', { screen: 'Search' })}
-        />
-      }
-    />
+    <>
+      {list.currentData && <OfflineBanner hasGutter />}
+      <PagedListView
+        list={list}
+        skeleton={<RowSkeletons rowCount={5} pictureSize={CONVERSATION_PHOTO_SIZE} />}
+        renderItem={({ item }) => <ConversationItem conversation={item} />}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={
+          <EmptyState
+            icon="chat"
+            title={t('list.empty.title')}
+            hint={t('list.empty.hint')}
+            actionLabel={t('list.empty.action')}
+            actionIcon="search"
+            onAction={() => navigation.navigate('Tabs', { screen: 'Search' })}
+          />
+        }
+      />
+    </>
   );
 }
 
@@ -45,10 +47,7 @@ export function ChatsScreen(): ReactElement {
   return (
     <Screen header={<LargeHeader title={t('list.title')} />} isScrollable={!isSignedIn}>
       {isSignedIn ? (
-        <>
-          <OfflineBanner hasGutter />
-          <ConversationList />
-        </>
+        <ConversationList />
       ) : (
         <SignedOutState
           icon="chat"
