@@ -122,3 +122,16 @@ test('booking form states', async ({ app }) => {
     openScreen: () => app.launch({ route: ['Booking', { propertyId: randomUUID() }] }),
   });
 });
+
+test('payment states', async ({ api, app, guest, owner, t }) => {
+  const booking = await api.createBooking(guest, (await api.publishProperty(owner)).id);
+  const openScreen = () =>
+    app.launch({ session: guest, route: ['Payment', { bookingId: booking.id }] });
+  await captureQueryStates(app, 'payment', { pathPattern: /^\/bookings\//, openScreen });
+
+  await openScreen();
+  await expect(app.page.getByRole('timer')).toBeVisible();
+  await setAirplaneMode(app, true);
+  await expect(app.getText(t('booking:payment.offline'))).toBeVisible();
+  await captureScreen(app, 'payment-offline-cached');
+});

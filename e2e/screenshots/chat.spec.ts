@@ -93,6 +93,35 @@ test('conversation', async ({ api, app, guest, language, owner, t }) => {
   await captureScreen(app, 'conversation-refused');
 });
 
+test('a conversation that the owner has read', async ({
+  api,
+  app,
+  guest,
+  language,
+  owner,
+  secondApp,
+  t,
+}) => {
+  const conversationId = await createConversation(api, { guest, owner });
+  const route: Route = ['Conversation', { conversationId }];
+  for (const [index, text] of TEXTS[language].history.slice(0, 3).entries()) {
+    await sendSocketMessage(api, index % 2 ? owner : guest, conversationId, text);
+  }
+  await secondApp.launch({ session: owner, route });
+  await app.launch({ session: guest, route });
+  await expect(app.page.getByRole('img', { name: t('chat:status.read'), exact: true })).toHaveCount(
+    2,
+  );
+  await captureScreen(app, 'conversation-read');
+  await captureScreen(secondApp, 'conversation-owner');
+});
+
+test('conversation when signed out', async ({ app, t }) => {
+  await app.launch({ route: ['Conversation', { conversationId: randomUUID() }] });
+  await expect(app.getHeading(t('auth:signedOut.title'))).toBeVisible();
+  await captureScreen(app, 'conversation-signed-out');
+});
+
 test('conversation states', async ({ app, guest, t }) => {
   const route: Route = ['Conversation', { conversationId: randomUUID() }];
   const openScreen = (): Promise<void> => app.launch({ session: guest, route });

@@ -74,6 +74,32 @@ test("an owner's request, and its expiry", async ({ api, app, guest, language, o
   await captureScreen(app, 'booking-detail-expired');
 });
 
+test("an owner's cancellation", async ({ api, app, guest, owner, t }) => {
+  const booking = await api.createConfirmedBooking(guest, (await api.publishProperty(owner)).id);
+  await app.launch({ session: owner, route: ['BookingDetail', { bookingId: booking.id }] });
+  await expect(app.getHeading(t('booking:timeline.title'))).toBeVisible();
+  await captureScreen(app, 'booking-detail-owner');
+
+  await app.getButton(t('booking:cancel.action')).click();
+  await expect(app.getButton(t('booking:cancel.confirm'))).toBeEnabled();
+  await captureScreen(app, 'booking-cancellation-sheet-owner');
+});
+
+test('past and cancelled bookings', async ({ api, app, guest, owner, t }) => {
+  const property = await api.publishProperty(owner);
+  await api.cancelBooking(guest, (await api.createBooking(guest, property.id)).id);
+  await api.setClock((await api.createConfirmedBooking(guest, property.id)).checkOutAt);
+  await app.launch({ session: guest, route: BOOKINGS_TAB });
+
+  await app.page.getByRole('tab', { name: t('booking:list.group.past') }).click();
+  await expect(app.getButton(t('review:form.title'))).toBeVisible();
+  await captureScreen(app, 'my-bookings-past');
+
+  await app.page.getByRole('tab', { name: t('booking:list.group.cancelled') }).click();
+  await expect(app.getText(t('booking:status.guest.cancelled_guest'))).toBeVisible();
+  await captureScreen(app, 'my-bookings-cancelled');
+});
+
 test('review form', async ({ api, app, guest, language, owner, t }) => {
   const booking = await api.createConfirmedBooking(guest, (await api.publishProperty(owner)).id);
   const params = { bookingId: booking.id };
@@ -101,4 +127,10 @@ test('booking detail states', async ({ app, guest, t }) => {
   await openScreen();
   await expect(app.getHeading(t('booking:detail.notFound.title'))).toBeVisible();
   await captureScreen(app, 'booking-detail-not-found');
+});
+
+test('booking detail when signed out', async ({ app, t }) => {
+  await app.launch({ route: ['BookingDetail', { bookingId: randomUUID() }] });
+  await expect(app.getHeading(t('auth:signedOut.title'))).toBeVisible();
+  await captureScreen(app, 'booking-detail-signed-out');
 });

@@ -9,17 +9,20 @@ import { expect } from '../support/fixtures';
 import { setAirplaneMode } from '../support/network';
 import { sendStaffRequest } from '../support/staff';
 import { captureQueryStates, captureScreen } from './capture';
+import { captureSheet } from './capture-sheet';
 
 const TEXTS = {
   en: {
     question: 'My card was charged, but I need a receipt with my company’s name. Can you send one?',
     answer: 'Of course. Tell us the name as it should appear, and we will send it today.',
     suggestion: 'Please add a filter for places with a heated pool.',
+    report: 'This review is about another place.',
   },
   ar: {
     question: 'خُصم المبلغ من بطاقتي، وأحتاج إلى إيصال باسم شركتي. هل يمكنكم إرساله؟',
     answer: 'بكل سرور. اكتبي لنا الاسم كما تريدينه وسنرسله اليوم.',
     suggestion: 'أرجو إضافة خيار للبحث عن الأماكن التي فيها مسبح مُدفّأ.',
+    report: 'هذا التقييم يتحدث عن مكان آخر.',
   },
 };
 
@@ -75,6 +78,21 @@ test('new ticket', async ({ api, app, format, guest, owner, t }) => {
   await setAirplaneMode(app, true);
   await app.getText(t('support:form.offline')).scrollIntoViewIfNeeded();
   await captureScreen(app, 'new-ticket-offline');
+});
+
+test('a review report', async ({ app, guest, language, t }) => {
+  await app.launch({ session: guest, route: ['NewTicket', { reviewId: randomUUID() }] });
+  await app.getTextField(t('support:report.review.text')).fill(TEXTS[language].report);
+  await captureScreen(app, 'new-ticket-review-report');
+
+  await app.getButton(t('actions.back')).click();
+  await captureSheet(app, 'new-ticket-discard-sheet');
+});
+
+test('support when signed out', async ({ app, t }) => {
+  await app.launch({ route: ['Support'] });
+  await expect(app.getHeading(t('auth:signedOut.title'))).toBeVisible();
+  await captureScreen(app, 'support-signed-out');
 });
 
 test('support states', async ({ app, guest, t }) => {
