@@ -11,7 +11,8 @@ interface BookingCreator {
   /** Opens the payment of a hold, or the detail of a request. Rejects with an `ApiError`. */
   createBooking: (bookingInput: BookingInput, payerCount?: number) => Promise<void>;
   isCreating: boolean;
-  hasTimedOut: boolean;
+  /** The code of the last attempt's error. */
+  errorCode?: string;
 }
 
 export function useCreateBooking(): BookingCreator {
@@ -41,6 +42,6 @@ export function useCreateBooking(): BookingCreator {
   return {
     createBooking,
     isCreating: isLoading,
-    hasTimedOut: toApiError(error).code === 'timeout',
+    errorCode: error && toApiError(error).code,
   };
 }

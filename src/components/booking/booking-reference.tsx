@@ -29,7 +29,7 @@ export function BookingReference({ reference }: { reference: string }): ReactEle
       <Text variant="footnote" color="secondary">
         {t('stay.reference')}
       </Text>
-      <Row gap="sm">
+      <Row gap="sm" isWrapping>
         <Text weight="bold">{isolateLtr(reference)}</Text>
         <Icon name="copy" color="primary" />
       </Row>

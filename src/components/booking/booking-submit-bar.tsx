@@ -14,6 +14,7 @@ import type { StayQuote } from '@/hooks/use-stay-quote';
 import type { Property } from '@/store/api';
 import { hasDates, type StaySelection } from '@/utils/stay';
 
+import { AmountRow } from './amount-row';
 import { OfflineBookBar } from './offline-book-bar';
 
 interface BookingSubmitBarProps {
@@ -35,7 +36,7 @@ export function BookingSubmitBar({
   const isOnline = useIsOnline();
   const requireSignIn = useRequireSignIn();
   const { isSubmitting } = useFormState({ control: form.control });
-  const { createBooking, hasTimedOut } = useCreateBooking();
+  const { createBooking, errorCode } = useCreateBooking();
 
   const submitBooking = useFormSubmit(form, async (values) => {
     if (quote && hasDates(stay)) {
@@ -53,8 +54,14 @@ export function BookingSubmitBar({
   return (
     <ActionBar isVertical>
       <FormError control={form.control} />
+      {/* On a short phone, the breakdown's total is below the visible area. */}
+      {errorCode === 'price_changed' && quote && !isFetching && (
+        <AmountRow label={t('price.newTotal')} amount={quote.total} isTotal />
+      )}
       <Button
-        label={t(hasTimedOut ? 'common:actions.retry' : `form.submit.${property.bookingMode}`)}
+        label={t(
+          errorCode === 'timeout' ? 'common:actions.retry' : `form.submit.${property.bookingMode}`,
+        )}
         icon={property.bookingMode === 'instant' ? 'lock' : 'send'}
         isBusy={isSubmitting}
         disabled={!quote || isFetching}

@@ -78,7 +78,7 @@ export function BookingTicket({ booking, children }: BookingTicketProps): ReactE
       </Column>
       <Perforation />
       <Column gap="sm" style={[styles.section, styles.lastSection]}>
-        <Row gap="xxl" align="flex-start">
+        <Row gap="xl" align="flex-start">
           <BookingReference reference={booking.ref} />
           <LabelledValue label={t('confirmed.paidByCard')} value={formatMoney(booking.total)} />
         </Row>

@@ -6,6 +6,7 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Divider } from '@/components/ui/divider';
 import { Notice } from '@/components/ui/notice';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import type { BookingRole } from '@/hooks/use-booking';
 import {
@@ -32,6 +33,11 @@ function RefundSummary({ quote, role }: { quote: RefundQuote; role: BookingRole 
         amountColor={quote.refundAmount > 0 ? 'green' : 'danger'}
         isTotal
       />
+      {quote.refundAmount < quote.paidAmount && (
+        <Text variant="footnote" color="secondary">
+          {t('terms.feeNotRefunded')}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -32,10 +32,8 @@ function ShareTable({ total, payerCount }: { total: number; payerCount: number }
   return (
     <Card variant="tinted" gap="md">
       {splitCost(total, payerCount).map((share) => (
-        <Row key={share.amount} accessible gap="md">
-          <Text style={styles.label}>
-            {t('vocabulary:count.people', { count: share.payerCount })}
-          </Text>
+        <Row key={share.amount} accessible justify="space-between" isWrapping>
+          <Text>{t('vocabulary:count.people', { count: share.payerCount })}</Text>
           <Text variant="heading" weight="bold" color="primary">
             {t('split.each', { amount: formatMoney(share.amount) })}
           </Text>

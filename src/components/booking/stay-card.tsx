@@ -55,7 +55,7 @@ export function StayCard({ booking, hasReference }: StayCardProps): ReactElement
       {hasReference && (
         <>
           <Divider />
-          <Row gap="xxl" align="flex-start">
+          <Row gap="xl" align="flex-start">
             <BookingReference reference={booking.ref} />
             <LabelledValue
               label={t('form.guests')}

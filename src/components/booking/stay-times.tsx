@@ -13,7 +13,7 @@ export function StayTimes({ booking }: { booking: Booking }): ReactElement {
   const { formatDate, formatInstantTime } = useFormat();
   const { checkInAt, checkOutAt } = booking;
   return (
-    <Row gap="lg" align="flex-start">
+    <Row gap="md" align="flex-start">
       <LabelledValue
         label={t('property:facts.checkIn')}
         value={formatDate(getMuscatDate(checkInAt))}

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, TextInput } from 'react-native';
+import { ActivityIndicator, StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
@@ -14,6 +14,12 @@ import { playErrorHaptic } from '@/utils/haptics';
 import { countCharacters } from '@/utils/text';
 
 const MAX_TEXT_LENGTH = 2000;
+
+/** A multiline input does not always shrink by itself when its text is cleared. */
+function useSingleLineHeight(): number {
+  const fontScale = Math.min(useWindowDimensions().fontScale, fontScaleLimits.fixed);
+  return sizes.touchTarget + (fontScale - 1) * typography.body.lineHeight;
+}
 
 interface ComposerProps {
   label: string;
@@ -38,6 +44,7 @@ export function Composer({
 }: ComposerProps): ReactElement {
   const { t } = useTranslation('chat');
   const isRtl = useIsRtl();
+  const emptyHeight = useSingleLineHeight();
   const [isEmptyErrorShown, setIsEmptyErrorShown] = useState(false);
 
   // The open keyboard covers the home indicator, so the padding for that collapses.
@@ -77,7 +84,11 @@ export function Composer({
           placeholderTextColor={colors.secondary}
           cursorColor={colors.primary}
           maxFontSizeMultiplier={fontScaleLimits.fixed}
-          style={[styles.input, isRtl ? styles.rtl : styles.ltr, value === '' && styles.empty]}
+          style={[
+            styles.input,
+            isRtl ? styles.rtl : styles.ltr,
+            value === '' && { height: emptyHeight },
+          ]}
         />
         {isBusy ? (
           <ActivityIndicator
@@ -122,9 +133,9 @@ const styles = StyleSheet.create({
     outlineColor: colors.primary,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
+    includeFontPadding: false,
     color: colors.text,
   },
-  empty: { height: sizes.touchTarget },
   // On a TextInput, textAlign is physical and does not follow the layout direction.
   ltr: { textAlign: 'left' },
   rtl: { textAlign: 'right' },

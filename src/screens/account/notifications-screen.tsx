@@ -32,7 +32,7 @@ export function NotificationsScreen({
         />
       }
     >
-      <OfflineBanner hasGutter />
+      {list.currentData && <OfflineBanner hasGutter />}
       <PagedListView
         list={list}
         skeleton={<RowSkeletons rowCount={6} />}

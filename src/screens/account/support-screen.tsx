@@ -27,7 +27,7 @@ export function SupportScreen({ navigation }: RootScreenProps<'Support'>): React
       header={<Header title={t('title')} />}
       footer={hasTickets && <NewTicketBar />}
     >
-      <OfflineBanner hasGutter />
+      {list.currentData && <OfflineBanner hasGutter />}
       <PagedListView
         list={list}
         skeleton={Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (

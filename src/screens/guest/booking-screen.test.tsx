@@ -143,15 +143,24 @@ test('leaving with a typed note asks first', async () => {
   expect(screen.getByText('Discard what you wrote?')).toBeOnTheScreen();
 });
 
-test('a changed price shows the new breakdown', async () => {
+async function submitAtChangedPrice() {
   await renderForm();
   apiMock.onPost('/bookings').reply(409, { code: 'price_changed', message: 'New price' });
   apiMock.onGet(QUOTE_PATH).reply(200, buildQuote({ total: 126_000 }));
-
   await submitForm();
+}
+
+test('a changed price shows the new breakdown', async () => {
+  await submitAtChangedPrice();
 
   expect(await screen.findByLabelText('Total: OMR 126.000')).toBeOnTheScreen();
   expect(screen.getByText('New price')).toBeOnTheScreen();
+});
+
+test('a changed price puts the new total beside the button', async () => {
+  await submitAtChangedPrice();
+
+  expect(await screen.findByLabelText('New total: OMR 126.000')).toBeOnTheScreen();
 });
 
 test('dates that were just taken disable the button', async () => {
@@ -182,10 +191,11 @@ test('the note of an expired booking is shown for editing', async () => {
   expect(screen.getByLabelText('Note for the owner')).toHaveDisplayValue('We arrive at sunset');
 });
 
-describe('offline, the Book button is disabled', () => {
+describe('offline, the banner shows and the Book button is disabled', () => {
   test('for a cached property', async () => {
     await renderForm({ isOnline: false });
 
+    expect(screen.getByText("You're offline")).toBeOnTheScreen();
     expect(screen.getByLabelText('Book')).toBeDisabled();
   });
 
@@ -194,6 +204,7 @@ describe('offline, the Book button is disabled', () => {
 
     renderScreen(BookingScreen, { params: { propertyId: 'property-1' } });
 
-    expect(await screen.findByLabelText('Book')).toBeDisabled();
+    expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+    expect(screen.getByLabelText('Book')).toBeDisabled();
   });
 });

@@ -18,20 +18,23 @@ function GuestBookingList({ group }: { group: BookingGroup }): ReactElement {
   const navigation = useNavigation();
   const list = usePagedList(useBookingPagesInfiniteQuery({ group }));
   return (
-    <BookingList
-      list={list}
-      role="guest"
-      emptyState={
-        <EmptyState
-          icon="calendar"
-          title={t(`list.empty.${group}.title`)}
-          hint={t(`list.empty.${group}.hint`)}
-          actionLabel={t('list.findPlace')}
-          actionIcon="search"
-          onAction={() => navigation.navigate('Tabs', { screen: 'Search' })}
-        />
-      }
-    />
+    <>
+      {list.currentData && <OfflineBanner hasGutter />}
+      <BookingList
+        list={list}
+        role="guest"
+        emptyState={
+          <EmptyState
+            icon="calendar"
+            title={t(`list.empty.${group}.title`)}
+            hint={t(`list.empty.${group}.hint`)}
+            actionLabel={t('list.findPlace')}
+            actionIcon="search"
+            onAction={() => navigation.navigate('Tabs', { screen: 'Search' })}
+          />
+        }
+      />
+    </>
   );
 }
 
@@ -55,7 +58,6 @@ export function MyBookingsScreen(): ReactElement {
   return (
     <Screen header={header} isScrollable={false}>
       <BookingGroupSwitch value={group} onChange={setGroup} />
-      <OfflineBanner hasGutter />
       <GuestBookingList key={group} group={group} />
     </Screen>
   );

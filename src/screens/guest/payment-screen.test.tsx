@@ -4,7 +4,7 @@ import { buildUser } from '@test/builders/user';
 import { createDeferredReply } from '@test/deferred-reply';
 import { pressButton } from '@test/interactions';
 import { getCurrentRoute, renderScreen } from '@test/render';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '@/navigation/navigators';
 import { api, type Payment } from '@/store/api';
@@ -95,7 +95,7 @@ test('the card form does not open after the guest has gone back', async () => {
   const reply = createDeferredReply();
   apiMock.onPost(PAYMENTS_PATH).reply(reply.handler);
   const { services } = await renderPayment();
-  await pressButton('Pay OMR 105.000');
+  fireEvent.press(screen.getByRole('button', { name: 'Pay OMR 105.000' }));
   await pressButton('Back');
 
   await reply.sendReply(200, { url: PAYMENT_URL });
