@@ -49,10 +49,6 @@ export class FakeSocketServer {
     return this.io.close();
   }
 
-  countOpenSockets(): number {
-    return this.io.sockets.sockets.size;
-  }
-
   emitEvent(eventName: keyof ServerEventListeners, payload: object): void {
     this.io.emit(eventName, payload);
   }
