@@ -32,7 +32,7 @@ export function ArrivalLinks({ booking, role }: BookingViewProps): ReactElement 
           icon="phone"
           tone="green"
           title={t(`detail.call.${role}`)}
-          value={formatPhone(phone)}
+          subtitle={formatPhone(phone)}
           onPress={startCall}
         />
       ) : null}
