@@ -23,6 +23,13 @@ export async function openEditor(overrides: Partial<OwnerProperty> = {}) {
   return view;
 }
 
+export function openNewEditor({ isOnline = true } = {}) {
+  const draft = buildOwnerProperty({ status: 'draft' });
+  apiMock.onPost('/owner/properties').reply(200, draft);
+  apiMock.onPatch(PROPERTY_PATH).reply(200, draft);
+  return renderScreen(PropertyEditorScreen, { user: buildUser(), isOnline });
+}
+
 export function openStep(name: string): Promise<void> {
   return fireEventAsync.press(screen.getByRole('tab', { name }));
 }

@@ -1,15 +1,18 @@
-import type { EditorPhoto } from '@/utils/editor-photos';
-
 import { toApiError } from './api';
 import { mediaApi } from './api/media';
 import type { AppThunk } from './create-store';
 import { photoUploaded, selectEditedPhoto } from './editor-slice';
-import { uploadChanged, uploadEnded } from './uploads-slice';
+import { selectQueuedPhotoId, uploadChanged, uploadEnded, uploadsQueued } from './uploads-slice';
 
-function uploadPhoto({ id: photoId, uri }: EditorPhoto): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services }) => {
+/** Skips a photo that was removed while it was queued. */
+function uploadPhoto(photoId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services }) => {
+    const photo = selectEditedPhoto(getState(), photoId);
+    if (!photo) {
+      return;
+    }
     const upload = {
-      body: await services.photoPicker.createUploadBody(uri),
+      body: await services.photoPicker.createUploadBody(photo.uri),
       onProgress: (progress: number) => dispatch(uploadChanged({ photoId, progress })),
     };
     const request = dispatch(mediaApi.endpoints.uploadPhoto.initiate(upload, { track: false }));
@@ -18,25 +21,29 @@ function uploadPhoto({ id: photoId, uri }: EditorPhoto): AppThunk<Promise<void>>
   };
 }
 
-/** Uploads one photo at a time, because resizing holds the whole bitmap in memory. */
-export function uploadPhotos(photos: EditorPhoto[]): AppThunk<Promise<void>> {
+function processUploadQueue(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    for (const photo of photos) {
-      dispatch(uploadChanged({ photoId: photo.id, progress: 0 }));
-    }
-    for (const photo of photos) {
+    let photoId = selectQueuedPhotoId(getState());
+    while (photoId !== undefined) {
       try {
-        const isRemoved = selectEditedPhoto(getState(), photo.id) === undefined;
-        if (!isRemoved) {
-          await dispatch(uploadPhoto(photo));
-        }
-        dispatch(uploadEnded(photo.id));
+        await dispatch(uploadPhoto(photoId));
+        dispatch(uploadEnded(photoId));
       } catch (error) {
         const { message, status } = toApiError(error);
-        dispatch(
-          uploadChanged({ photoId: photo.id, refusalMessage: status ? message : undefined }),
-        );
+        dispatch(uploadChanged({ photoId, refusalMessage: status ? message : undefined }));
       }
+      photoId = selectQueuedPhotoId(getState());
+    }
+  };
+}
+
+/** The queue uploads one photo at a time, because resizing holds the whole bitmap in memory. */
+export function queueUploads(photoIds: string[]): AppThunk {
+  return (dispatch, getState) => {
+    const isQueueIdle = selectQueuedPhotoId(getState()) === undefined;
+    dispatch(uploadsQueued(photoIds));
+    if (isQueueIdle) {
+      void dispatch(processUploadQueue());
     }
   };
 }

@@ -14,6 +14,12 @@ export const uploadsSlice = createSlice({
   name: 'uploads',
   initialState,
   reducers: {
+    /** A running upload keeps its progress. */
+    uploadsQueued: (state, { payload: photoIds }: PayloadAction<string[]>) => {
+      for (const photoId of photoIds) {
+        state[photoId] = { progress: state[photoId]?.progress ?? 0 };
+      }
+    },
     uploadChanged: (state, action: PayloadAction<Upload & { photoId: string }>) => {
       const { photoId, ...upload } = action.payload;
       state[photoId] = upload;
@@ -24,10 +30,12 @@ export const uploadsSlice = createSlice({
   },
   selectors: {
     selectUpload: (state, photoId: string) => state[photoId],
+    selectQueuedPhotoId: (state) =>
+      Object.keys(state).find((photoId) => state[photoId]?.progress !== undefined),
     selectIsUploading: (state, photos: { id: string; mediaId?: string }[]) =>
       photos.some(({ id, mediaId }) => !mediaId && state[id]?.progress !== undefined),
   },
 });
 
-export const { uploadChanged, uploadEnded } = uploadsSlice.actions;
-export const { selectIsUploading, selectUpload } = uploadsSlice.selectors;
+export const { uploadChanged, uploadEnded, uploadsQueued } = uploadsSlice.actions;
+export const { selectIsUploading, selectQueuedPhotoId, selectUpload } = uploadsSlice.selectors;

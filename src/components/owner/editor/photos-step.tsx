@@ -22,7 +22,7 @@ export function PhotosStep({ photoState }: { photoState: EditorPhotos }): ReactE
   const { clearErrors, control } = usePropertyFormContext();
   const { errors } = useFormState({ control });
   const orderSheet = useSheetState<EditorPhoto>();
-  const { addPhotos, movePhoto, photos, removePhoto, retryUpload } = photoState;
+  const { addPhotos, movePhoto, photos, removePhoto, retryUploads } = photoState;
   const uploadedCount = listMediaIds(photos).length;
 
   function handlePick(uris: string[]): void {
@@ -46,7 +46,7 @@ export function PhotosStep({ photoState }: { photoState: EditorPhotos }): ReactE
                 photo={photo}
                 index={index}
                 onPress={() => orderSheet.open(photo)}
-                onRetry={() => retryUpload(photo)}
+                onRetry={retryUploads}
                 onRemove={() => removePhoto(photo.id)}
               />
             </View>
