@@ -28,13 +28,14 @@ export function usePropertyEditor(initialProperty: OwnerProperty | undefined) {
   const [pendingAction, setPendingAction] = useState<EditorAction>();
   const isDraft = !property || property.status === 'draft';
 
-  function showError(error: unknown): void {
+  function showError(error: unknown, onFailure?: () => void): void {
     const fieldErrors = toApiError(error).fields?.filter(({ field }) => getStepOfField(field));
     if (fieldErrors?.length) {
       playErrorHaptic();
       stepState.showFieldErrors(fieldErrors);
     } else {
       reportFailure(error);
+      onFailure?.();
     }
   }
 
@@ -44,27 +45,34 @@ export function usePropertyEditor(initialProperty: OwnerProperty | undefined) {
     showField(field);
   }
 
-  /** Validates and saves the edits, then calls `onSaved`. It shows the error of any of the three. */
+  /**
+   * Validates and saves the edits, then calls `onSaved`. It shows the error of any of the three,
+   * and calls `onFailure` after an error that belongs to no field.
+   */
   async function submitEdits(
     action: EditorAction,
     onSaved: (savedProperty: OwnerProperty) => unknown,
+    onFailure?: () => void,
   ): Promise<void> {
     async function saveAndContinue(input: PropertyInput): Promise<void> {
       await onSaved(await saveEdits(input));
     }
     if (!pendingAction) {
       setPendingAction(action);
-      await form.handleSubmit(saveAndContinue, showInvalidField)().catch(showError);
+      const submitForm = form.handleSubmit(saveAndContinue, showInvalidField);
+      await submitForm().catch((error: unknown) => showError(error, onFailure));
       setPendingAction(undefined);
     }
   }
 
   /** A draft is saved on every step change. Guests see a listing, so it is saved only on request. */
   function changeStep(step: EditorStep): void {
+    const openStep = (): void => showStep(step);
     if (isDraft && hasUnsavedEdits && isOnline) {
-      void submitEdits('step', () => showStep(step));
+      // The edits stay on the phone after a failed request, so only an invalid field blocks the step.
+      void submitEdits('step', openStep, openStep);
     } else {
-      showStep(step);
+      openStep();
     }
   }
 

@@ -23,7 +23,7 @@ export function usePublishing({ setProperty, submitEdits }: PropertyEditorState)
   const checklistSheet = useSheetState<FieldError[]>();
   const publishedSheet = useSheetState<OwnerProperty>();
 
-  function submitComplete(
+  function saveAndCheckProperty(
     action: 'publish' | 'preview',
     onComplete: (id: string) => unknown,
   ): void {
@@ -52,7 +52,7 @@ export function usePublishing({ setProperty, submitEdits }: PropertyEditorState)
   return {
     checklistSheet,
     publishedSheet,
-    publishListing: () => submitComplete('publish', publishDraft),
-    previewListing: () => submitComplete('preview', openPreview),
+    publishListing: () => saveAndCheckProperty('publish', publishDraft),
+    previewListing: () => saveAndCheckProperty('preview', openPreview),
   };
 }

@@ -1,19 +1,18 @@
 import { apiMock, getRequestBodies } from '@test/api-mock';
-import { buildOwnerProperty } from '@test/builders/owner';
-import { buildUser } from '@test/builders/user';
 import { fillField, pressButton } from '@test/interactions';
-import { openEditor, openStep, PROPERTY_PATH, saveChanges } from '@test/property-editor';
+import {
+  openEditor,
+  openNewEditor,
+  openStep,
+  PROPERTY_PATH,
+  saveChanges,
+} from '@test/property-editor';
 import { getCurrentRoute, renderScreen } from '@test/render';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
-import { PropertyEditorScreen } from './property-editor-screen';
+import { api } from '@/store/api';
 
-function openNewEditor({ isOnline = true } = {}) {
-  const draft = buildOwnerProperty({ status: 'draft' });
-  apiMock.onPost('/owner/properties').reply(200, draft);
-  apiMock.onPatch(PROPERTY_PATH).reply(200, draft);
-  return renderScreen(PropertyEditorScreen, { user: buildUser(), isOnline });
-}
+import { PropertyEditorScreen } from './property-editor-screen';
 
 describe('a new property', () => {
   it('asks a signed-out user to sign in', () => {
@@ -47,6 +46,25 @@ describe('a new property', () => {
     expect(getRequestBodies('patch', PROPERTY_PATH)).toMatchObject([
       { amenities: ['private_pool'] },
     ]);
+  });
+
+  it('continues to the next step when the server fails to save it', async () => {
+    openNewEditor();
+    apiMock.onPost('/owner/properties').reply(500);
+
+    await fillField('Name in English', 'Bait Al Misfah');
+    await pressButton('Next');
+
+    expect(await screen.findByText('Where is it?')).toBeOnTheScreen();
+  });
+
+  it('stays on a step that has an invalid field', async () => {
+    openNewEditor();
+
+    await fillField('Maximum guests', '0');
+    await pressButton('Next');
+
+    expect(await screen.findByText(/Enter a whole number/)).toBeOnTheScreen();
   });
 
   it('leaves no edits on the phone once it is saved', async () => {
@@ -152,6 +170,15 @@ describe('closing', () => {
     await pressButton('Close');
 
     expect(getCurrentRoute().name).toBe('Tabs');
+  });
+
+  it('evicts the property, so that the next visit edits its latest values', async () => {
+    const { store } = await openEditor();
+    const selectProperty = api.endpoints.getOwnerProperty.select({ id: 'property-1' });
+
+    await pressButton('Close');
+
+    await waitFor(() => expect(selectProperty(store.getState()).data).toBeUndefined());
   });
 
   it('can save the edits first', async () => {

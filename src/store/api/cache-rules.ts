@@ -22,6 +22,7 @@ export const OFFLINE_ENDPOINTS: string[] = [
   'notificationPages',
   'ownerBookingPages',
   'ownerPropertyPages',
+  'payoutPages',
   'reviewPages',
   'searchPages',
   'searchProperties',
@@ -42,7 +43,7 @@ export const api = pagedApi
       createReview: { invalidatesTags: ['Review', 'Booking', 'Property', 'Search'] },
       createProperty: { invalidatesTags: ['OwnerProperty', 'Me'] },
       updateProperty: { invalidatesTags: LISTING_TAGS },
-      deleteProperty: { invalidatesTags: LISTING_TAGS },
+      deleteProperty: { invalidatesTags: [...LISTING_TAGS, 'Booking'] },
       publishProperty: { invalidatesTags: LISTING_TAGS },
       unpublishProperty: { invalidatesTags: [...LISTING_TAGS, 'Booking'] },
       blockDays: { invalidatesTags: DATE_TAGS },
@@ -52,6 +53,8 @@ export const api = pagedApi
       createExternalBooking: { invalidatesTags: BOOKING_TAGS },
       updateExternalBooking: { invalidatesTags: BOOKING_TAGS },
       deleteExternalBooking: { invalidatesTags: BOOKING_TAGS },
+      // The editor reads this once and saves every field, so a cached copy would revert newer values.
+      getOwnerProperty: { keepUnusedDataFor: 0 },
       getDeletionCheck: { providesTags: ['Account', 'Booking', 'Payout'] },
       // After a successful deletion the token is revoked, so a refetch would fail with 401.
       deleteMe: { invalidatesTags: (_result, error) => (error ? ['Account'] : []) },

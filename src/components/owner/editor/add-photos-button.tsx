@@ -37,6 +37,15 @@ export function AddPhotosButton({ photoCount, onPick }: AddPhotosButtonProps): R
 
   return (
     <>
+      {isDenied && (
+        <Notice
+          tone="warning"
+          icon="lock"
+          message={t('photos.permissionDenied')}
+          actionLabel={t('common:actions.openSettings')}
+          onAction={system.openSettings}
+        />
+      )}
       <Touchable
         aria-label={label}
         disabled={isPicking}
@@ -56,15 +65,6 @@ export function AddPhotosButton({ photoCount, onPick }: AddPhotosButtonProps): R
           </Text>
         )}
       </Touchable>
-      {isDenied && (
-        <Notice
-          tone="warning"
-          icon="lock"
-          message={t('photos.permissionDenied')}
-          actionLabel={t('common:actions.openSettings')}
-          onAction={system.openSettings}
-        />
-      )}
     </>
   );
 }

@@ -9,15 +9,14 @@ import { useDeletePropertyMutation } from '@/store/api';
 interface DeleteSheetProps {
   propertyId: string;
   isOpen: boolean;
-  /** Called before the request. */
-  onConfirm: () => void;
+  onDeleted: () => void;
   onClose: () => void;
 }
 
 export function DeleteSheet({
   propertyId,
   isOpen,
-  onConfirm,
+  onDeleted,
   onClose,
 }: DeleteSheetProps): ReactElement {
   const { t } = useTranslation('editor');
@@ -25,8 +24,8 @@ export function DeleteSheet({
   const [deleteProperty, { isLoading }] = useDeletePropertyMutation();
 
   async function confirmDeletion(): Promise<void> {
-    onConfirm();
     if (await reportOutcome(deleteProperty({ id: propertyId }), t('delete.done'))) {
+      onDeleted();
       navigation.goBack();
     }
   }

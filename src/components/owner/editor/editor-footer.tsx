@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { reportSuccess } from '@/components/owner/outcome';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
+import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/use-is-online';
 import type { PropertyEditorState } from '@/hooks/use-property-editor';
 import { getNextStep } from '@/utils/editor-steps';
@@ -36,6 +38,7 @@ export function EditorFooter({ editor, onPublish }: EditorFooterProps): ReactEle
         isBusy={pendingAction === 'save' || pendingAction === 'preview'}
         disabled={!canSave}
         onPress={saveProperty}
+        style={styles.button}
       />
       {nextStep && (
         <Button
@@ -43,6 +46,7 @@ export function EditorFooter({ editor, onPublish }: EditorFooterProps): ReactEle
           variant={isDraft ? 'primary' : 'secondary'}
           isBusy={pendingAction === 'step' || pendingAction === 'publish'}
           onPress={() => changeStep(nextStep)}
+          style={styles.button}
         />
       )}
       {!nextStep && isDraft && (
@@ -51,8 +55,13 @@ export function EditorFooter({ editor, onPublish }: EditorFooterProps): ReactEle
           isBusy={pendingAction === 'publish'}
           disabled={!isOnline || isUploading}
           onPress={onPublish}
+          style={styles.button}
         />
       )}
     </ActionBar>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { paddingHorizontal: spacing.xs },
+});

@@ -16,7 +16,7 @@ async function chooseOption(name: string) {
 }
 
 describe('publishing', () => {
-  it('announces the listing and leads to the dashboard', async () => {
+  it('leads from the published listing to the dashboard', async () => {
     apiMock.onPost(`${PROPERTY_PATH}/publish`).reply(200, buildOwnerProperty());
     await openEditor({ status: 'draft' });
 
@@ -82,6 +82,19 @@ describe('deleting', () => {
     await pressButton('Delete for good');
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('Tabs'));
+  });
+
+  it('keeps the unsaved edits when the server refuses', async () => {
+    apiMock.onDelete(PROPERTY_PATH).reply(409, { code: 'conflict', message: 'Just booked' });
+    await openEditor();
+    await fillField('Maximum guests', '20');
+
+    await chooseOption('Delete property');
+    await pressButton('Delete for good');
+    await screen.findByText('Just booked');
+    await pressButton('Cancel');
+
+    expect(screen.getByLabelText('Maximum guests')).toHaveDisplayValue('20');
   });
 
   it('is disabled for a property that was booked', async () => {

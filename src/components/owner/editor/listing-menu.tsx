@@ -82,7 +82,7 @@ export function ListingMenu({ property, editor, publishing }: ListingMenuProps):
       <DeleteSheet
         propertyId={property.id}
         isOpen={openSheet === 'delete'}
-        onConfirm={discardEdits}
+        onDeleted={discardEdits}
         onClose={closeSheet}
       />
     </>

@@ -1,7 +1,8 @@
 import { apiMock } from '@test/api-mock';
+import { createDeferredValue } from '@test/deferred-value';
 import { fillField, pressButton } from '@test/interactions';
 import { openEditor, openStep, saveChanges } from '@test/property-editor';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 const BARKA_PIN = { lat: 23.68, lng: 57.89 };
 const BARKA = { governorate: 'OM-BJ', wilayat: 'barka', address: 'Barka, South Al Batinah' };
@@ -69,6 +70,19 @@ it("places the pin at the phone's position", async () => {
   services.location.getCurrentPosition.mockResolvedValue(BARKA_PIN);
 
   await pressButton('My location');
+  await findSuggestedWilayat();
+
+  expect(await saveChanges()).toMatchObject(BARKA_PIN);
+});
+
+it("keeps a pin that was placed before the phone's position arrived", async () => {
+  const { services } = await openLocationStep();
+  const position = createDeferredValue<typeof BARKA_PIN>();
+  services.location.getCurrentPosition.mockReturnValue(position.promise);
+  fireEvent.press(screen.getByLabelText('My location'));
+
+  await pressMap();
+  await position.resolve({ lat: 17.02, lng: 54.09 });
   await findSuggestedWilayat();
 
   expect(await saveChanges()).toMatchObject(BARKA_PIN);

@@ -24,11 +24,13 @@ export function PinPicker({ pin, error, onChange }: PinPickerProps): ReactElemen
   const { t } = useTranslation(['editor', 'common']);
   const { location, system } = useServices();
   const mapRef = useRef<PinMapHandle>(null);
+  const isAwaitingPositionRef = useRef(false);
   const [locationStatus, setLocationStatus] = useState<'pending' | 'failed'>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function movePin(position: MapPosition): void {
     playSelectionHaptic();
+    isAwaitingPositionRef.current = false;
     setLocationStatus(undefined);
     onChange(position);
   }
@@ -39,8 +41,13 @@ export function PinPicker({ pin, error, onChange }: PinPickerProps): ReactElemen
   }
 
   async function locatePhone(): Promise<void> {
+    isAwaitingPositionRef.current = true;
     setLocationStatus('pending');
     const position = await location.getCurrentPosition();
+    // A GPS fix can take many seconds, and a pin that was placed meanwhile has priority.
+    if (!isAwaitingPositionRef.current) {
+      return;
+    }
     if (position) {
       movePinAndCamera(position);
     } else {

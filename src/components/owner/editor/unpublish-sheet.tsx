@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { reportSuccess } from '@/components/owner/outcome';
+import { reportFailure, reportSuccess } from '@/components/owner/outcome';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { type OwnerProperty, toApiError, useUnpublishPropertyMutation } from '@/store/api';
+import { type OwnerProperty, useUnpublishPropertyMutation } from '@/store/api';
 
 interface UnpublishSheetProps {
   propertyId: string;
@@ -19,14 +19,16 @@ export function UnpublishSheet({
   onClose,
 }: UnpublishSheetProps): ReactElement {
   const { t } = useTranslation('editor');
-  const [unpublishProperty, { error, isLoading }] = useUnpublishPropertyMutation();
+  const [unpublishProperty, { isLoading }] = useUnpublishPropertyMutation();
 
   async function confirmUnpublishing(): Promise<void> {
-    const { data: draft } = await unpublishProperty({ id: propertyId });
+    const { data: draft, error } = await unpublishProperty({ id: propertyId });
     if (draft) {
       onUnpublished(draft);
       reportSuccess(t('unpublish.done'));
       onClose();
+    } else {
+      reportFailure(error);
     }
   }
 
@@ -36,7 +38,7 @@ export function UnpublishSheet({
       title={t('unpublish.title')}
       message={t('unpublish.message')}
       confirmLabel={t('unpublish.confirm')}
-      error={error && toApiError(error).message}
+      cancelLabel={t('unpublish.cancel')}
       isDestructive
       isBusy={isLoading}
       onConfirm={confirmUnpublishing}
