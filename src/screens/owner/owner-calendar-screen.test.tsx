@@ -5,12 +5,16 @@ import {
   buildOwnerCalendar,
   buildOwnerProperty,
 } from '@test/builders/owner';
+import { buildUser } from '@test/builders/user';
+import { createDeferredReply } from '@test/deferred-reply';
 import { pressButton } from '@test/interactions';
 import { getDateCell, openCalendar, pressDates } from '@test/owner-calendar';
-import { getCurrentRoute } from '@test/render';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { getCurrentRoute, renderScreen } from '@test/render';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { connectionLost } from '@/store/actions';
+
+import { OwnerCalendarScreen } from './owner-calendar-screen';
 
 const BLOCKED_DAYS_PATH = '/owner/properties/property-1/blocked-days';
 
@@ -133,4 +137,16 @@ it('shows the dates of the property chosen in the switcher', async () => {
   await fireEventAsync.press(screen.getByRole('radio', { name: 'Al Falaj Farm' }));
 
   expect(await screen.findByText('2 nights booked · prices in OMR')).toBeOnTheScreen();
+});
+
+it('shows no other calendar while the page of the requested property loads', async () => {
+  const firstPage = { items: [buildOwnerProperty()], nextCursor: 'page-2' };
+  const requestLastPage = jest.fn(createDeferredReply().handler);
+  apiMock.onGet('/owner/properties').replyOnce(200, firstPage);
+  apiMock.onGet('/owner/properties').replyOnce(requestLastPage);
+
+  renderScreen(OwnerCalendarScreen, { user: buildUser(), params: { propertyId: 'property-2' } });
+  await waitFor(() => expect(requestLastPage).toHaveBeenCalled());
+
+  await waitFor(() => expect(screen.queryByText('Al Hajar Rest House')).toBeNull());
 });

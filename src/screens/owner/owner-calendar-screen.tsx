@@ -19,16 +19,21 @@ export function OwnerCalendarScreen({
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
   const propertyList = useOwnerProperties();
   const properties = propertyList.currentData ?? [];
+  const requestedId = route.params?.propertyId;
   const property =
-    properties.find(({ id }) => id === route.params?.propertyId) ??
+    properties.find(({ id }) => id === requestedId) ??
     properties.find(({ status }) => status === 'published') ??
     properties[0];
+  // The requested property can be on a later page, or missing from a cached list.
+  const isRequestedPropertyLoading =
+    requestedId !== undefined && requestedId !== property?.id && propertyList.isFetching;
 
-  if (!property) {
+  if (!property || isRequestedPropertyLoading) {
+    const skeleton = <CalendarSkeleton hasSwitcher />;
     return (
       <Screen header={<Header title={t('title')} />}>
-        <QueryState query={propertyList} skeleton={<CalendarSkeleton hasSwitcher />}>
-          {() => <NoPropertiesState />}
+        <QueryState query={propertyList} skeleton={skeleton}>
+          {() => (isRequestedPropertyLoading ? skeleton : <NoPropertiesState />)}
         </QueryState>
       </Screen>
     );

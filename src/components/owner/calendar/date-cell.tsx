@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { type ColorName, colors, fontScaleLimits, radii, sizes, spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { getDayOfMonth } from '@/utils/dates';
-import { BAISA_PER_RIAL } from '@/utils/money';
+import { formatShortAmount } from '@/utils/money';
 import type { DateDetails } from '@/utils/owner-calendar';
 import { joinDetails } from '@/utils/text';
 
@@ -89,7 +89,7 @@ export function DateCell({
               adjustsFontSizeToFit
               maxFontSizeMultiplier={fontScaleLimits.fixed}
             >
-              {price / BAISA_PER_RIAL}
+              {formatShortAmount(price)}
             </Text>
             {seasonalLabel ? <SeasonalMark /> : null}
           </View>

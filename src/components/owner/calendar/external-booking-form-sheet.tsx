@@ -1,5 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -39,17 +39,24 @@ export function ExternalBookingFormSheet({
   const [updateBooking] = useUpdateExternalBookingMutation();
   const form = useForm({
     resolver: standardSchemaResolver(externalBookingSchema),
-    values: getExternalBookingValues(booking),
+    defaultValues: getExternalBookingValues(booking),
   });
-  const { control } = form;
+  const { control, getValues, reset } = form;
 
-  const submit = useFormSubmit(form, async (externalBookingInput) => {
+  // A new booking keeps its typed details when the owner returns with other dates.
+  useEffect(() => {
+    const values = getExternalBookingValues(booking);
+    const { dateCount, fromDate } = values;
+    reset(booking.id ? values : { ...getValues(), dateCount, fromDate });
+  }, [booking, getValues, reset]);
+
+  const submitBooking = useFormSubmit(form, async (externalBookingInput) => {
     const request = booking.id
       ? updateBooking({ id: booking.id, externalBookingInput })
       : createBooking({ id: booking.propertyId, externalBookingInput });
     await request.unwrap();
     reportSuccess(t('external.saved'));
-    form.reset();
+    reset(getExternalBookingValues(booking));
     onClose();
     onSaved?.();
   });
@@ -60,7 +67,7 @@ export function ExternalBookingFormSheet({
       title={t(booking.id ? 'external.editTitle' : 'external.addTitle')}
       control={control}
       submitLabel={t('external.save')}
-      onSubmit={submit}
+      onSubmit={submitBooking}
       onClose={onClose}
     >
       <Text variant="label" color="secondary">

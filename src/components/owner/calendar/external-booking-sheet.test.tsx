@@ -42,13 +42,31 @@ it('keeps the input when the dates were booked meanwhile', async () => {
   expect(screen.getByLabelText('Guest name')).toHaveDisplayValue('Abu Khalid');
 });
 
-it('keeps the input when the sheet is closed and reopened', async () => {
+it('keeps the input when the sheet is reopened with other dates', async () => {
+  apiMock.onPost(BOOKINGS_PATH).reply(200, buildExternalBooking());
   await openNewBooking();
 
   await pressButton('Close');
+  await pressDates('26 April');
+  await pressButton('Phone booking');
+  await pressButton('Save booking');
+  await screen.findByText('Phone booking saved');
+
+  expect(getRequestBodies('post', BOOKINGS_PATH)).toMatchObject([
+    { guestName: 'Abu Khalid', fromDate: '2027-04-26', toDate: '2027-04-26' },
+  ]);
+});
+
+it('starts the next booking with an empty form', async () => {
+  apiMock.onPost(BOOKINGS_PATH).reply(200, buildExternalBooking());
+  await openNewBooking();
+  await pressButton('Save booking');
+  await screen.findByText('Phone booking saved');
+
+  await pressDates('26 April');
   await pressButton('Phone booking');
 
-  expect(screen.getByLabelText('Guest name')).toHaveDisplayValue('Abu Khalid');
+  expect(screen.getByLabelText('Guest name')).toHaveDisplayValue('');
 });
 
 it('extends a booking by a day and keeps its details', async () => {

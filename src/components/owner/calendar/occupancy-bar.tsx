@@ -4,11 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { type ColorName, colors, iconSizes, radii, sizes, spacing } from '@/constants/theme';
+import {
+  type ColorName,
+  colors,
+  fontScaleLimits,
+  iconSizes,
+  radii,
+  sizes,
+  spacing,
+} from '@/constants/theme';
 import { getFirstName } from '@/utils/first-name';
 import { getBarCellCount, type Occupancy, type OccupancyKind } from '@/utils/owner-calendar';
 
-const BAR_HEIGHT = 23;
+const MIN_BAR_HEIGHT = 23;
 
 const barContents: Record<OccupancyKind, { color: ColorName; icon?: IconName }> = {
   confirmed: { color: 'inverse' },
@@ -43,7 +51,7 @@ export function OccupancyBar({ occupancy, date }: OccupancyBarProps): ReactEleme
             weight="semibold"
             color={color}
             numberOfLines={1}
-            allowFontScaling={false}
+            maxFontSizeMultiplier={fontScaleLimits.fixed}
             style={styles.name}
           >
             {getFirstName(occupancy.guestName)}
@@ -75,7 +83,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxs,
     pointerEvents: 'none',
   },
-  bar: { height: BAR_HEIGHT, paddingHorizontal: spacing.sm },
+  bar: { minHeight: MIN_BAR_HEIGHT, paddingHorizontal: spacing.sm },
   narrow: { justifyContent: 'center', paddingHorizontal: spacing.xxs },
   name: { flexShrink: 1 },
 });

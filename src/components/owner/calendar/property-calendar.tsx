@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OfflineBanner } from '@/components/state/offline-banner';
@@ -6,6 +6,7 @@ import { QueryState } from '@/components/state/query-state';
 import { Header } from '@/components/ui/header';
 import { LinkButton } from '@/components/ui/link-button';
 import { Screen } from '@/components/ui/screen';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useOwnerCalendar } from '@/hooks/use-owner-calendar';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { useSheetState } from '@/hooks/use-sheet-state';
@@ -41,10 +42,9 @@ export function PropertyCalendar({
   const today = editableRange.fromDate;
   const monthCalendar = monthQuery.currentData;
   const selectionCalendar = editableCalendar ?? monthCalendar;
+  const clearSelection = useCallback(() => setSelection(undefined), []);
 
-  function clearSelection(): void {
-    setSelection(undefined);
-  }
+  useHardwareBack(selection !== undefined, clearSelection);
 
   const todayButton = !includesDate(monthRange, today) && (
     <LinkButton label={t('today')} onPress={() => showMonth(today)} />

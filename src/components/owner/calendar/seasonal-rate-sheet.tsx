@@ -14,6 +14,7 @@ import { Notice } from '@/components/ui/notice';
 import { Column, Row } from '@/components/ui/stack';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useFormat } from '@/hooks/use-format';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { useToday } from '@/hooks/use-server-time';
 import {
   type OwnerProperty,
@@ -49,6 +50,7 @@ export function SeasonalRateSheet({
   const { t } = useTranslation('calendar');
   const { formatDateRange } = useFormat();
   const today = useToday();
+  const isOnline = useIsOnline();
   const [createRate] = useCreateSeasonalRateMutation();
   const [deleteRate, { isLoading: isDeleting }] = useDeleteSeasonalRateMutation();
   const isNightly = property.pricingUnit === 'night';
@@ -62,7 +64,7 @@ export function SeasonalRateSheet({
   // A rate that has begun is edited from today, because past dates cannot be priced.
   const fromDate = rate.fromDate < today ? today : rate.fromDate;
 
-  const submit = useFormSubmit(form, async (values) => {
+  const submitRate = useFormSubmit(form, async (values) => {
     await createRate({
       id: property.id,
       seasonalRateInput: { ...values, fromDate, toDate },
@@ -89,7 +91,7 @@ export function SeasonalRateSheet({
       title={t('legend.seasonal')}
       control={control}
       submitLabel={t('rate.save')}
-      onSubmit={submit}
+      onSubmit={submitRate}
       onClose={onClose}
     >
       <Notice icon="calendar" message={formatDateRange(fromDate, toDate)} />
@@ -140,6 +142,7 @@ export function SeasonalRateSheet({
           variant="dangerOutline"
           size="small"
           isBusy={isDeleting}
+          disabled={!isOnline}
           onPress={() => removeRate(rateId)}
         />
       ) : null}

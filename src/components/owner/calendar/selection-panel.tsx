@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
   },
-  summary: { marginBottom: spacing.xs },
+  summary: { columnGap: spacing.md, marginBottom: spacing.xs },
   flexible: { flex: 1, paddingHorizontal: spacing.sm },
   clear: { minWidth: '30%' },
 });
