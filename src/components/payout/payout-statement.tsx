@@ -6,7 +6,6 @@ import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
-import { LabelledValue } from '@/components/ui/labelled-value';
 import { ListGroup, ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Seal } from '@/components/ui/seal';
@@ -20,6 +19,15 @@ import { isolateLtr } from '@/utils/text';
 import { STATUS_SEALS } from './payout-status';
 
 const SEAL_SIZE = 64;
+
+function TransferDetail({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <Row accessible gap="xs" justify="space-between" isWrapping>
+      <Text color="secondary">{label}</Text>
+      <Text weight="semibold">{value}</Text>
+    </Row>
+  );
+}
 
 function TransferCard({ payout }: { payout: Payout }): ReactElement {
   const { t } = useTranslation('payout');
@@ -35,14 +43,13 @@ function TransferCard({ payout }: { payout: Payout }): ReactElement {
         <Badge label={t(`status.${status}`)} tone={STATUS_SEALS[status].tone} />
       </Column>
       <Divider />
-      <Row gap="md">
-        <LabelledValue
+      <Column gap="sm">
+        <TransferDetail
           label={t(paidAt ? 'detail.paidOn' : 'detail.scheduledOn')}
           value={formatLongDate(getMuscatDate(paidAt ?? createdAt))}
         />
-        <Divider isVertical />
-        <LabelledValue label={t('detail.account')} value={isolateLtr(iban)} />
-      </Row>
+        <TransferDetail label={t('detail.account')} value={isolateLtr(iban)} />
+      </Column>
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { reportSuccess } from '@/components/owner/outcome';
 import { BANK_ICON } from '@/components/payout/bank-account-card';
 import { DiscardGuard } from '@/components/state/discard-guard';
 import { OfflineBanner } from '@/components/state/offline-banner';
@@ -10,20 +11,20 @@ import { Header } from '@/components/ui/header';
 import { IconText } from '@/components/ui/icon-text';
 import { Screen } from '@/components/ui/screen';
 import { ScreenIntro } from '@/components/ui/screen-intro';
-import { showToast } from '@/components/ui/toast';
 import { useBankAccountForm } from '@/hooks/use-bank-account-form';
 import type { RootScreenProps } from '@/navigation/types';
 import { useGetPayoutSummaryQuery } from '@/store/api';
-import { playSuccessHaptic } from '@/utils/haptics';
 import { isolateLtr } from '@/utils/text';
 
 export function BankAccountScreen({ navigation }: RootScreenProps<'BankAccount'>): ReactElement {
   const { t } = useTranslation('payout');
   const account = useGetPayoutSummaryQuery().currentData?.bankAccount;
   const { form, submitAccount } = useBankAccountForm(account, () => {
-    playSuccessHaptic();
-    showToast(t('bank.saved'), 'success');
-    navigation.goBack();
+    reportSuccess(t('bank.saved'));
+    // If the user went back during the request, `goBack` would close the screen below.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   });
   const { isDirty, isSubmitting } = form.formState;
 

@@ -22,7 +22,7 @@ export function PayoutDetailScreen({
   const query = useGetPayoutQuery({ id: route.params.payoutId });
   return (
     <Screen header={<Header title={t('detail.title')} />}>
-      <OfflineBanner />
+      {query.currentData && <OfflineBanner />}
       <QueryState
         query={query}
         skeleton={

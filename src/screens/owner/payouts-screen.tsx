@@ -22,7 +22,7 @@ export function PayoutsScreen({ navigation }: RootScreenProps<'Payouts'>): React
 
   return (
     <Screen header={<Header title={t('title')} />} isScrollable={false}>
-      <OfflineBanner hasGutter />
+      {list.currentData && <OfflineBanner hasGutter />}
       <PagedListView
         list={list}
         skeleton={

@@ -34,8 +34,12 @@ export function DashboardSkeleton(): ReactElement {
       <Column gap="lg">
         <Skeleton width="35%" height={sizes.mark} />
         <Row gap="md">
-          <Skeleton {...TILE_PHOTO_SIZE} radius={radii.row} />
-          <Skeleton {...TILE_PHOTO_SIZE} radius={radii.row} />
+          <Column isFlexible>
+            <Skeleton height={TILE_PHOTO_SIZE.height} radius={radii.row} />
+          </Column>
+          <Column isFlexible>
+            <Skeleton height={TILE_PHOTO_SIZE.height} radius={radii.row} />
+          </Column>
         </Row>
       </Column>
     </SkeletonGroup>
