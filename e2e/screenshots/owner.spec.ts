@@ -31,6 +31,16 @@ test('dashboard and lists', async ({ api, app, language, t }) => {
   await app.getButton(t('owner:bookings.title')).click();
   await expect(app.getText(t('booking:status.owner.confirmed')).first()).toBeVisible();
   await captureScreen(app, 'owner-bookings');
+
+  await setAirplaneMode(app, true);
+  await expect(app.getText(t('offline.title'))).toBeVisible();
+  await captureScreen(app, 'owner-bookings-cached');
+  await app.getButton(t('actions.back')).click();
+  await app.getText(t('offline.title')).scrollIntoViewIfNeeded();
+  await captureScreen(app, 'owner-dashboard-cached');
+  await app.navigate('OwnerProperties');
+  await expect(app.getText(t('owner:properties.missingCount', { count: 1 }))).toBeVisible();
+  await captureScreen(app, 'owner-properties-cached');
 });
 
 test('a hall without bookings', async ({ api, app, owner, t }) => {
@@ -85,6 +95,23 @@ test('calendar sheets', async ({ api, app, language, t }) => {
 
   await app.getButton(t('calendar:legend.external')).click();
   await captureSheet(app, 'owner-phone-booking-form');
+  await app.getButton(t('calendar:legend.external')).click();
+  await app.page.getByRole('button', { name: t('calendar:external.arrival') }).click();
+  await app.getText(t('calendar:external.dateCount')).scrollIntoViewIfNeeded();
+  await captureSheet(app, 'owner-phone-booking-date');
+});
+
+test('owner screens when signed out', async ({ app, t }) => {
+  await app.launch();
+  for (const { name, routeName } of [
+    ...SCREENS,
+    { name: 'payouts', routeName: 'Payouts' } as const,
+  ]) {
+    await app.navigate(routeName);
+    await expect(app.getHeading(t('auth:signedOut.title'))).toBeVisible();
+    await captureScreen(app, `${name}-signed-out`);
+    await app.getButton(t('actions.back')).click();
+  }
 });
 
 for (const { name, routeName } of SCREENS) {

@@ -3,7 +3,8 @@ import { editorSteps } from '@/utils/editor-steps';
 import { test } from '../support/booking-fixtures';
 import { expect } from '../support/fixtures';
 import { failRequests, setAirplaneMode, stallRequests } from '../support/network';
-import { openEditorStep, pickPhotos } from '../support/owner';
+import { openEditorStep, pickFiles, pickPhotos } from '../support/owner';
+import { sendStaffRequest } from '../support/staff';
 import { waitUntilStored } from '../support/storage';
 import { OVERSIZED_HALL } from './booking-samples';
 import { captureQueryStates, captureScreen } from './capture';
@@ -15,6 +16,8 @@ test('a new property', async ({ app, owner, t }) => {
   await captureScreen(app, 'editor-new');
 
   await openEditorStep(app, 'rules');
+  await app.getButton(t('editor:rules.night.checkIn')).click();
+  await captureSheet(app, 'editor-time-picker');
   await app.getButton(t('editor:footer.publish')).click();
   await captureSheet(app, 'editor-checklist');
 
@@ -69,6 +72,12 @@ test('photo uploads', async ({ api, app, owner, t }) => {
   await app.launch({ session: owner, route: ['PropertyEditor', { propertyId }] });
   await openEditorStep(app, 'photos');
 
+  // The server refuses this source file, because it is not an image.
+  await pickFiles(app, [__filename]);
+  await app.getButton(t('editor:photos.retry')).scrollIntoViewIfNeeded();
+  await captureScreen(app, 'editor-photo-refused');
+  await app.getButton(t('editor:photos.remove', { number: 4 })).click();
+
   await failRequests(app, /^\/media$/);
   await pickPhotos(app, 1);
   await expect(app.getText(t('editor:photos.failed'))).toBeVisible();
@@ -76,6 +85,33 @@ test('photo uploads', async ({ api, app, owner, t }) => {
   await pickPhotos(app, 1);
   await expect(app.page.getByRole('progressbar')).toBeVisible();
   await captureScreen(app, 'editor-photos-uploading');
+
+  await app.getButton(t('actions.close')).click();
+  await captureSheet(app, 'editor-unsaved-uploading');
+  await setAirplaneMode(app, true);
+  await app.getButton(t('actions.close')).click();
+  await expect(app.getText(t('editor:leave.offlineMessage'))).toBeVisible();
+  await captureSheet(app, 'editor-unsaved-offline');
+});
+
+test('a pin without a map or the location permission', async ({ app, owner, t }) => {
+  await app.launch({ session: owner, route: ['PropertyEditor'], deniedPermission: 'location' });
+  await setAirplaneMode(app, true);
+  await openEditorStep(app, 'location');
+  await app.getText(t('editor:location.mapFailed')).scrollIntoViewIfNeeded();
+  await captureScreen(app, 'editor-map-failed');
+
+  await app.getButton(t('editor:location.myLocation')).click();
+  await app.getButton(t('actions.openSettings')).scrollIntoViewIfNeeded();
+  await captureScreen(app, 'editor-location-denied');
+});
+
+test('a suspended listing', async ({ api, app, owner, t }) => {
+  const { id: propertyId } = await api.publishProperty(owner);
+  await sendStaffRequest(api, `/properties/${propertyId}/suspend`);
+  await app.launch({ session: owner, route: ['PropertyEditor', { propertyId }] });
+  await expect(app.getText(t('editor:notices.suspended'))).toBeVisible();
+  await captureScreen(app, 'editor-suspended');
 });
 
 test('a published hall with a long name and 30 photos', async ({ api, app, owner, t }) => {

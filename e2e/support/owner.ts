@@ -14,13 +14,17 @@ export async function openEditorStep(app: AppDriver, step: EditorStep): Promise<
   await expect(tab).toHaveAttribute('aria-selected', 'true');
 }
 
-export async function pickPhotos(app: AppDriver, photoCount: number): Promise<void> {
+export async function pickFiles(app: AppDriver, filePaths: string[]): Promise<void> {
   const t = getTranslate(app.locale);
   const button = app
     .getButton(t('editor:photos.choose'))
     .or(app.getButton(t('editor:photos.addMore')));
   const [fileChooser] = await Promise.all([app.page.waitForEvent('filechooser'), button.click()]);
-  await fileChooser.setFiles(PHOTO_PATHS.slice(-photoCount));
+  await fileChooser.setFiles(filePaths);
+}
+
+export function pickPhotos(app: AppDriver, photoCount: number): Promise<void> {
+  return pickFiles(app, PHOTO_PATHS.slice(-photoCount));
 }
 
 /** Fills an empty time field with a full hour, given as `HH:mm`. */
