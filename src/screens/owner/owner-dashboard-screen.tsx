@@ -6,7 +6,7 @@ import { DashboardLinks } from '@/components/owner/dashboard/dashboard-links';
 import { DashboardSkeleton } from '@/components/owner/dashboard/dashboard-skeleton';
 import { PayoutSection } from '@/components/owner/dashboard/payout-section';
 import { PendingRequests } from '@/components/owner/dashboard/pending-requests';
-import { PropertyCarousel } from '@/components/owner/dashboard/property-carousel';
+import { PropertySection } from '@/components/owner/dashboard/property-section';
 import { TodaysArrivals } from '@/components/owner/dashboard/todays-arrivals';
 import { NoPropertiesState } from '@/components/owner/no-properties-state';
 import { OfflineBanner } from '@/components/state/offline-banner';
@@ -46,7 +46,7 @@ export function OwnerDashboardScreen(): ReactElement {
                   <PayoutSection query={payoutQuery} />
                   <PendingRequests requests={dashboard.pendingRequests} />
                   <TodaysArrivals dashboard={dashboard} />
-                  <PropertyCarousel properties={properties} />
+                  <PropertySection properties={properties} />
                   <DashboardLinks />
                 </>
               )}
