@@ -1,8 +1,11 @@
 import { apiMock, getRequestBodies } from '@test/api-mock';
 import { buildPayoutSummary } from '@test/builders/payout';
 import { buildUser } from '@test/builders/user';
+import { createDeferredReply } from '@test/deferred-reply';
 import { getCurrentRoute, renderScreen } from '@test/render';
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { navigationRef } from '@/navigation/navigators';
 
 import { BankAccountScreen } from './bank-account-screen';
 
@@ -29,6 +32,20 @@ test('saves a new IBAN with the current holder name, and goes back', async () =>
   expect(getRequestBodies('put', '/owner/bank-account')).toEqual([
     { iban, holderName: 'Salim Al Abri' },
   ]);
+});
+
+test('closes no other screen when the save ends after the user has left', async () => {
+  const { handler, sendReply } = createDeferredReply();
+  apiMock.onPut('/owner/bank-account').reply(handler);
+  await renderForm();
+  await submitIban(iban);
+  await userEvent.press(screen.getByLabelText('Back'));
+  await act(async () => navigationRef.navigate('Payouts'));
+
+  await sendReply(200, {});
+  await screen.findByText('Bank account saved');
+
+  expect(getCurrentRoute().name).toBe('Payouts');
 });
 
 test('requires an IBAN', async () => {

@@ -7,6 +7,7 @@ import {
 } from '@test/builders/owner';
 import { buildUser } from '@test/builders/user';
 import { createDeferredReply } from '@test/deferred-reply';
+import { pressHardwareBack } from '@test/hardware-back';
 import { pressButton } from '@test/interactions';
 import { getDateCell, openCalendar, pressDates } from '@test/owner-calendar';
 import { getCurrentRoute, renderScreen } from '@test/render';
@@ -54,6 +55,27 @@ describe('dates', () => {
       name: 'BookingDetail',
       params: { bookingId: 'booking-1' },
     });
+  });
+});
+
+describe("Android's back button", () => {
+  it('clears the selection', async () => {
+    await openCalendar();
+    await pressDates('19 April');
+
+    pressHardwareBack();
+
+    expect(getDateCell('19 April')).toHaveAccessibleName('Monday 19 April 2027');
+  });
+
+  it('closes an open sheet before it clears the selection', async () => {
+    await openCalendar();
+    await pressDates('19 April');
+    await pressButton('Set price');
+
+    pressHardwareBack();
+
+    expect(screen.getByRole('button', { name: 'Block this day' })).toBeOnTheScreen();
   });
 });
 
