@@ -5,6 +5,7 @@ import { OVERSIZED_HALL } from './booking-samples';
 import { captureQueryStates, captureScreen } from './capture';
 import { captureSheet } from './capture-sheet';
 import { createOwnerScenario } from './owner-scenario';
+import { scrollToTop } from './scroll';
 
 const SCREENS = [
   { name: 'owner-dashboard', routeName: 'OwnerDashboard' },
@@ -97,7 +98,7 @@ test('calendar sheets', async ({ api, app, language, t }) => {
   await captureSheet(app, 'owner-phone-booking-form');
   await app.getButton(t('calendar:legend.external')).click();
   await app.page.getByRole('button', { name: t('calendar:external.arrival') }).click();
-  await app.getText(t('calendar:external.dateCount')).scrollIntoViewIfNeeded();
+  await scrollToTop(app.getText(t('calendar:external.arrival')));
   await captureSheet(app, 'owner-phone-booking-date');
 });
 

@@ -6,16 +6,17 @@ import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
-import { ListGroup, ListRow } from '@/components/ui/list-row';
+import { ListGroup } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Seal } from '@/components/ui/seal';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
-import type { Payout, PayoutBooking, PayoutDetail } from '@/store/api';
+import type { Payout, PayoutDetail } from '@/store/api';
 import { getMuscatDate } from '@/utils/dates';
 import { isolateLtr } from '@/utils/text';
 
+import { EarningRow } from './earning-row';
 import { STATUS_SEALS } from './payout-status';
 
 const SEAL_SIZE = 64;
@@ -51,27 +52,6 @@ function TransferCard({ payout }: { payout: Payout }): ReactElement {
         <TransferDetail label={t('detail.account')} value={isolateLtr(iban)} />
       </Column>
     </Card>
-  );
-}
-
-function EarningRow({ booking }: { booking: PayoutBooking }): ReactElement {
-  const { formatMoney, formatName, formatShortDateRange } = useFormat();
-  const navigation = useNavigation();
-  const { id, amount, endDate, propertyNameAr, propertyNameEn, ref, startDate } = booking;
-  return (
-    <ListRow
-      title={formatName({ nameAr: propertyNameAr, nameEn: propertyNameEn })}
-      subtitle={formatShortDateRange(startDate, endDate)}
-      end={
-        <Column align="flex-end">
-          <Text weight="semibold">{formatMoney(amount)}</Text>
-          <Text variant="caption" color="secondary">
-            {isolateLtr(ref)}
-          </Text>
-        </Column>
-      }
-      onPress={() => navigation.navigate('BookingDetail', { bookingId: id })}
-    />
   );
 }
 

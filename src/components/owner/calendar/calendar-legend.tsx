@@ -30,7 +30,7 @@ function LegendItem({ label, children }: { label: string; children: ReactNode })
 export function CalendarLegend(): ReactElement {
   const { t } = useTranslation('calendar');
   return (
-    <Row aria-hidden isWrapping style={styles.legend}>
+    <Row aria-hidden gap="xs" isWrapping>
       {OCCUPANCY_KINDS.map((kind) => (
         <LegendItem key={kind} label={t(`legend.${kind}`)}>
           <View style={[styles.swatch, occupancyStyles[kind]]} />
@@ -47,8 +47,7 @@ export function CalendarLegend(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: spacing.md, rowGap: spacing.xs },
-  item: { minWidth: '30%' },
+  item: { minWidth: '30%', paddingEnd: spacing.sm },
   symbol: { width: sizes.mark },
   swatch: { width: spacing.lg, height: spacing.md },
 });

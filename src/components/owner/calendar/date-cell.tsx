@@ -88,6 +88,7 @@ export function DateCell({
               numberOfLines={1}
               adjustsFontSizeToFit
               maxFontSizeMultiplier={fontScaleLimits.fixed}
+              style={styles.amount}
             >
               {formatShortAmount(price)}
             </Text>
@@ -120,4 +121,6 @@ const styles = StyleSheet.create({
   today: { borderWidth: sizes.hairline, borderColor: colors.text },
   scribble: { position: 'absolute', opacity: SCRIBBLE_OPACITY },
   price: { alignItems: 'center', maxWidth: '100%', marginTop: spacing.xxs },
+  // Five digits then fit the cell of a 360-point screen at 130% text.
+  amount: { letterSpacing: -0.6 },
 });

@@ -121,7 +121,7 @@ export function SeasonalRateSheet({
             control={control}
             name="dayUsePrice"
             label={t('rate.dayUsePrice')}
-            placeholder={t('optional')}
+            hint={t('optional')}
           />
         )}
       </FieldRow>

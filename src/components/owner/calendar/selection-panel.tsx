@@ -41,7 +41,7 @@ export function SelectionPanel({
 
   return (
     <Column gap="sm" style={[styles.panel, { paddingBottom }]}>
-      <Row aria-live="polite" justify="space-between" isWrapping style={styles.summary}>
+      <Row aria-live="polite" gap="xs" justify="space-between" isWrapping style={styles.summary}>
         <Text variant="subheading">{formatDateRange(selection.fromDate, selection.toDate)}</Text>
         <Text variant="caption" color="secondary">
           {dateCount === 1 ? t('selection.extendHint') : t('selection.count', { count: dateCount })}
@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
   },
-  summary: { columnGap: spacing.md, marginBottom: spacing.xs },
+  summary: { marginBottom: spacing.xs },
   flexible: { flex: 1, paddingHorizontal: spacing.sm },
   clear: { minWidth: '30%' },
 });

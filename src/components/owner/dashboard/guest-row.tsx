@@ -30,7 +30,7 @@ export function GuestRow({
       <Touchable onPress={() => onPress()} style={styles.button}>
         <Avatar name={guestName} />
         <Column isFlexible>
-          <Text weight="semibold" numberOfLines={1}>
+          <Text weight="semibold" numberOfLines={2}>
             {guestName}
           </Text>
           <Row isWrapping>
