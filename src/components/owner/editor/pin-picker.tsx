@@ -1,11 +1,13 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { FieldRow } from '@/components/owner/field-row';
 import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field-error';
 import { Notice } from '@/components/ui/notice';
 import { Column } from '@/components/ui/stack';
+import { spacing } from '@/constants/theme';
 import { useServices } from '@/services/context';
 import type { MapPosition } from '@/services/map';
 import { playSelectionHaptic } from '@/utils/haptics';
@@ -67,6 +69,7 @@ export function PinPicker({ pin, error, onChange }: PinPickerProps): ReactElemen
           size="small"
           isBusy={locationStatus === 'pending'}
           onPress={locatePhone}
+          style={styles.button}
         />
         <Button
           label={t('location.coordinates')}
@@ -74,6 +77,7 @@ export function PinPicker({ pin, error, onChange }: PinPickerProps): ReactElemen
           variant="tinted"
           size="small"
           onPress={() => setIsSheetOpen(true)}
+          style={styles.button}
         />
       </FieldRow>
       {locationStatus === 'failed' && (
@@ -92,3 +96,7 @@ export function PinPicker({ pin, error, onChange }: PinPickerProps): ReactElemen
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { paddingHorizontal: spacing.xs },
+});

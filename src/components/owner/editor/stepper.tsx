@@ -70,18 +70,16 @@ export function Stepper({ currentStep, property, onSelect }: StepperProps): Reac
               <Seal icon={stepIcons[step]} size={STEP_SEAL_SIZE} {...sealsByStatus[status]} />
               <Connector status={items[index + 1] && status} />
             </Row>
-            <View style={styles.label}>
-              <Text
-                variant="footnote"
-                weight={isCurrent ? 'semibold' : 'regular'}
-                color={isCurrent ? 'primary' : 'secondary'}
-                isCentered
-                numberOfLines={1}
-                adjustsFontSizeToFit
-              >
-                {t(`steps.${step}`)}
-              </Text>
-            </View>
+            <Text
+              variant="footnote"
+              weight={isCurrent ? 'semibold' : 'regular'}
+              color={isCurrent ? 'primary' : 'secondary'}
+              isCentered
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {t(`steps.${step}`)}
+            </Text>
           </Touchable>
         );
       })}
@@ -90,10 +88,9 @@ export function Stepper({ currentStep, property, onSelect }: StepperProps): Reac
 }
 
 const styles = StyleSheet.create({
-  stepper: { padding: spacing.sm, paddingBottom: spacing.md },
+  // With wider gutters, the longest label would not fit its step on a small phone.
+  stepper: { paddingHorizontal: spacing.xxs, paddingTop: spacing.sm, paddingBottom: spacing.md },
   step: { flex: 1, gap: spacing.xxs },
-  // The longest label is wider than its step on a small phone.
-  label: { marginHorizontal: -spacing.xs },
   connector: { flex: 1, height: sizes.outline },
   pending: { backgroundColor: colors.border },
   complete: { backgroundColor: colors.green },
