@@ -61,6 +61,14 @@ export function PinPicker({ pin, error, onChange }: PinPickerProps): ReactElemen
     <Column gap="sm">
       <PinMap ref={mapRef} pin={pin} onPress={movePin} />
       <FieldError message={error} />
+      {locationStatus === 'failed' && (
+        <Notice
+          tone="warning"
+          message={t('location.locationFailed')}
+          actionLabel={t('common:actions.openSettings')}
+          onAction={system.openSettings}
+        />
+      )}
       <FieldRow>
         <Button
           label={t('location.myLocation')}
@@ -80,14 +88,6 @@ export function PinPicker({ pin, error, onChange }: PinPickerProps): ReactElemen
           style={styles.button}
         />
       </FieldRow>
-      {locationStatus === 'failed' && (
-        <Notice
-          tone="warning"
-          message={t('location.locationFailed')}
-          actionLabel={t('common:actions.openSettings')}
-          onAction={system.openSettings}
-        />
-      )}
       <CoordinatesSheet
         isOpen={isSheetOpen}
         onConfirm={movePinAndCamera}
