@@ -1,11 +1,12 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Sheet } from '@/components/ui/sheet';
-import { Column } from '@/components/ui/stack';
+import { Column, Row } from '@/components/ui/stack';
 import { formatPriceLimit, parsePriceRange } from '@/utils/price-range';
 import type { SearchCriteria } from '@/utils/search-criteria';
 
@@ -102,12 +103,22 @@ export function FilterSheet({
       isFullHeight={scope === 'all'}
       footer={
         <ActionBar>
-          <Button label={t('common:actions.clear')} variant="secondary" onPress={clearSections} />
-          <ApplyFiltersButton
-            criteria={criteria}
-            disabled={Boolean(minPrice.error ?? maxPrice.error)}
-            onPress={applyFilters}
-          />
+          <Row gap="md">
+            <Column isFlexible>
+              <Button
+                label={t('common:actions.clear')}
+                variant="secondary"
+                onPress={clearSections}
+              />
+            </Column>
+            <Column style={styles.applyButton}>
+              <ApplyFiltersButton
+                criteria={criteria}
+                disabled={Boolean(minPrice.error ?? maxPrice.error)}
+                onPress={applyFilters}
+              />
+            </Column>
+          </Row>
         </ActionBar>
       }
     >
@@ -122,3 +133,7 @@ export function FilterSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  applyButton: { flex: 2 },
+});
