@@ -29,13 +29,13 @@ function PriceTable({
     <Column gap="md">
       <SectionHeader title={t(`prices.title.${stayType}`)} detail={detail} />
       <Row gap="sm" align="stretch">
-        <Row isFlexible style={styles.cell}>
+        <Row isFlexible align="flex-end" style={styles.cell}>
           <LabelledValue
             label={t(`prices.${weekendKind}.weekday`)}
             value={formatMoney(prices.priceWeekday)}
           />
         </Row>
-        <Row isFlexible style={styles.cell}>
+        <Row isFlexible align="flex-end" style={styles.cell}>
           <LabelledValue
             label={t(`prices.${weekendKind}.weekend`)}
             value={formatMoney(prices.priceWeekend)}
