@@ -86,15 +86,22 @@ func (g *guest) payThenCancel(ctx context.Context, held hold) (outcome, error) {
 	return outcome{held.Ref, api.BookingStatusCancelledGuest, held.Total - refundAmount}, err
 }
 
+// cancelHold leaves the card form open, so the server has to cancel its session.
+func (g *guest) cancelHold(ctx context.Context, held hold) (outcome, error) {
+	err := g.cancelBooking(ctx, held, api.BookingStatusAwaitingPayment, 0)
+	return outcome{held.Ref, api.BookingStatusCancelledGuest, 0}, err
+}
+
 // cancelThenPay races the closing of the card form. If the card is charged, the charge is refunded.
 func (g *guest) cancelThenPay(ctx context.Context, held hold) (outcome, error) {
-	if err := g.cancelBooking(ctx, held, api.BookingStatusAwaitingPayment, 0); err != nil {
+	result, err := g.cancelHold(ctx, held)
+	if err != nil {
 		return outcome{}, err
 	}
 	if err := submitCard(ctx, held); err != nil && !errors.Is(err, errCardFormClosed) {
 		return outcome{}, err
 	}
-	return outcome{held.Ref, api.BookingStatusCancelledGuest, 0}, nil
+	return result, nil
 }
 
 func (g *guest) cancelBooking(ctx context.Context, held hold, expectedStatus api.BookingStatus, expectedRefundAmount int64) error {

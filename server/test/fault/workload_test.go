@@ -19,7 +19,7 @@ const (
 	journeysBeforeFault = 3
 )
 
-var journeys = []journey{(*guest).payBooking, (*guest).payThenCancel, (*guest).cancelThenPay}
+var journeys = []journey{(*guest).payBooking, (*guest).payThenCancel, (*guest).cancelHold, (*guest).cancelThenPay}
 
 // workload is a group of guests who compete for the dates of one property
 // and write to its owner. It records what the server acknowledged.
