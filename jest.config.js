@@ -42,6 +42,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   // The first test of a file also transpiles the modules that React Native loads lazily.
   testTimeout: 120_000,
 };
