@@ -72,7 +72,9 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: englishMetadata.ios.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // iOS never shows this text, but expo-location links CoreMotion, and App Store Connect
+        // rejects such a binary without NSMotionUsageDescription (ITMS-90683).
+        motionUsagePermission: 'Areesh does not read your motion activity.',
       },
     ],
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_COLOR }],
