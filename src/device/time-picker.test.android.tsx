@@ -34,3 +34,9 @@ test('closes without a time when the dialog is dismissed', () => {
   expect(props.onClose).toHaveBeenCalled();
   expect(props.onConfirm).not.toHaveBeenCalled();
 });
+
+test('closes when the dialog fails to open', () => {
+  openDialog().onError(new Error('E_NO_ACTIVITY'));
+
+  expect(props.onClose).toHaveBeenCalled();
+});

@@ -32,6 +32,8 @@ function AndroidTimePicker({ isOpen, value, onConfirm, onClose }: TimePickerProp
         onClose();
       },
       onDismiss: onClose,
+      // `isOpen` would otherwise stay true, and the dialog could not be opened again.
+      onError: onClose,
     });
   });
 
