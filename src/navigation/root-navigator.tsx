@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 
+import { SheetHost } from '@/components/ui/sheet-host';
 import { colors } from '@/constants/theme';
 import { useIsRtl } from '@/hooks/use-is-rtl';
 import { useServices } from '@/services/context';
@@ -27,7 +27,7 @@ const navigationTheme: Theme = {
 
 /** Each screen hosts its own sheets, so that sign-in covers an open sheet and keeps its input. */
 function renderScreenLayout({ children }: { children: ReactElement }): ReactElement {
-  return <BottomSheetModalProvider>{children}</BottomSheetModalProvider>;
+  return <SheetHost>{children}</SheetHost>;
 }
 
 export function RootNavigator({ onReady }: { onReady: () => void }): ReactElement {

@@ -1,7 +1,7 @@
 import { BottomSheetModal, type BottomSheetModalProps } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/constants/theme';
@@ -10,6 +10,7 @@ import { useSheetPresentation } from '@/hooks/use-sheet-presentation';
 
 import { IconButton } from './icon-button';
 import { IsInSheetContext } from './sheet-context';
+import { SheetDialog } from './sheet-host';
 import { commonSheetProps, SheetBackdrop } from './sheet-parts';
 import { Row } from './stack';
 import { Text } from './text';
@@ -60,16 +61,9 @@ export function SheetModal({
       backdropComponent={SheetBackdrop}
       {...modalProps}
     >
-      <View
-        role="dialog"
-        aria-modal={isOpen}
-        aria-hidden={!isOpen}
-        aria-label={label}
-        onAccessibilityEscape={onClose}
-        style={styles.dialog}
-      >
+      <SheetDialog isOpen={isOpen} onClose={onClose} label={label}>
         <IsInSheetContext value>{children}</IsInSheetContext>
-      </View>
+      </SheetDialog>
     </BottomSheetModal>
   );
 }
@@ -92,7 +86,6 @@ export function SheetHeader({ title, onClose }: SheetHeaderProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  dialog: { flex: 1 },
   header: {
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.sm,
