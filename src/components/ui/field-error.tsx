@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { iconSizes, spacing } from '@/constants/theme';
+import { useVoiceOverAnnouncement } from '@/hooks/use-voice-over-announcement';
 
 import { Icon } from './icon';
 import { Row } from './stack';
 import { Text } from './text';
 
 export function FieldError({ message }: { message?: string }): ReactElement | null {
+  useVoiceOverAnnouncement(message);
   if (!message) {
     return null;
   }
