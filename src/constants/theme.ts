@@ -99,8 +99,11 @@ export const arabicTypography: Partial<Record<keyof typeof typography, { lineHei
   subheading: { lineHeight: 26 },
 };
 
-/** Upper bounds on the system font scale: `fixed` applies to text in a fixed-size shape. */
-export const fontScaleLimits = { flowing: 2, fixed: 1.3 } as const;
+/**
+ * Upper bounds on the system font scale: `fixed` applies to text in a fixed-size shape, and
+ * `repeated` to such text that the screen also shows at full scale.
+ */
+export const fontScaleLimits = { flowing: 2, fixed: 1.3, repeated: 1.1 } as const;
 
 export const spacing = {
   none: 0,

@@ -25,7 +25,7 @@ function renderSheet(initialStep: SearchStep, initialCriteria: SearchCriteria = 
 }
 
 function typeQuery(text: string) {
-  fireEvent.changeText(screen.getByLabelText('Name, wilayat or area'), text);
+  fireEvent.changeText(screen.getByLabelText('Name or wilayat'), text);
 }
 
 function submitSearch() {
@@ -76,7 +76,7 @@ describe('Where', () => {
     renderSheet('where', { governorate: 'OM-MA' });
 
     typeQuery('  farms in Barka ');
-    fireEvent(screen.getByLabelText('Name, wilayat or area'), 'submitEditing');
+    fireEvent(screen.getByLabelText('Name or wilayat'), 'submitEditing');
 
     expect(onSubmit).toHaveBeenCalledWith({ q: 'farms in Barka' });
   });

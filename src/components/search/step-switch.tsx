@@ -87,7 +87,7 @@ export function StepSwitch({ step: activeStep, values, onChange }: StepSwitchPro
               color={isActive ? 'inverse' : 'secondary'}
               isCentered
               numberOfLines={1}
-              maxFontSizeMultiplier={fontScaleLimits.fixed}
+              maxFontSizeMultiplier={fontScaleLimits.repeated}
             >
               {values[step]}
             </Text>

@@ -28,7 +28,7 @@ describe('HomeScreen', () => {
 
   it('limits a type shortcut to the chosen governorate', async () => {
     const store = await renderHome();
-    fireEvent.press(screen.getByText('All governorates'));
+    fireEvent.press(screen.getByText('All Oman'));
     fireEvent.press(screen.getByRole('radio', { name: 'Dhofar' }));
     await screen.findAllByText('Al Hajar Rest House');
 
