@@ -135,3 +135,11 @@ test('payment states', async ({ api, app, guest, owner, t }) => {
   await expect(app.getText(t('booking:payment.offline'))).toBeVisible();
   await captureScreen(app, 'payment-offline-cached');
 });
+
+test('confirmation states', async ({ app, guest }) => {
+  await captureQueryStates(app, 'booking-confirmed', {
+    pathPattern: /^\/bookings\//,
+    openScreen: () =>
+      app.launch({ session: guest, route: ['BookingConfirmed', { bookingId: randomUUID() }] }),
+  });
+});

@@ -119,6 +119,14 @@ test('review form', async ({ api, app, guest, language, owner, t }) => {
   await captureScreen(app, 'review-form-closed');
 });
 
+test('review form states', async ({ app, guest }) => {
+  await captureQueryStates(app, 'review-form', {
+    pathPattern: /^\/bookings\//,
+    openScreen: () =>
+      app.launch({ session: guest, route: ['ReviewForm', { bookingId: randomUUID() }] }),
+  });
+});
+
 test('booking detail states', async ({ app, guest, t }) => {
   const route: Route = ['BookingDetail', { bookingId: randomUUID() }];
   const openScreen = () => app.launch({ session: guest, route });

@@ -108,6 +108,13 @@ test('property states', async ({ app, t }) => {
   await captureScreen(app, 'property-unavailable');
 });
 
+test('gallery states', async ({ app }) => {
+  await captureQueryStates(app, 'gallery', {
+    pathPattern: /^\/properties\//,
+    openScreen: () => app.launch({ route: ['Gallery', { propertyId: randomUUID() }] }),
+  });
+});
+
 test('review list states', async ({ app }) => {
   await captureQueryStates(app, 'reviews', {
     pathPattern: /\/reviews$/,
