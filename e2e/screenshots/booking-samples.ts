@@ -1,4 +1,4 @@
-import type { Locale, PropertyInput, Session } from '@/store/api';
+import type { Locale, PropertyInput } from '@/store/api';
 
 import type { ApiClient } from '../support/api-client';
 
