@@ -3,6 +3,9 @@ for (const member of ['ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat
   delete Intl[member];
 }
 
+// React records a stack trace for each element, and Jest raises their length to 100 frames.
+Error.stackTraceLimit = 15;
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),
