@@ -4,10 +4,11 @@ import { enUS } from 'date-fns/locale/en-US';
 import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 
+import { MINUTE_MS } from '@/constants/time';
+
 import { getMonthStart, getMuscatDate, getMuscatTime, type Instant } from './dates';
 import { formatAmount, formatCompactAmount, groupThousands } from './money';
 
-const MS_PER_MINUTE = 60_000;
 const MINUTES_PER_HOUR = 60;
 
 export interface Formatter {
@@ -78,7 +79,7 @@ export function createFormatter(
   }
 
   function formatDuration(durationMs: number): string {
-    const totalMinutes = Math.max(Math.ceil(durationMs / MS_PER_MINUTE), 0);
+    const totalMinutes = Math.max(Math.ceil(durationMs / MINUTE_MS), 0);
     const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
     const minutes = totalMinutes % MINUTES_PER_HOUR;
     if (hours === 0) {

@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
+import { SECOND_MS } from '@/constants/time';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useDeviceNow } from '@/hooks/use-device-now';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useServerNow } from '@/hooks/use-server-time';
 import { useRequestOtpMutation } from '@/store/api';
 import { formatCountdown } from '@/utils/countdown';
 
 /** The server sends one code per minute to a number. */
 const RESEND_DELAY_SECONDS = 60;
-const SECOND_MS = 1000;
 
 interface ResendCodeProps {
   phone: string;
@@ -28,7 +28,7 @@ export function ResendCode({
   const { t } = useTranslation('auth');
   const isOnline = useIsOnline();
   const [requestOtp] = useRequestOtpMutation();
-  const now = useServerNow(SECOND_MS);
+  const now = useDeviceNow(SECOND_MS);
   // A deadline stays correct while timers are paused and the user reads the SMS in another app.
   const [deadline, setDeadline] = useState(now + initialDelaySeconds * SECOND_MS);
 

@@ -46,6 +46,17 @@ test('the request countdown advances without re-rendering the card', async () =>
   expect(Thumbnail).not.toHaveBeenCalled();
 });
 
+test('the request countdown never exceeds 24 hours', async () => {
+  const request = buildBookingSummary({
+    status: 'requested',
+    requestExpiresAt: '2027-04-02T06:00:02Z',
+  });
+
+  renderWithProviders(<BookingCard booking={request} role="owner" />);
+
+  expect(await screen.findByText('You have 24 h left to reply')).toBeOnTheScreen();
+});
+
 test.each([
   { now: '2027-04-01T05:59:00Z', expectedText: '15:00' },
   { now: '2027-04-01T06:10:00Z', expectedText: '5:00' },

@@ -7,12 +7,11 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { colors, radii, spacing } from '@/constants/theme';
+import { SECOND_MS } from '@/constants/time';
 import type { BookingRole } from '@/hooks/use-booking';
 import { useRemainingMs } from '@/hooks/use-remaining-ms';
 import type { Booking } from '@/store/api';
 import { formatCountdown } from '@/utils/countdown';
-
-const SECOND_MS = 1000;
 
 interface HoldTimerProps {
   label: string;
@@ -22,8 +21,7 @@ interface HoldTimerProps {
 
 function HoldTimer({ label, startedAt, expiresAt }: HoldTimerProps): ReactElement {
   const holdMs = Date.parse(expiresAt) - Date.parse(startedAt);
-  // The estimate of the server's clock can lag, which would show more than the whole hold.
-  const remainingMs = Math.min(useRemainingMs(expiresAt, SECOND_MS), holdMs);
+  const remainingMs = useRemainingMs(expiresAt, holdMs, SECOND_MS);
   return (
     <Column gap="sm" style={styles.panel}>
       <Row accessible role="timer" gap="sm">

@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import type { BookingRole } from '@/hooks/use-booking';
 import { useFormat } from '@/hooks/use-format';
-import { useRemainingMs } from '@/hooks/use-remaining-ms';
+import { useRequestRemainingMs } from '@/hooks/use-remaining-ms';
 import { useToday } from '@/hooks/use-server-time';
 import { getMuscatDate } from '@/utils/dates';
 
@@ -17,14 +17,14 @@ interface RequestCountdownProps {
 
 export function RequestCountdownCaption({ expiresAt, role }: RequestCountdownProps): ReactElement {
   const { t } = useTranslation('booking');
-  const duration = useFormat().formatDuration(useRemainingMs(expiresAt));
+  const duration = useFormat().formatDuration(useRequestRemainingMs(expiresAt));
   return <IconText icon="hourglass" text={t(`countdown.replyTime.${role}`, { duration })} />;
 }
 
 export function RequestCountdownNotice({ expiresAt, role }: RequestCountdownProps): ReactElement {
   const { t } = useTranslation('booking');
   const { formatDuration, formatInstantTime } = useFormat();
-  const duration = formatDuration(useRemainingMs(expiresAt));
+  const duration = formatDuration(useRequestRemainingMs(expiresAt));
   // A request lasts at most 24 hours.
   const day = getMuscatDate(expiresAt) > useToday() ? 'tomorrow' : 'today';
   const instant = t(`countdown.${day}`, { time: formatInstantTime(expiresAt) });

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/notice';
+import { HOUR_MS } from '@/constants/time';
 import { useFormat } from '@/hooks/use-format';
 import { useServerNow } from '@/hooks/use-server-time';
 import type { Quote } from '@/store/api';
 import { getMuscatDate } from '@/utils/dates';
-
-const HOUR_MS = 3_600_000;
 
 /** Spells out a check-in that is today, because just after midnight "tonight" is ambiguous. */
 export function SameDayNotice({ quote }: { quote: Quote }): ReactElement | null {

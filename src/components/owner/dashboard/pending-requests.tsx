@@ -10,7 +10,7 @@ import { ListGroup } from '@/components/ui/list-row';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Column } from '@/components/ui/stack';
 import { useFormat } from '@/hooks/use-format';
-import { useRemainingMs } from '@/hooks/use-remaining-ms';
+import { useRequestRemainingMs } from '@/hooks/use-remaining-ms';
 import type { BookingSummary } from '@/store/api';
 
 import { GuestRow } from './guest-row';
@@ -19,7 +19,7 @@ import { GuestRow } from './guest-row';
 function TimeLeftBadge({ deadline }: { deadline: string }): ReactElement {
   const { t } = useTranslation('owner');
   const { formatDuration } = useFormat();
-  const remainingMs = useRemainingMs(deadline);
+  const remainingMs = useRequestRemainingMs(deadline);
   const remainingHours = millisecondsToHours(remainingMs);
   const isLastHour = remainingHours === 0;
 
