@@ -14,6 +14,7 @@ import {
   spacing,
 } from '@/constants/theme';
 import { getFirstName } from '@/utils/first-name';
+import { getInitials } from '@/utils/initials';
 import { getBarCellCount, type Occupancy, type OccupancyKind } from '@/utils/owner-calendar';
 
 const MIN_BAR_HEIGHT = 23;
@@ -51,10 +52,11 @@ export function OccupancyBar({ occupancy, date }: OccupancyBarProps): ReactEleme
             weight="semibold"
             color={color}
             numberOfLines={1}
+            adjustsFontSizeToFit={isNarrow}
             maxFontSizeMultiplier={fontScaleLimits.fixed}
             style={styles.name}
           >
-            {getFirstName(occupancy.guestName)}
+            {isNarrow ? getInitials(occupancy.guestName) : getFirstName(occupancy.guestName)}
           </Text>
         )}
       </Row>
@@ -84,6 +86,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   bar: { minHeight: MIN_BAR_HEIGHT, paddingHorizontal: spacing.sm },
-  narrow: { justifyContent: 'center', paddingHorizontal: spacing.xxs },
+  narrow: { justifyContent: 'center', paddingHorizontal: spacing.none },
   name: { flexShrink: 1 },
 });
