@@ -15,6 +15,11 @@ export interface Size {
   height: number;
 }
 
+/** A horizontally centred part of the map. Its centre is `offsetY` points below the map's. */
+export interface MapArea extends Size {
+  offsetY: number;
+}
+
 /** Returns the width of the world in points at `zoom`. */
 export function getWorldSize(zoom: number): number {
   return TILE_SIZE * 2 ** zoom;
@@ -31,16 +36,28 @@ export function unprojectPoint({ x, y }: Point): MapPosition {
   return { lat: (Math.atan(Math.sinh(mercatorY)) * 180) / Math.PI, lng: (x - 0.5) * 360 };
 }
 
-/** Returns the camera that shows the non-empty `positions` within `size`. */
-export function fitCamera(positions: MapPosition[], size: Size): MapCamera {
+/** Returns the camera that shows `position` at the centre of `area`. */
+export function centerCamera(position: MapPosition, zoom: number, area: MapArea): MapCamera {
+  const { x, y } = projectPosition(position);
+  return { center: unprojectPoint({ x, y: y - area.offsetY / getWorldSize(zoom) }), zoom };
+}
+
+export function isBelowArea(position: MapPosition, camera: MapCamera, area: MapArea): boolean {
+  const distance = projectPosition(position).y - projectPosition(camera.center).y;
+  const overflow = distance * getWorldSize(camera.zoom) - (area.offsetY + area.height / 2);
+  // Rounding keeps a position that `fitCamera` put on the edge inside.
+  return Math.round(overflow) > 0;
+}
+
+/** Returns the camera that shows the non-empty `positions` within `area`. */
+export function fitCamera(positions: MapPosition[], area: MapArea): MapCamera {
   const points = positions.map(projectPosition);
   const xValues = points.map((point) => point.x);
   const yValues = points.map((point) => point.y);
   const min = { x: Math.min(...xValues), y: Math.min(...yValues) };
   const max = { x: Math.max(...xValues), y: Math.max(...yValues) };
-  const worldSize = Math.min(size.width / (max.x - min.x), size.height / (max.y - min.y));
-  return {
-    center: unprojectPoint({ x: (min.x + max.x) / 2, y: (min.y + max.y) / 2 }),
-    zoom: Math.min(Math.log2(worldSize / TILE_SIZE), MAX_FITTED_ZOOM),
-  };
+  const worldSize = Math.min(area.width / (max.x - min.x), area.height / (max.y - min.y));
+  const zoom = Math.max(Math.log2(worldSize / TILE_SIZE), MAP_ZOOM_RANGE.min);
+  const center = unprojectPoint({ x: (min.x + max.x) / 2, y: (min.y + max.y) / 2 });
+  return centerCamera(center, Math.min(zoom, MAX_FITTED_ZOOM), area);
 }

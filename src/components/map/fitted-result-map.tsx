@@ -9,16 +9,15 @@ import { fitCamera } from '@/utils/mercator';
 import type { SearchCriteria } from '@/utils/search-criteria';
 
 import { ResultMap } from './result-map';
-
-/** The fraction of the window in which fitted pins stay clear of the header, controls and edges. */
-const FITTED_FRACTION = { width: 0.65, height: 0.5 };
+import { useUncoveredArea } from './use-uncovered-area';
 
 /**
  * Starts at the matches of `criteria` if they name a location or contain text, and otherwise at
  * Muscat. A later change of `criteria` keeps the camera.
  */
 export function FittedResultMap({ criteria }: { criteria: SearchCriteria }): ReactElement {
-  const { width, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const area = useUncoveredArea();
   const [initialCriteria] = useState(criteria);
   const hasLocation = Boolean(initialCriteria.governorate ?? initialCriteria.q);
   const { currentData: pinList, error } = useListMapPinsQuery(
@@ -32,7 +31,6 @@ export function FittedResultMap({ criteria }: { criteria: SearchCriteria }): Rea
       </SkeletonGroup>
     );
   }
-  const size = { width: width * FITTED_FRACTION.width, height: height * FITTED_FRACTION.height };
-  const initialCamera = pinList?.items.length ? fitCamera(pinList.items, size) : MUSCAT_CAMERA;
+  const initialCamera = pinList?.items.length ? fitCamera(pinList.items, area) : MUSCAT_CAMERA;
   return <ResultMap criteria={criteria} initialCamera={initialCamera} />;
 }

@@ -6,12 +6,15 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/stack';
-import { shadows, spacing } from '@/constants/theme';
+import { shadows, sizes, spacing } from '@/constants/theme';
 import { useUserLocation } from '@/hooks/use-user-location';
 import type { MapPosition } from '@/services/map';
 
 /** The strip below the controls that stays free for the map's logo and attribution. */
 const ATTRIBUTION_HEIGHT = 40;
+
+/** The height of the buttons and the strip below them. */
+export const MAP_CONTROLS_HEIGHT = sizes.touchTarget + ATTRIBUTION_HEIGHT;
 
 interface MapControlsProps {
   bottomInset: number;

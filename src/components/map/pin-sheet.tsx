@@ -14,6 +14,9 @@ import { getStayCriteria, type SearchCriteria } from '@/utils/search-criteria';
 
 import { PinCard, PinCardSkeleton } from './pin-card';
 
+/** The sheet's approximate height above the bottom inset, with a two-line name at 100% text. */
+export const PIN_SHEET_HEIGHT = 204;
+
 interface PinContentProps {
   propertyId: string;
   criteria: SearchCriteria;

@@ -14,6 +14,7 @@ import {
 } from '@/services/map';
 import { useListMapPinsQuery } from '@/store/api';
 import { playSelectionHaptic } from '@/utils/haptics';
+import { centerCamera, isBelowArea } from '@/utils/mercator';
 import { clusterPins, type PinCluster } from '@/utils/pin-clusters';
 import type { SearchCriteria } from '@/utils/search-criteria';
 
@@ -21,6 +22,7 @@ import { MapControls } from './map-controls';
 import { MapNotice } from './map-notice';
 import { PinMarker } from './pin-marker';
 import { PinSheet } from './pin-sheet';
+import { useUncoveredArea } from './use-uncovered-area';
 
 const NEARBY_ZOOM = 9;
 
@@ -39,6 +41,7 @@ interface ResultMapProps {
 export function ResultMap({ criteria, initialCamera }: ResultMapProps): ReactElement {
   const { MapView } = useServices();
   const { bottom } = useSafeAreaInsets();
+  const uncoveredArea = useUncoveredArea();
   const mapRef = useRef<MapHandle>(null);
   const [viewport, setViewport] = useState<MapViewport>();
   const [selectedId, setSelectedId] = useSelectedId(criteria);
@@ -73,9 +76,8 @@ export function ResultMap({ criteria, initialCamera }: ResultMapProps): ReactEle
     // No zoom level separates pins at one position, so each tap selects the next of them.
     const selectedIndex = cluster.pins.findIndex((pin) => pin.id === selectedId);
     setSelectedId(cluster.pins[(selectedIndex + 1) % cluster.pins.length]?.id);
-    // The sheet would cover a pin in the lower half of the map.
-    if (viewport && cluster.position.lat < viewport.center.lat) {
-      mapRef.current?.moveCamera({ center: cluster.position, zoom: viewport.zoom });
+    if (viewport && isBelowArea(cluster.position, viewport, uncoveredArea)) {
+      mapRef.current?.moveCamera(centerCamera(cluster.position, viewport.zoom, uncoveredArea));
     }
   }
 

@@ -46,7 +46,8 @@ describe('MapScreen', () => {
     const map = await renderMap({ governorate: 'OM-ZU' });
 
     expect(map.props.initialCamera.center).toEqual({
-      lat: expect.closeTo(17.02),
+      // The pin is at 17.02, above the centre, to leave room for its card.
+      lat: expect.closeTo(16.97),
       lng: expect.closeTo(54.09),
     });
   });
