@@ -35,7 +35,12 @@ describe('parsePrice', () => {
 describe('formatShortAmount', () => {
   it.each([
     [42_500, '42.5'],
-    [1_250_100, '1251'],
+    [42_250, '42.25'],
+    [120_500, '120.5'],
+    [42_125, '42+'],
+    [1_250_100, '1250+'],
+    [9_999_999, '9999+'],
+    [10_000_000, '10000'],
   ])('formats %i baisa as %j', (baisa, expectedText) => {
     expect(formatShortAmount(baisa)).toBe(expectedText);
   });

@@ -2,6 +2,7 @@ import { normalizeDigits } from './digits';
 
 export const BAISA_PER_RIAL = 1000;
 const FRACTION_DIGIT_COUNT = 3;
+const MAX_SHORT_AMOUNT_LENGTH = 5;
 
 type ParsedPrice = { baisa: number } | { error: 'invalid' | 'ambiguous' };
 
@@ -15,10 +16,11 @@ export function formatCompactAmount(baisa: number): string {
   return formatAmount(baisa).replace(/\.000$/, '');
 }
 
-/** Fits a calendar cell: no trailing zeros, and from 100 rials the fraction is rounded up. */
+/** Fits a calendar cell: no trailing zeros, and a plus sign replaces a fraction that is too long. */
 export function formatShortAmount(baisa: number): string {
   const rials = baisa / BAISA_PER_RIAL;
-  return String(rials < 100 ? rials : Math.ceil(rials));
+  const isExact = Number.isInteger(rials) || String(rials).length <= MAX_SHORT_AMOUNT_LENGTH;
+  return isExact ? String(rials) : `${Math.floor(rials)}+`;
 }
 
 /** Inserts thousands separators into a formatted `amount`, for display only. */
