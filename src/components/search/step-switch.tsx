@@ -87,6 +87,8 @@ export function StepSwitch({ step: activeStep, values, onChange }: StepSwitchPro
               color={isActive ? 'inverse' : 'secondary'}
               isCentered
               numberOfLines={1}
+              // Search text can be too long to shrink legibly, so it is truncated instead.
+              adjustsFontSizeToFit={step !== 'where'}
               maxFontSizeMultiplier={fontScaleLimits.repeated}
             >
               {values[step]}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { reportSuccess } from '@/components/owner/outcome';
 import { BANK_ICON } from '@/components/payout/bank-account-card';
@@ -11,6 +12,7 @@ import { Header } from '@/components/ui/header';
 import { IconText } from '@/components/ui/icon-text';
 import { Screen } from '@/components/ui/screen';
 import { ScreenIntro } from '@/components/ui/screen-intro';
+import { fontScaleLimits, typography } from '@/constants/theme';
 import { useBankAccountForm } from '@/hooks/use-bank-account-form';
 import type { RootScreenProps } from '@/navigation/types';
 import { useGetPayoutSummaryQuery } from '@/store/api';
@@ -53,6 +55,8 @@ export function BankAccountScreen({ navigation }: RootScreenProps<'BankAccount'>
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('holderName')}
+        maxFontSizeMultiplier={fontScaleLimits.fixed}
+        style={styles.iban}
       />
       <FormTextField
         control={form.control}
@@ -68,3 +72,8 @@ export function BankAccountScreen({ navigation }: RootScreenProps<'BankAccount'>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // At this size, an IBAN with its spaces fits the field of a 360-point screen at 130% text.
+  iban: { fontSize: typography.label.fontSize },
+});

@@ -7,11 +7,12 @@ import { Seal } from '@/components/ui/seal';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { colors, sizes, spacing } from '@/constants/theme';
+import { colors, fontScaleLimits, sizes, spacing } from '@/constants/theme';
 import type { OwnerProperty } from '@/store/api';
 import { type EditorStep, editorSteps, getStepStatus, type StepStatus } from '@/utils/editor-steps';
 
 export const STEP_SEAL_SIZE = 36;
+const MIN_STEP_WIDTH = 50;
 
 export const stepIcons: Record<EditorStep, IconName> = {
   basics: 'homeFilled',
@@ -65,11 +66,11 @@ export function Stepper({ currentStep, property, onSelect }: StepperProps): Reac
             onPress={() => onSelect(step)}
             style={styles.step}
           >
-            <Row>
+            <Row style={styles.connectors}>
               <Connector status={items[index - 1]?.status} />
-              <Seal icon={stepIcons[step]} size={STEP_SEAL_SIZE} {...sealsByStatus[status]} />
               <Connector status={items[index + 1] && status} />
             </Row>
+            <Seal icon={stepIcons[step]} size={STEP_SEAL_SIZE} {...sealsByStatus[status]} />
             <Text
               variant="footnote"
               weight={isCurrent ? 'semibold' : 'regular'}
@@ -77,6 +78,8 @@ export function Stepper({ currentStep, property, onSelect }: StepperProps): Reac
               isCentered
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={fontScaleLimits.fixed}
+              style={styles.label}
             >
               {t(`steps.${step}`)}
             </Text>
@@ -90,7 +93,23 @@ export function Stepper({ currentStep, property, onSelect }: StepperProps): Reac
 const styles = StyleSheet.create({
   // With wider gutters, the longest label would not fit its step on a small phone.
   stepper: { paddingHorizontal: spacing.xxs, paddingTop: spacing.sm, paddingBottom: spacing.md },
-  step: { flex: 1, gap: spacing.xxs },
+  // A step is at least as wide as its label, because equal widths are too narrow at 130% text.
+  step: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: spacing.xxs,
+    minWidth: MIN_STEP_WIDTH,
+  },
+  label: { paddingHorizontal: spacing.xxs },
+  connectors: {
+    position: 'absolute',
+    top: 0,
+    start: 0,
+    end: 0,
+    height: STEP_SEAL_SIZE,
+    gap: STEP_SEAL_SIZE,
+  },
   connector: { flex: 1, height: sizes.outline },
   pending: { backgroundColor: colors.border },
   complete: { backgroundColor: colors.green },
