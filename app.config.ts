@@ -74,7 +74,7 @@ const config: ExpoConfig = {
         locationAlwaysPermission: false,
         // iOS never shows this text, but expo-location links CoreMotion, and App Store Connect
         // rejects such a binary without NSMotionUsageDescription (ITMS-90683).
-        motionUsagePermission: 'Areesh does not read your motion activity.',
+        motionUsagePermission: englishMetadata.ios.NSMotionUsageDescription,
       },
     ],
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_COLOR }],
