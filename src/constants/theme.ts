@@ -91,12 +91,19 @@ export const typography = {
   footnote: { fontSize: 12, lineHeight: 18, fontFamily: fonts.regular },
 } as const;
 
-/** Text is clipped to its box, and the dots below Arabic letters need these taller lines. */
-export const arabicTypography: Partial<Record<keyof typeof typography, { lineHeight: number }>> = {
+/**
+ * Text is clipped to its box. The dots of ي end 0.04 em below the font's 1.5 em line, and extra height
+ * is split between top and bottom, so Arabic needs lines of at least 1.58 em.
+ */
+export const arabicTypography: Record<keyof typeof typography, { lineHeight: number }> = {
   display: { lineHeight: 42 },
   title: { lineHeight: 36 },
   heading: { lineHeight: 30 },
   subheading: { lineHeight: 26 },
+  body: { lineHeight: 24 },
+  label: { lineHeight: 23 },
+  caption: { lineHeight: 21 },
+  footnote: { lineHeight: 19 },
 };
 
 /**

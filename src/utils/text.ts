@@ -1,6 +1,7 @@
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
+const ARABIC_LETTER = /[\u0621-\u064a]/;
 
 /** Keeps a phone number, code, IBAN or reference left to right inside right-to-left text. */
 export function isolateLtr(text: string): string {
@@ -10,6 +11,10 @@ export function isolateLtr(text: string): string {
 /** Gives user-written `text` its own direction, so that it cannot reorder the enclosing sentence. */
 export function isolateText(text: string): string {
   return FIRST_STRONG_ISOLATE + text + POP_DIRECTIONAL_ISOLATE;
+}
+
+export function containsArabic(text: string): boolean {
+  return ARABIC_LETTER.test(text);
 }
 
 /** Counts code points, as the server does; `length` counts an emoji twice. */

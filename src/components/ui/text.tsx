@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import {
@@ -10,12 +10,19 @@ import {
   typography,
 } from '@/constants/theme';
 import { useIsRtl } from '@/hooks/use-is-rtl';
+import { containsArabic } from '@/utils/text';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   weight?: keyof typeof fonts;
   color?: ColorName;
   isCentered?: boolean;
+}
+
+function hasArabicChild(children: ReactNode): boolean {
+  return Children.toArray(children).some(
+    (child) => typeof child === 'string' && containsArabic(child),
+  );
 }
 
 export function Text({
@@ -27,13 +34,15 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const isRtl = useIsRtl();
+  // Names, reviews and messages can be Arabic in the English interface too.
+  const isArabic = isRtl || hasArabicChild(textProps.children);
   return (
     <NativeText
       maxFontSizeMultiplier={fontScaleLimits.flowing}
       {...textProps}
       style={[
         typography[variant],
-        isRtl && arabicTypography[variant],
+        isArabic && arabicTypography[variant],
         weight && { fontFamily: fonts[weight] },
         { color: colors[color] },
         isRtl ? styles.rtl : styles.ltr,
