@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/ui/toast';
+import { reportSuccess } from '@/components/state/outcome';
 import { type BookingInput, toApiError, useCreateBookingMutation } from '@/store/api';
-import { playErrorHaptic, playSuccessHaptic } from '@/utils/haptics';
+import { playErrorHaptic } from '@/utils/haptics';
 
 import { useEnablePush } from './use-enable-push';
 
@@ -32,8 +32,7 @@ export function useCreateBooking(): BookingCreator {
       navigation.navigate('Payment', { bookingId, payerCount });
       return;
     }
-    playSuccessHaptic();
-    showToast(t('form.requestSent'), 'success');
+    reportSuccess(t('form.requestSent'));
     enablePush();
     navigation.dispatch(StackActions.popToTop());
     navigation.navigate('BookingDetail', { bookingId, payerCount });

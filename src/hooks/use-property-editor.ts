@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { reportFailure } from '@/components/owner/outcome';
+import { reportFailure } from '@/components/state/outcome';
 import { type OwnerProperty, type PropertyInput, toApiError } from '@/store/api';
 import { type EditorStep, getInitialStep, getStepOfField } from '@/utils/editor-steps';
 import { playErrorHaptic } from '@/utils/haptics';

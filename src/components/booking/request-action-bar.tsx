@@ -2,11 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { reportSuccess } from '@/components/state/outcome';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Row } from '@/components/ui/stack';
-import { showToast } from '@/components/ui/toast';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useIsOnline } from '@/hooks/use-is-online';
 import {
@@ -15,7 +15,6 @@ import {
   useApproveBookingMutation,
   useDeclineBookingMutation,
 } from '@/store/api';
-import { playSuccessHaptic } from '@/utils/haptics';
 import { isolateText } from '@/utils/text';
 
 export function RequestActionBar({ booking }: { booking: Booking }): ReactElement {
@@ -28,9 +27,13 @@ export function RequestActionBar({ booking }: { booking: Booking }): ReactElemen
 
   const [acceptRequest, isAccepting] = useAsyncAction(async () => {
     await approveBooking({ id }).unwrap();
-    playSuccessHaptic();
-    showToast(t('request.accepted'), 'success');
+    reportSuccess(t('request.accepted'));
   });
+
+  function closeDeclineSheet(): void {
+    decline.reset();
+    setIsDeclineSheetOpen(false);
+  }
 
   return (
     <>
@@ -54,7 +57,7 @@ export function RequestActionBar({ booking }: { booking: Booking }): ReactElemen
       </ActionBar>
       <ConfirmSheet
         isOpen={isDeclineSheetOpen && !decline.isSuccess}
-        onClose={() => setIsDeclineSheetOpen(false)}
+        onClose={closeDeclineSheet}
         title={t('request.declineTitle')}
         message={t('request.declineMessage', { name: isolateText(booking.guest.displayName) })}
         error={decline.error && toApiError(decline.error).message}

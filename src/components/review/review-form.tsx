@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { PropertyHeading } from '@/components/booking/property-heading';
 import { DiscardGuard } from '@/components/state/discard-guard';
 import { OfflineBanner } from '@/components/state/offline-banner';
+import { reportSuccess } from '@/components/state/outcome';
 import { SubmitBar } from '@/components/state/submit-bar';
 import { Card } from '@/components/ui/card';
 import { FormTextField } from '@/components/ui/form-text-field';
@@ -15,12 +16,10 @@ import { Header } from '@/components/ui/header';
 import { IconText } from '@/components/ui/icon-text';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { showToast } from '@/components/ui/toast';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useFormat } from '@/hooks/use-format';
 import { type Booking, useCreateReviewMutation } from '@/store/api';
 import { getMuscatDate } from '@/utils/dates';
-import { playSuccessHaptic } from '@/utils/haptics';
 import { countCharacters } from '@/utils/text';
 
 import { StarPicker } from './star-picker';
@@ -55,8 +54,7 @@ export function ReviewForm({ booking, deadline }: ReviewFormProps): ReactElement
 
   const submitReview = useFormSubmit(form, async (reviewInput) => {
     await createReview({ id: booking.id, reviewInput }).unwrap();
-    playSuccessHaptic();
-    showToast(t('form.submitted'), 'success');
+    reportSuccess(t('form.submitted'));
     if (navigation.isFocused()) {
       navigation.goBack();
     }

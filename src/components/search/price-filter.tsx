@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '@/components/ui/chip';
+import { FieldRow } from '@/components/ui/field-row';
 import { FullBleed } from '@/components/ui/full-bleed';
-import { Column, Row } from '@/components/ui/stack';
+import { Column } from '@/components/ui/stack';
 import { TextField } from '@/components/ui/text-field';
 import { useFormat } from '@/hooks/use-format';
 import { formatPriceLimit, parsePriceRange, type PriceRangeText } from '@/utils/price-range';
@@ -30,24 +31,23 @@ export function PriceFilter({ text, onChange }: PriceFilterProps): ReactElement 
 
   return (
     <Column gap="md">
-      <Row gap="md" align="flex-start">
+      <FieldRow>
         {LIMIT_NAMES.map((name) => {
           const { error } = range[name];
           return (
-            <Column key={name} isFlexible>
-              <TextField
-                label={t(`filters.${name}`)}
-                placeholder={t('filters.anyPrice')}
-                suffix={t('filters.currency')}
-                inputMode="decimal"
-                value={text[name]}
-                onChangeText={(limit) => onChange({ ...text, [name]: limit })}
-                error={error && t(errorKeys[error])}
-              />
-            </Column>
+            <TextField
+              key={name}
+              label={t(`filters.${name}`)}
+              placeholder={t('filters.anyPrice')}
+              suffix={t('filters.currency')}
+              inputMode="decimal"
+              value={text[name]}
+              onChangeText={(limit) => onChange({ ...text, [name]: limit })}
+              error={error && t(errorKeys[error])}
+            />
           );
         })}
-      </Row>
+      </FieldRow>
       <FullBleed>
         <ChipRow>
           {SUGGESTED_MAX_PRICES.map((price) => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DiscardGuard } from '@/components/state/discard-guard';
 import { OfflineBanner } from '@/components/state/offline-banner';
+import { reportSuccess } from '@/components/state/outcome';
 import { SubmitBar } from '@/components/state/submit-bar';
 import { BookingField } from '@/components/support/booking-field';
 import { CategoryPicker } from '@/components/support/category-picker';
@@ -12,10 +13,8 @@ import { getReportKind } from '@/components/support/ticket-subject';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
-import { showToast } from '@/components/ui/toast';
 import { useTicketForm } from '@/hooks/use-ticket-form';
 import type { RootScreenProps } from '@/navigation/types';
-import { playSuccessHaptic } from '@/utils/haptics';
 
 export function NewTicketScreen({
   navigation,
@@ -24,8 +23,7 @@ export function NewTicketScreen({
   const { t } = useTranslation('support');
   const reportKind = getReportKind(params);
   const { form, submitTicket } = useTicketForm(params, (ticketId) => {
-    playSuccessHaptic();
-    showToast(t('form.submitted'), 'success');
+    reportSuccess(t('form.submitted'));
     // `replace` acts on the focused screen, which is another one if the user has gone back.
     if (navigation.isFocused()) {
       navigation.replace('Ticket', { ticketId });

@@ -114,6 +114,21 @@ describe("the owner's view of a request", () => {
     expect(await screen.findByText(refusal.message)).toBeOnTheScreen();
   });
 
+  test('reopens the decline sheet without its previous error', async () => {
+    apiMock
+      .onPost(`${BOOKING_PATH}/decline`)
+      .reply(500, { code: 'internal_error', message: 'Try later' });
+    await renderDetail(REQUEST_FIELDS, OWNER);
+    await pressButton('Decline');
+    await pressButton('Decline request');
+    await screen.findByText('Try later');
+    await pressButton('Keep request');
+
+    await pressButton('Decline');
+
+    expect(screen.queryByText('Try later')).toBeNull();
+  });
+
   test('declines only after a confirmation', async () => {
     const declinePath = `${BOOKING_PATH}/decline`;
     apiMock.onPost(declinePath).reply(200, buildBooking({ status: 'declined' }));

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { reportSuccess } from '@/components/owner/outcome';
 import { BANK_ICON } from '@/components/payout/bank-account-card';
 import { DiscardGuard } from '@/components/state/discard-guard';
 import { OfflineBanner } from '@/components/state/offline-banner';
+import { reportSuccess } from '@/components/state/outcome';
 import { SubmitBar } from '@/components/state/submit-bar';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Header } from '@/components/ui/header';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { reportOutcome } from '@/components/owner/outcome';
+import { reportOutcome } from '@/components/state/outcome';
 import { Button } from '@/components/ui/button';
 import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/use-is-online';

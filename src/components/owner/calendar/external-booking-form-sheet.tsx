@@ -4,9 +4,9 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CounterField } from '@/components/owner/counter-field';
-import { FieldRow } from '@/components/owner/field-row';
-import { reportSuccess } from '@/components/owner/outcome';
 import { PriceField } from '@/components/owner/price-field';
+import { reportSuccess } from '@/components/state/outcome';
+import { FieldRow } from '@/components/ui/field-row';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Text } from '@/components/ui/text';
 import { useFormSubmit } from '@/hooks/use-form-submit';

@@ -4,11 +4,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CounterField } from '@/components/owner/counter-field';
-import { FieldRow } from '@/components/owner/field-row';
-import { reportOutcome, reportSuccess } from '@/components/owner/outcome';
 import { PriceField } from '@/components/owner/price-field';
+import { reportOutcome, reportSuccess } from '@/components/state/outcome';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
+import { FieldRow } from '@/components/ui/field-row';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Notice } from '@/components/ui/notice';
 import { Column, Row } from '@/components/ui/stack';

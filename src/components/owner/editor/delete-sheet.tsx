@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { reportOutcome } from '@/components/owner/outcome';
+import { reportOutcome } from '@/components/state/outcome';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { useDeletePropertyMutation } from '@/store/api';
 
@@ -26,7 +26,10 @@ export function DeleteSheet({
   async function confirmDeletion(): Promise<void> {
     if (await reportOutcome(deleteProperty({ id: propertyId }), t('delete.done'))) {
       onDeleted();
-      navigation.goBack();
+      // If the user went back during the request, `goBack` would close the screen below.
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     }
   }
 

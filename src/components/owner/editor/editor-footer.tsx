@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { reportSuccess } from '@/components/owner/outcome';
+import { reportSuccess } from '@/components/state/outcome';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { spacing } from '@/constants/theme';

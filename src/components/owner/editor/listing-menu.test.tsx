@@ -1,9 +1,12 @@
 import { apiMock } from '@test/api-mock';
 import { buildOwnerProperty } from '@test/builders/owner';
+import { createDeferredReply } from '@test/deferred-reply';
 import { fillField, pressButton } from '@test/interactions';
 import { openEditor, openStep, PROPERTY_PATH } from '@test/property-editor';
 import { getCurrentRoute } from '@test/render';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { navigationRef } from '@/navigation/navigators';
 
 const publishErrors = [
   { field: 'priceWeekday', code: 'price_required', message: 'Add a weekday price above 0' },
@@ -82,6 +85,21 @@ describe('deleting', () => {
     await pressButton('Delete for good');
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('Tabs'));
+  });
+
+  it('closes no other screen when it ends after the user has left', async () => {
+    const { handler, sendReply } = createDeferredReply();
+    apiMock.onDelete(PROPERTY_PATH).reply(handler);
+    await openEditor();
+    await chooseOption('Delete property');
+    await userEvent.press(screen.getByRole('button', { name: 'Delete for good' }));
+    await act(async () => navigationRef.goBack());
+    await act(async () => navigationRef.navigate('Payouts'));
+
+    await sendReply(204, undefined);
+    await screen.findByText('Property deleted');
+
+    expect(getCurrentRoute().name).toBe('Payouts');
   });
 
   it('keeps the unsaved edits when the server refuses', async () => {

@@ -2,9 +2,9 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { FieldRow } from '@/components/owner/field-row';
 import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field-error';
+import { FieldRow } from '@/components/ui/field-row';
 import { Notice } from '@/components/ui/notice';
 import { Column } from '@/components/ui/stack';
 import { spacing } from '@/constants/theme';

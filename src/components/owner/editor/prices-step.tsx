@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow } from '@/components/owner/field-row';
 import { PriceField } from '@/components/owner/price-field';
+import { FieldRow } from '@/components/ui/field-row';
 import { ListGroup } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { usePropertyFormContext } from '@/hooks/use-property-form';

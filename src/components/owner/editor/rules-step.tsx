@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow } from '@/components/owner/field-row';
+import { FieldRow } from '@/components/ui/field-row';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Icon } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-row';

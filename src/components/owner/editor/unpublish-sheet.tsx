@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { reportFailure, reportSuccess } from '@/components/owner/outcome';
+import { reportFailure, reportSuccess } from '@/components/state/outcome';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { type OwnerProperty, useUnpublishPropertyMutation } from '@/store/api';
 

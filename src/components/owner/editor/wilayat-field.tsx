@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow } from '@/components/owner/field-row';
+import { FieldRow } from '@/components/ui/field-row';
 import { SelectField } from '@/components/ui/select-field';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';

@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Row } from '@/components/ui/stack';
+import { Row } from './stack';
 
 /** Two such fields fit a 360-point screen at the default font size. */
 const MIN_FIELD_WIDTH = 140;
