@@ -1,7 +1,10 @@
 import { mockProperty } from '@test/booking-api-mock';
 import { buildPhoto } from '@test/builders/property';
 import { renderScreen } from '@test/render';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StatusBar } from 'expo-status-bar';
+
+import { navigationRef } from '@/navigation/navigators';
 
 import { GalleryScreen } from './gallery-screen';
 
@@ -32,4 +35,14 @@ test('a thumbnail selects its photo', async () => {
   fireEvent.press(await screen.findByRole('tab', { name: 'Photo 5 of 30' }));
 
   expect(await screen.findByText('5 / 30')).toBeOnTheScreen();
+});
+
+test('the light status bar ends when another screen covers the gallery', async () => {
+  renderScreen(GalleryScreen, { params: { propertyId: 'property-1' } });
+  await screen.findByText('1 / 30');
+  expect(screen.UNSAFE_queryAllByType(StatusBar)).toHaveLength(1);
+
+  await act(async () => navigationRef.navigate('Notifications'));
+
+  expect(screen.UNSAFE_queryAllByType(StatusBar)).toHaveLength(0);
 });

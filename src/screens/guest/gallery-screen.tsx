@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,6 +28,7 @@ interface GalleryProps {
 function Gallery({ property, initialIndex }: GalleryProps): ReactElement {
   const { t } = useTranslation('property');
   const { formatName } = useFormat();
+  const isFocused = useIsFocused();
   const { width } = useWindowDimensions();
   const insetStyle = { paddingTop: useSafeAreaInsets().top, paddingBottom: useBottomInset() };
   const carouselRef = useRef<CarouselRef>(null);
@@ -40,7 +42,7 @@ function Gallery({ property, initialIndex }: GalleryProps): ReactElement {
 
   return (
     <Column gap="md" isFlexible style={[styles.gallery, insetStyle]}>
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <Header backIcon="close">
         <Column isFlexible>
           <Text role="heading" variant="subheading" color="inverse" isCentered numberOfLines={1}>
