@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { ListGroup, ListRow } from '@/components/ui/list-row';
-import { useAsyncAction } from '@/hooks/use-async-action';
 import type { BookingViewProps } from '@/hooks/use-booking';
 import { useOpenDirections } from '@/hooks/use-open-directions';
+import { useStartCall } from '@/hooks/use-start-call';
 import { formatPhone } from '@/utils/mobile-number';
 
 /** What each side of a confirmed booking needs on the day: directions and a phone number. */
@@ -13,10 +12,7 @@ export function ArrivalLinks({ booking, role }: BookingViewProps): ReactElement 
   const { t } = useTranslation(['booking', 'property']);
   const openDirections = useOpenDirections(booking.property);
   const { phone } = role === 'guest' ? booking.owner : booking.guest;
-  const [startCall] = useAsyncAction(
-    () => Linking.openURL(`tel:${phone}`),
-    t('detail.callUnavailable'),
-  );
+  const startCall = useStartCall(phone);
 
   return (
     <ListGroup>

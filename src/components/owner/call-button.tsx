@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
-import { useAsyncAction } from '@/hooks/use-async-action';
+import { useStartCall } from '@/hooks/use-start-call';
 
 interface CallButtonProps {
   name: string;
@@ -12,10 +11,7 @@ interface CallButtonProps {
 
 export function CallButton({ name, phone }: CallButtonProps): ReactElement {
   const { t } = useTranslation('owner');
-  const [startCall] = useAsyncAction(
-    () => Linking.openURL(`tel:${phone}`),
-    t('contact.callFailed'),
-  );
+  const startCall = useStartCall(phone);
 
   return (
     <IconButton
