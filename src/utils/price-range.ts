@@ -1,7 +1,6 @@
-import { formatCompactAmount, parsePrice } from './money';
+import { MAX_PRICE } from '@/constants/limits';
 
-/** The contract's upper limit of a price, in baisa. */
-const MAX_PRICE = 99_999_999;
+import { formatCompactAmount, parsePrice } from './money';
 
 export type PriceRangeText = Record<'minPrice' | 'maxPrice', string>;
 

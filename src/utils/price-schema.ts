@@ -1,12 +1,10 @@
 import { z } from 'zod';
 
+import { MAX_PRICE } from '@/constants/limits';
 import { i18n } from '@/i18n';
 
 import { normalizeDigits } from './digits';
 import { formatAmount, formatCompactAmount, parsePrice } from './money';
-
-/** The maximum of the contract's `Price`, in baisa. */
-const MAX_PRICE = 99_999_999;
 
 /** Parses a typed amount in rials to baisa, and an empty field to undefined. */
 export const optionalPriceSchema = z.string().transform((text, context) => {

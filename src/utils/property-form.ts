@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MAX_GUEST_COUNT } from '@/constants/limits';
 import { amenities, governorates, propertyTypes } from '@/constants/vocabulary';
 import { i18n } from '@/i18n';
 import type { OwnerProperty, PricingUnit, PropertyInput, PropertyType } from '@/store/api';
@@ -10,16 +11,13 @@ import { formatPriceInput, optionalPriceSchema } from './price-schema';
 export const bookingModes = ['instant', 'request'] as const;
 export const cancelPolicies = ['flexible', 'moderate', 'strict'] as const;
 
-/** The maximum of the contract's `GuestCount`. */
-const MAX_CAPACITY = 5000;
-
 const capacitySchema = z.string().transform((text, context) => {
   if (normalizeDigits(text) === '') {
     return undefined;
   }
   const capacity = parseInteger(text) ?? 0;
-  if (capacity < 1 || capacity > MAX_CAPACITY) {
-    context.addIssue(i18n.t('basics.capacityError', { ns: 'editor', max: MAX_CAPACITY }));
+  if (capacity < 1 || capacity > MAX_GUEST_COUNT) {
+    context.addIssue(i18n.t('basics.capacityError', { ns: 'editor', max: MAX_GUEST_COUNT }));
   }
   return capacity;
 });

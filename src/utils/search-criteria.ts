@@ -15,8 +15,6 @@ export interface CriteriaEditorProps {
 
 type StayCriteria = Pick<SearchCriteria, 'startDate' | 'endDate' | 'stayType' | 'guests'>;
 
-export const MAX_GUEST_COUNT = 5000;
-
 export function getStayCriteria({
   startDate,
   endDate,

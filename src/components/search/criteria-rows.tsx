@@ -5,11 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Counter } from '@/components/ui/counter';
 import { ListRow } from '@/components/ui/list-row';
 import { SwitchRow } from '@/components/ui/switch-row';
-import {
-  type CriteriaEditorProps,
-  getDayUseChanges,
-  MAX_GUEST_COUNT,
-} from '@/utils/search-criteria';
+import { MAX_GUEST_COUNT } from '@/constants/limits';
+import { type CriteriaEditorProps, getDayUseChanges } from '@/utils/search-criteria';
 
 export function GuestCountRow({ criteria, onChange }: CriteriaEditorProps): ReactElement {
   const { t } = useTranslation('search');

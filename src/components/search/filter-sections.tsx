@@ -5,6 +5,7 @@ import { Chip } from '@/components/ui/chip';
 import { Counter } from '@/components/ui/counter';
 import { ListGroup, ListRow } from '@/components/ui/list-row';
 import { Row } from '@/components/ui/stack';
+import { MAX_ROOM_COUNT } from '@/constants/limits';
 import { amenityIcons, propertyTypeIcons } from '@/constants/property-icons';
 import { amenities, governorates, propertyTypes } from '@/constants/vocabulary';
 import { type CriteriaEditorProps, toggleItem } from '@/utils/search-criteria';
@@ -12,7 +13,6 @@ import { type CriteriaEditorProps, toggleItem } from '@/utils/search-criteria';
 import { DayUseRow, FamiliesOnlyRow, GuestCountRow } from './criteria-rows';
 
 const MIN_RATINGS = [3, 4, 4.5];
-const MAX_BEDROOM_COUNT = 100;
 
 export function TypeFilter({ criteria, onChange }: CriteriaEditorProps): ReactElement {
   const { t } = useTranslation('vocabulary');
@@ -43,7 +43,7 @@ export function StayFilter({ criteria, onChange }: CriteriaEditorProps): ReactEl
           <Counter
             label={t('filters.bedrooms')}
             value={criteria.minBedrooms ?? 0}
-            max={MAX_BEDROOM_COUNT}
+            max={MAX_ROOM_COUNT}
             onChange={(count) => onChange({ minBedrooms: count || undefined })}
           />
         }

@@ -9,6 +9,7 @@ import { FormTextField } from '@/components/ui/form-text-field';
 import { ListGroup } from '@/components/ui/list-row';
 import { OptionTile } from '@/components/ui/option-tile';
 import { Row } from '@/components/ui/stack';
+import { MAX_ROOM_COUNT } from '@/constants/limits';
 import { propertyTypeIcons } from '@/constants/property-icons';
 import { getAccentTone } from '@/constants/theme';
 import { propertyTypes } from '@/constants/vocabulary';
@@ -16,9 +17,6 @@ import { usePropertyFormContext } from '@/hooks/use-property-form';
 
 import { FormSection } from './form-section';
 import { StepHeading } from './step-heading';
-
-/** The maximum of the contract's `RoomCount`. */
-const MAX_ROOM_COUNT = 100;
 
 function TypeField(): ReactElement {
   const { t } = useTranslation(['editor', 'vocabulary']);
