@@ -7,9 +7,6 @@ import { NewTicketScreen } from '@/screens/account/new-ticket-screen';
 import { NotificationsScreen } from '@/screens/account/notifications-screen';
 import { SupportScreen } from '@/screens/account/support-screen';
 import { TicketScreen } from '@/screens/account/ticket-screen';
-import { BankAccountScreen } from '@/screens/owner/bank-account-screen';
-import { PayoutDetailScreen } from '@/screens/owner/payout-detail-screen';
-import { PayoutsScreen } from '@/screens/owner/payouts-screen';
 import type { TicketInput } from '@/store/api';
 
 import { RootStack, Tabs } from './navigators';
@@ -20,9 +17,6 @@ export type MessagingParamList = {
   Support: undefined;
   NewTicket: Partial<Omit<TicketInput, 'clientId'>> | undefined;
   Ticket: { ticketId: string };
-  Payouts: undefined;
-  PayoutDetail: { payoutId: string };
-  BankAccount: undefined;
 };
 
 export function useChatsTab(): ReactElement {
@@ -37,8 +31,5 @@ export const messagingScreens = (
     <RootStack.Screen name="Support" component={SupportScreen} />
     <RootStack.Screen name="NewTicket" component={NewTicketScreen} />
     <RootStack.Screen name="Ticket" component={TicketScreen} />
-    <RootStack.Screen name="Payouts" component={PayoutsScreen} />
-    <RootStack.Screen name="PayoutDetail" component={PayoutDetailScreen} />
-    <RootStack.Screen name="BankAccount" component={BankAccountScreen} />
   </>
 );
