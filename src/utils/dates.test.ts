@@ -1,19 +1,12 @@
-import {
-  addDaysToDate,
-  countNights,
-  getMonthWeeks,
-  getToday,
-  isWeekendDate,
-  listDates,
-} from './dates';
+import { addDaysToDate, countNights, getMonthWeeks, getMuscatDate, listDates } from './dates';
 
-describe('getToday', () => {
+describe('getMuscatDate', () => {
   it.each([
     ['2027-04-15T19:59:59Z', '2027-04-15'],
     ['2027-04-15T20:00:00Z', '2027-04-16'],
     ['2027-04-15T13:00:00-07:00', '2027-04-16'],
   ])('maps %s to the Muscat date %s', (now, expectedDate) => {
-    expect(getToday(now)).toBe(expectedDate);
+    expect(getMuscatDate(now)).toBe(expectedDate);
   });
 });
 
@@ -28,13 +21,6 @@ describe('date arithmetic', () => {
 
   it('lists no dates for a reversed range', () => {
     expect(listDates('2027-04-16', '2027-04-12')).toEqual([]);
-  });
-
-  it('treats Friday and Saturday as the weekend', () => {
-    expect(listDates('2027-04-11', '2027-04-18').filter(isWeekendDate)).toEqual([
-      '2027-04-16',
-      '2027-04-17',
-    ]);
   });
 });
 

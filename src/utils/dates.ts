@@ -6,6 +6,8 @@ import { endOfMonth } from 'date-fns/endOfMonth';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
+import { HOUR_MS } from '@/constants/time';
+
 export type Instant = string | number | Date;
 
 export const DAYS_PER_WEEK = 7;
@@ -14,7 +16,7 @@ export const FRIDAY = 5;
 export const MAX_DAYS_AHEAD = 365;
 
 // Asia/Muscat is UTC+4 all year, so no time zone database is needed.
-const MUSCAT_OFFSET_MS = 4 * 60 * 60 * 1000;
+const MUSCAT_OFFSET_MS = 4 * HOUR_MS;
 
 function formatIsoDate(localDate: Date): string {
   return formatISO(localDate, { representation: 'date' });
@@ -31,10 +33,6 @@ export function getMuscatDate(instant: Instant): string {
 /** Returns the wall-clock time in Muscat as "HH:mm". */
 export function getMuscatTime(instant: Instant): string {
   return formatMuscatTimestamp(instant).slice(11, 16);
-}
-
-export function getToday(now: Instant = Date.now()): string {
-  return getMuscatDate(now);
 }
 
 export function addDaysToDate(date: string, dayCount: number): string {
@@ -60,10 +58,6 @@ export function getDayOfMonth(date: string): number {
 /** Returns 0 for Sunday to 6 for Saturday. */
 export function getWeekday(date: string): number {
   return parseISO(date).getDay();
-}
-
-export function isWeekendDate(date: string): boolean {
-  return getWeekday(date) >= FRIDAY;
 }
 
 export function countNights(startDate: string, endDate: string): number {

@@ -9,7 +9,7 @@ import {
   selectDate,
   type SelectionRules,
 } from '@/utils/date-selection';
-import { addDaysToDate, getToday, MAX_DAYS_AHEAD } from '@/utils/dates';
+import { addDaysToDate, MAX_DAYS_AHEAD } from '@/utils/dates';
 import { playSelectionHaptic } from '@/utils/haptics';
 
 import { CalendarDay } from './calendar-day';
@@ -38,21 +38,19 @@ interface DateRangeCalendarProps {
   selection: DateSelection;
   onChange: (selection: DateSelection) => void;
   mode?: SelectionRules['mode'];
-  today?: string;
+  today: string;
   unavailableDates?: readonly string[];
   /** Baisa by date. */
   prices?: Record<string, number>;
-  onMonthChange?: (month: string) => void;
 }
 
 export function DateRangeCalendar({
   selection,
   onChange,
   mode = 'range',
-  today = getToday(),
+  today,
   unavailableDates,
   prices,
-  onMonthChange,
 }: DateRangeCalendarProps): ReactElement {
   // A month chosen with the arrows applies until startDate changes; then the calendar follows it.
   const [paging, setPaging] = useState<{ month: string; startDate?: string }>();
@@ -69,7 +67,6 @@ export function DateRangeCalendar({
 
   function handleMonthChange(nextMonth: string): void {
     setPaging({ month: nextMonth, startDate: selection.startDate });
-    onMonthChange?.(nextMonth);
   }
 
   function handleDayPress(date: string): void {

@@ -5,23 +5,17 @@ import { EmptyState } from './empty-state';
 
 interface ErrorStateProps {
   onRetry: () => void;
-  title?: string;
   message?: string;
-  /** Shows the offline text instead of `title` and `message`. */
+  /** Shows the offline text instead of `message`. */
   isOffline?: boolean;
 }
 
-export function ErrorState({
-  onRetry,
-  title,
-  message,
-  isOffline = false,
-}: ErrorStateProps): ReactElement {
+export function ErrorState({ onRetry, message, isOffline = false }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState
       icon={isOffline ? 'offline' : 'warning'}
-      title={isOffline ? t('offline.emptyTitle') : (title ?? t('error.title'))}
+      title={isOffline ? t('offline.emptyTitle') : t('error.title')}
       hint={isOffline ? t('offline.emptyHint') : (message ?? t('error.hint'))}
       actionLabel={t('actions.retry')}
       actionIcon="refresh"

@@ -39,12 +39,7 @@ export function Rating({ average, count }: RatingProps): ReactElement {
   );
 }
 
-interface StarsProps {
-  value: number;
-  size?: number;
-}
-
-export function Stars({ value, size = iconSizes.xs }: StarsProps): ReactElement {
+export function Stars({ value }: { value: number }): ReactElement {
   const { t } = useTranslation();
   const roundedValue = Math.round(value);
   return (
@@ -53,7 +48,7 @@ export function Stars({ value, size = iconSizes.xs }: StarsProps): ReactElement 
         <Icon
           key={starValue}
           name="starFilled"
-          size={size}
+          size={iconSizes.xs}
           color={starValue <= roundedValue ? 'star' : 'border'}
         />
       ))}
