@@ -34,7 +34,13 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+      args: [
+        '--disable-gpu',
+        '--disable-quic',
+        '--font-render-hinting=none',
+        // Pages are too short-lived to benefit from optimising compilers or a small young generation.
+        '--js-flags=--no-turbofan --no-maglev --min-semi-space-size=64 --max-semi-space-size=64',
+      ],
     },
   },
 });

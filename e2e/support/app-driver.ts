@@ -51,12 +51,13 @@ export class AppDriver {
       }),
       ...(deniedPermission && { [storageKeys.permission[deniedPermission]]: 'denied' }),
     };
-    const { origin } = new URL(process.env.E2E_PREVIEW_URL ?? '');
-    const localStorage = Object.entries(storage).map(([name, value]) => ({ name, value }));
-    // A running app would write its state over the new storage.
-    await this.page.goto('about:blank');
-    await this.page.context().setStorageState({ cookies: [], origins: [{ origin, localStorage }] });
-    await this.page.goto(origin);
+    // The script runs after the previous app has unloaded and before the new one reads its storage.
+    const storageScript = await this.page.addInitScript((entries) => {
+      localStorage.clear();
+      Object.assign(localStorage, entries);
+    }, storage);
+    await this.page.goto(new URL(process.env.E2E_PREVIEW_URL ?? '').origin);
+    await storageScript.dispose();
     await this.waitUntilReady();
     if (route) {
       await this.navigate(...route);

@@ -8,12 +8,13 @@ import type { Formatter } from '@/utils/formatter';
 import { ApiClient } from './api-client';
 import { AppDriver } from './app-driver';
 import { startTestServer, STARTUP_TIMEOUT_MS, type TestServer } from './test-server';
+import type { ServerMode } from './test-storage';
 import { getFormatter, getTranslate, type Translate } from './translator';
 
 export interface TestOptions {
   language: Locale;
   /** Each test has a server of its own, with or without the sample data. */
-  serverMode: 'empty' | 'seeded';
+  serverMode: ServerMode;
 }
 
 interface TestFixtures {
@@ -43,7 +44,7 @@ export const test = base.extend<TestOptions & TestFixtures>({
 
   server: [
     async ({ serverMode }, provide, testInfo) => {
-      const server = await startTestServer({ isSeeded: serverMode === 'seeded' });
+      const server = await startTestServer(serverMode);
       await provide(server);
       if (testInfo.status !== testInfo.expectedStatus) {
         await writeFile(testInfo.outputPath('server.log'), server.getLog());

@@ -13,7 +13,8 @@ import {
   deleteNamespace,
   generateNamespace,
   getMediaDirectory,
-  getRunNamespace,
+  getTemplateNamespace,
+  SERVER_MODES,
 } from './test-storage';
 
 const runCommand = promisify(execFile);
@@ -61,7 +62,7 @@ export default async function setUpTestRun(): Promise<() => Promise<void>> {
 
   return async () => {
     await stopPreview?.();
-    await deleteNamespace(getRunNamespace());
+    await Promise.all(SERVER_MODES.map((mode) => deleteNamespace(getTemplateNamespace(mode))));
     await rm(getMediaDirectory(), { recursive: true });
   };
 }

@@ -11,8 +11,9 @@ import {
   deleteNamespace,
   generateNamespace,
   getMediaDirectory,
-  getRunNamespace,
+  getTemplateNamespace,
   runAdminSession,
+  type ServerMode,
 } from './test-storage';
 
 /** Seeding takes several minutes on an overloaded machine. */
@@ -70,28 +71,26 @@ async function spawnServer(namespace: string, shouldSeed: boolean): Promise<Test
   return { url, getLog: () => log, stop: stopProcess };
 }
 
-/** Creates the database `namespace` from the run's template, which the first caller seeds. */
-async function cloneSeededDatabase(namespace: string): Promise<void> {
-  const templateName = getRunNamespace();
+/** Creates the database `namespace` from the template of `mode`, which the first caller builds. */
+async function cloneTemplateDatabase(namespace: string, mode: ServerMode): Promise<void> {
+  const templateName = getTemplateNamespace(mode);
   await runAdminSession(async (client) => {
     await client.query('SELECT pg_advisory_lock(hashtext($1))', [templateName]);
     const { rowCount } = await client.query('SELECT FROM pg_database WHERE datname = $1', [
       templateName,
     ]);
     if (rowCount === 0) {
-      const seedingServer = await spawnServer(templateName, true);
-      await seedingServer.stop();
+      const templateServer = await spawnServer(templateName, mode === 'seeded');
+      await templateServer.stop();
     }
     await client.query(`CREATE DATABASE ${namespace} TEMPLATE ${templateName}`);
   });
 }
 
 /** Starts the dev server with its own port, database and Redis prefix. */
-export async function startTestServer({ isSeeded }: { isSeeded: boolean }): Promise<TestServer> {
+export async function startTestServer(mode: ServerMode): Promise<TestServer> {
   const namespace = generateNamespace();
-  if (isSeeded) {
-    await cloneSeededDatabase(namespace);
-  }
+  await cloneTemplateDatabase(namespace, mode);
   const server = await spawnServer(namespace, false);
   return {
     ...server,

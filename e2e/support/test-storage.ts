@@ -7,14 +7,22 @@ import { Client } from 'pg';
 
 import { DATABASE_URL, REDIS_URL } from '../../scripts/service-urls';
 
+export const SERVER_MODES = ['empty', 'seeded'] as const;
+
+export type ServerMode = (typeof SERVER_MODES)[number];
+
 /** A namespace is the name of a database and the prefix of its server's Redis keys. */
 export function generateNamespace(): string {
   return `areesh_e2e_${randomBytes(6).toString('hex')}`;
 }
 
-/** Returns the namespace of the run's seeded template database. Global setup generates it. */
-export function getRunNamespace(): string {
+/** Returns the namespace that global setup generated. */
+function getRunNamespace(): string {
   return process.env.E2E_RUN_NAMESPACE as string;
+}
+
+export function getTemplateNamespace(mode: ServerMode): string {
+  return `${getRunNamespace()}_${mode}`;
 }
 
 /** The servers of a run share this directory, because each seeded database refers to its files. */
