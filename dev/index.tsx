@@ -1,5 +1,6 @@
 import './browser-compatibility';
 import './browser-gestures';
+import './font-scale';
 
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';

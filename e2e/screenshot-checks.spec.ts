@@ -1,7 +1,8 @@
-import { expect, test } from '@playwright/test';
-
 import { listSeriousViolations, listSmallTargets } from './screenshots/accessibility';
 import { setFontScale } from './screenshots/font-scale';
+import { test } from './support/booking-fixtures';
+import { createConversation } from './support/chat';
+import { expect } from './support/fixtures';
 
 test('the touch target check reports only controls under 44 points', async ({ page }) => {
   await page.setContent(`
@@ -15,6 +16,15 @@ test('the touch target check reports only controls under 44 points', async ({ pa
 
 test('the axe check reports a button without a label', async ({ page }) => {
   await page.setContent('<button></button>');
+
+  expect(await listSeriousViolations(page)).toContainEqual(expect.stringMatching(/^button-name/));
+});
+
+test('a second axe check of a page reports a new finding', async ({ page }) => {
+  await page.setContent('<button>Save</button>');
+  await listSeriousViolations(page);
+
+  await page.getByRole('button').evaluate((button) => button.replaceChildren());
 
   expect(await listSeriousViolations(page)).toContainEqual(expect.stringMatching(/^button-name/));
 });
@@ -33,5 +43,28 @@ test.describe('setFontScale', () => {
     await setFontScale(page, 1);
 
     await expect(page.getByText('Nested')).toHaveCSS('font-size', '20px');
+  });
+});
+
+test.describe('setFontScale in the preview', () => {
+  test('keeps the size of text that disallows scaling', async ({ app, t }) => {
+    await app.launch();
+    const tabLabel = app.page.getByRole('tab').getByText(t('tabs.search'));
+    const fontSize = await tabLabel.evaluate((label) => getComputedStyle(label).fontSize);
+
+    await setFontScale(app.page, 1.3);
+
+    await expect(tabLabel).toHaveCSS('font-size', fontSize);
+  });
+
+  test('updates a layout that depends on the font scale', async ({ api, app, guest, owner }) => {
+    const conversationId = await createConversation(api, { guest, owner });
+    await app.launch({ session: guest, route: ['Conversation', { conversationId }] });
+    const composer = app.page.getByRole('textbox');
+    await expect(composer).toHaveCSS('height', '44px');
+
+    await setFontScale(app.page, 1.3);
+
+    await expect(composer).not.toHaveCSS('height', '44px');
   });
 });
