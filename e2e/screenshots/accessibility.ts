@@ -1,13 +1,16 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+const EMPTY_SCRIPT = ';';
 const MIN_TARGET_SIZE = 44;
 const CONTROL_ROLES = ['button', 'checkbox', 'link', 'radio', 'switch', 'tab'];
 const CONTROL_SELECTORS = ['a[href]', 'button', ...CONTROL_ROLES.map((role) => `[role="${role}"]`)];
 
 export async function listSeriousViolations(page: Page): Promise<string[]> {
+  // AxeBuilder evaluates `axeSource`, 1.3 MB by default, before each analysis.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? EMPTY_SCRIPT : undefined;
   // Legacy mode analyses the page in place instead of in a second tab.
-  const { violations } = await new AxeBuilder({ page })
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .options({ resultTypes: ['violations'] })
     .setLegacyMode()
     .analyze();

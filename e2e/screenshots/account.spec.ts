@@ -3,8 +3,9 @@ import { storageKeys } from '@dev/storage-keys';
 import type { Route } from '../support/app-driver';
 import { expect, test } from '../support/fixtures';
 import { setAirplaneMode } from '../support/network';
-import { captureQueryStates, captureScreen } from './capture';
+import { captureScreen } from './capture';
 import { captureSheet } from './capture-sheet';
+import { captureOffline, captureQueryStates } from './capture-states';
 
 const ACCOUNT_TAB: Route = ['Tabs', { screen: 'Account' }];
 const LONGEST_NAMES = {
@@ -73,9 +74,13 @@ test('notification settings', async ({ api, app, t }) => {
   await captureScreen(app, 'notification-settings-denied');
 
   await app.launch({ session, route: ['NotificationSettings'] });
+  await expect(app.getButton(t('account:notifications.enable'))).toBeVisible();
+  await captureScreen(app, 'notification-settings-undetermined');
+
   await app.getButton(t('account:notifications.enable')).click();
   await expect(app.getButton(t('account:notifications.enable'))).toBeHidden();
   await captureScreen(app, 'notification-settings');
+  await captureOffline(app, 'notification-settings-offline-cached');
 });
 
 test('passkeys', async ({ api, app, t }) => {
@@ -86,6 +91,7 @@ test('passkeys', async ({ api, app, t }) => {
   await app.getButton(t('account:passkeys.add')).click();
   await expect(app.getText('Browser preview')).toBeVisible();
   await captureScreen(app, 'passkeys');
+  await captureOffline(app, 'passkeys-offline-cached');
 
   await app.getButton(t('account:passkeys.removeLabel', { name: 'Browser preview' })).click();
   await expect(app.getButton(t('actions.remove'))).toBeInViewport();
@@ -109,6 +115,7 @@ test('account deletion', async ({ api, app, t }) => {
   await openScreen();
   await expect(app.getHeading(t('account:deletion.introTitle'))).toBeVisible();
   await captureScreen(app, 'delete-account');
+  await captureOffline(app, 'delete-account-offline-cached');
 
   await api.createConfirmedBooking(guest, (await api.publishProperty(owner)).id);
   await openScreen();

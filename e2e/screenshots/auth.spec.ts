@@ -3,6 +3,7 @@ import { expect, test } from '../support/fixtures';
 import { disconnectServer, setAirplaneMode } from '../support/network';
 import { requestCode } from '../support/sign-in';
 import { captureScreen } from './capture';
+import { captureOffline } from './capture-states';
 
 test.use({ serverMode: 'empty' });
 
@@ -26,6 +27,7 @@ test('sign-in, code and profile setup', async ({ api, app, t }) => {
   const codeField = app.getTextField(t('auth:code.label'));
   await app.launch({ route: ['SignIn'] });
   await captureScreen(app, 'sign-in');
+  await captureOffline(app, 'sign-in-offline');
 
   await requestCode(app, phone);
   await codeField.fill('123');

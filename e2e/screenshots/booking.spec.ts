@@ -7,7 +7,8 @@ import { getAmountRow, payByCard, selectDates, test } from '../support/booking-f
 import { expect } from '../support/fixtures';
 import { setAirplaneMode } from '../support/network';
 import { buildFullListing, OVERSIZED_HALL, SAMPLE_TEXTS } from './booking-samples';
-import { captureQueryStates, captureScreen } from './capture';
+import { captureScreen } from './capture';
+import { captureLoadingAndError, captureQueryStates } from './capture-states';
 import { scrollToTop } from './scroll';
 
 test('booking, payment and confirmation', async ({ api, app, format, guest, owner, stay, t }) => {
@@ -120,6 +121,24 @@ test('booking form states', async ({ app }) => {
   await captureQueryStates(app, 'booking', {
     pathPattern: /^\/properties\//,
     openScreen: () => app.launch({ route: ['Booking', { propertyId: randomUUID() }] }),
+  });
+});
+
+test('dates sheet and quote states', async ({ api, app, owner, stay, t }) => {
+  const { id: propertyId } = await api.publishProperty(owner);
+  await captureLoadingAndError(app, 'booking-dates-sheet', {
+    pathPattern: /\/availability$/,
+    openScreen: async () => {
+      await app.launch({ route: ['Booking', { propertyId }] });
+      await expect(app.getButton(t('actions.done'))).toBeInViewport();
+    },
+  });
+  await captureLoadingAndError(app, 'booking-quote', {
+    pathPattern: /\/quote$/,
+    openScreen: async () => {
+      await app.launch({ route: ['Booking', { propertyId, ...stay }] });
+      await expect(app.getButton(t('booking:form.addNote'))).toBeVisible();
+    },
   });
 });
 

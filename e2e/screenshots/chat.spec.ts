@@ -6,7 +6,8 @@ import { createConversation, getBubble, sendMessage, sendSocketMessage } from '.
 import { expect } from '../support/fixtures';
 import { setAirplaneMode } from '../support/network';
 import { VALID_IBAN } from '../support/payouts';
-import { captureQueryStates, captureScreen } from './capture';
+import { captureScreen } from './capture';
+import { captureOffline, captureQueryStates } from './capture-states';
 
 const TEXTS = {
   en: {
@@ -53,6 +54,7 @@ test('chats', async ({ api, app, guest, language, owner, t }) => {
   }
   await expect(app.page.getByLabel(t('chat:list.unread', { count: 2 }))).toBeVisible();
   await captureScreen(app, 'chats');
+  await captureOffline(app, 'chats-offline-cached');
 
   await captureQueryStates(app, 'chats', {
     pathPattern: /^\/conversations$/,
@@ -114,12 +116,6 @@ test('a conversation that the owner has read', async ({
   );
   await captureScreen(app, 'conversation-read');
   await captureScreen(secondApp, 'conversation-owner');
-});
-
-test('conversation when signed out', async ({ app, t }) => {
-  await app.launch({ route: ['Conversation', { conversationId: randomUUID() }] });
-  await expect(app.getHeading(t('auth:signedOut.title'))).toBeVisible();
-  await captureScreen(app, 'conversation-signed-out');
 });
 
 test('conversation states', async ({ app, guest, t }) => {

@@ -8,9 +8,11 @@ import {
   searchNextWeekend,
 } from '../support/discovery';
 import { expect, test } from '../support/fixtures';
-import { setAirplaneMode } from '../support/network';
-import { captureQueryStates, captureScreen } from './capture';
-import { scrollToTop } from './scroll';
+import { failRequests, setAirplaneMode, stallRequests } from '../support/network';
+import { captureScreen } from './capture';
+import { captureSheet } from './capture-sheet';
+import { captureOffline, captureQueryStates } from './capture-states';
+import { scrollToEnd, scrollToTop } from './scroll';
 
 const resultsRoute: Route = ['Tabs', { screen: 'Search', params: { screen: 'Results' } }];
 const favouritesRoute: Route = ['Tabs', { screen: 'Favourites' }];
@@ -21,6 +23,7 @@ test('home', async ({ app, t }) => {
   await expect(getCompareBoxes(app).first()).toBeVisible();
   await app.getButton(t('actions.back')).click();
   await captureScreen(app, 'home');
+  await captureOffline(app, 'home-offline-cached');
   await scrollToTop(app.getHeading(t('search:home.recentSearches')));
   await captureScreen(app, 'home-scrolled');
 
@@ -40,6 +43,10 @@ test('search sheet', async ({ app, t }) => {
   await openSearchSheet(app);
   await expect(sheet).toBeVisible();
   await captureScreen(app, 'search-where');
+
+  await app.getTextField(t('search:home.searchHint')).fill('zzz');
+  await expect(app.getText(t('search:sheet.where.searchText', { text: 'zzz' }))).toBeVisible();
+  await captureScreen(app, 'search-no-suggestions');
 
   await app.getTextField(t('search:home.searchHint')).fill(wilayat.slice(0, 2));
   await expect(sheet.getByText(wilayat, { exact: true })).toBeVisible();
@@ -88,6 +95,14 @@ test('results', async ({ app, t }) => {
   await captureScreen(app, 'results-offline-cached');
 });
 
+test('filter shortcuts', async ({ app, t }) => {
+  await app.launch({ route: resultsRoute });
+  for (const section of ['type', 'amenities', 'rating'] as const) {
+    await app.getButton(t(`search:filters.section.${section}`)).click();
+    await captureSheet(app, `results-${section}-sheet`);
+  }
+});
+
 test('results states', async ({ app, t }) => {
   await app.launch({ route: resultsRoute, deniedPermission: 'location' });
   await app.getText(t('search:sort.newest')).click();
@@ -97,6 +112,20 @@ test('results states', async ({ app, t }) => {
     pathPattern: /^\/properties$/,
     openScreen: () => app.launch({ route: resultsRoute }),
   });
+});
+
+test('the next page of results', async ({ app, t }) => {
+  const retryButton = app.getButton(t('actions.retry'));
+  await app.launch({ route: resultsRoute });
+  await expect(getCompareBoxes(app).first()).toBeVisible();
+  await failRequests(app, /^\/properties$/);
+  await scrollToEnd(getCompareBoxes(app).first(), retryButton);
+  await captureScreen(app, 'results-next-page-error');
+
+  await stallRequests(app, /^\/properties$/);
+  await retryButton.click();
+  await expect(app.page.getByRole('progressbar', { name: t('states.loading') })).toBeVisible();
+  await captureScreen(app, 'results-next-page-loading');
 });
 
 test('compare', async ({ app, t }) => {
@@ -116,6 +145,7 @@ test('compare', async ({ app, t }) => {
   await app.getButton(t('search:compare.open')).click();
   await expect(app.getText(t('search:compare.capacity'))).toBeVisible();
   await captureScreen(app, 'compare');
+  await captureOffline(app, 'compare-offline-cached');
 
   await captureQueryStates(app, 'compare', {
     pathPattern: /^\/search\/cards$/,
@@ -151,6 +181,7 @@ test('favourites', async ({ api, app, t }) => {
   await openScreen();
   await expect(app.getButton(t('search:favourites.remove'))).toHaveCount(2);
   await captureScreen(app, 'favourites');
+  await captureOffline(app, 'favourites-offline-cached');
 
   await captureQueryStates(app, 'favourites', { pathPattern: /^\/favourites$/, openScreen });
 });

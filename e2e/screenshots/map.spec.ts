@@ -6,6 +6,7 @@ import { expect, test } from '../support/fixtures';
 import { failRequests, restoreRequests, setAirplaneMode, stallRequests } from '../support/network';
 import { getTranslate } from '../support/translator';
 import { captureScreen } from './capture';
+import { captureOffline } from './capture-states';
 
 const PINS_PATH = /^\/search\/pins$/;
 const CARDS_PATH = /^\/search\/cards$/;
@@ -36,6 +37,7 @@ test('map of a search', async ({ app, t }) => {
   await app.getButton(t('actions.retry')).click();
   await expect(getPropertyCards(app)).toBeVisible();
   await captureScreen(app, 'map-selected');
+  await captureOffline(app, 'map-offline-cached');
 
   await stallRequests(app, CARDS_PATH);
   await reopenMap(app);

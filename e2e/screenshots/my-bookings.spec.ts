@@ -4,7 +4,8 @@ import type { Route } from '../support/app-driver';
 import { test } from '../support/booking-fixtures';
 import { expect } from '../support/fixtures';
 import { buildFullListing, OVERSIZED_HALL, SAMPLE_TEXTS } from './booking-samples';
-import { captureQueryStates, captureScreen } from './capture';
+import { captureScreen } from './capture';
+import { captureLoadingAndError, captureOffline, captureQueryStates } from './capture-states';
 import { scrollToTop } from './scroll';
 
 const BOOKINGS_TAB: Route = ['Tabs', { screen: 'Bookings' }];
@@ -17,6 +18,7 @@ test('my bookings', async ({ api, app, guest, owner, stay, t }) => {
   await app.launch({ session: guest, route: BOOKINGS_TAB });
   await expect(app.page.getByRole('timer')).toBeVisible();
   await captureScreen(app, 'my-bookings');
+  await captureOffline(app, 'my-bookings-offline-cached');
 
   await app.page.getByRole('tab', { name: t('booking:list.group.past') }).click();
   await expect(app.getHeading(t('booking:list.empty.past.title'))).toBeVisible();
@@ -45,6 +47,7 @@ test('a confirmed booking and its cancellation', async ({
   await app.launch({ session: guest, route: ['BookingDetail', { bookingId: booking.id }] });
   await expect(app.getHeading(t('booking:timeline.title'))).toBeVisible();
   await captureScreen(app, 'booking-detail');
+  await captureOffline(app, 'booking-detail-offline-cached');
   await scrollToTop(app.getHeading(t('booking:timeline.title')));
   await captureScreen(app, 'booking-detail-timeline');
 
@@ -54,6 +57,27 @@ test('a confirmed booking and its cancellation', async ({
   await app.getButton(t('booking:cancel.confirm')).click();
   await expect(app.getText(t('booking:status.guest.cancelled_guest'))).toBeVisible();
   await captureScreen(app, 'booking-detail-cancelled');
+});
+
+test('the cancellation of an unpaid booking', async ({ api, app, guest, owner, t }) => {
+  const booking = await api.createBooking(guest, (await api.publishProperty(owner)).id);
+  const route: Route = ['BookingDetail', { bookingId: booking.id }];
+  await app.launch({ session: guest, route });
+  await expect(app.getHeading(t('booking:timeline.title'))).toBeVisible();
+  await captureScreen(app, 'booking-detail-unpaid');
+
+  await app.getButton(t('booking:cancel.action')).click();
+  await expect(app.getText(t('booking:cancel.unpaid'))).toBeInViewport();
+  await captureScreen(app, 'booking-cancellation-sheet-unpaid');
+
+  await captureLoadingAndError(app, 'booking-cancellation-sheet', {
+    pathPattern: /\/refund-quote$/,
+    openScreen: async () => {
+      await app.launch({ session: guest, route });
+      await app.getButton(t('booking:cancel.action')).click();
+      await expect(app.getButton(t('booking:cancel.keep'))).toBeInViewport();
+    },
+  });
 });
 
 test("an owner's request, and its expiry", async ({ api, app, guest, language, owner, t }) => {
@@ -112,6 +136,7 @@ test('review form', async ({ api, app, guest, language, owner, t }) => {
   await app.page.getByRole('radio', { name: t('rating.stars', { value: 4 }) }).click();
   await app.getTextField(t('review:form.text')).fill(SAMPLE_TEXTS[language].reviews[0][1]);
   await captureScreen(app, 'review-form');
+  await captureOffline(app, 'review-form-offline-cached');
   await app.getButton(t('review:form.submit')).click();
   await expect(app.getHeading(t('review:ownReview.guest'))).toBeVisible();
   await captureScreen(app, 'booking-detail-reviewed');
@@ -135,10 +160,4 @@ test('booking detail states', async ({ app, guest, t }) => {
   await openScreen();
   await expect(app.getHeading(t('booking:detail.notFound.title'))).toBeVisible();
   await captureScreen(app, 'booking-detail-not-found');
-});
-
-test('booking detail when signed out', async ({ app, t }) => {
-  await app.launch({ route: ['BookingDetail', { bookingId: randomUUID() }] });
-  await expect(app.getHeading(t('auth:signedOut.title'))).toBeVisible();
-  await captureScreen(app, 'booking-detail-signed-out');
 });

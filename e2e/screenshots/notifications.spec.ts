@@ -1,7 +1,8 @@
 import { test } from '../support/booking-fixtures';
 import { createConversation, sendSocketMessage } from '../support/chat';
 import { expect } from '../support/fixtures';
-import { captureQueryStates, captureScreen } from './capture';
+import { captureScreen } from './capture';
+import { captureOffline, captureQueryStates } from './capture-states';
 
 test('inbox', async ({ api, app, guest, owner, t }) => {
   const openScreen = (): Promise<void> => app.launch({ session: guest, route: ['Notifications'] });
@@ -23,12 +24,7 @@ test('inbox', async ({ api, app, guest, owner, t }) => {
   await openScreen();
   await expect(newMarks.first()).toBeVisible();
   await captureScreen(app, 'inbox');
+  await captureOffline(app, 'inbox-offline-cached');
 
   await captureQueryStates(app, 'inbox', { pathPattern: /^\/notifications$/, openScreen });
-});
-
-test('inbox when signed out', async ({ app, t }) => {
-  await app.launch({ route: ['Notifications'] });
-  await expect(app.getHeading(t('auth:signedOut.title'))).toBeVisible();
-  await captureScreen(app, 'inbox-signed-out');
 });

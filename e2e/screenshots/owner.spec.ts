@@ -2,8 +2,9 @@ import { selectDates, test } from '../support/booking-fixtures';
 import { expect } from '../support/fixtures';
 import { setAirplaneMode } from '../support/network';
 import { OVERSIZED_HALL } from './booking-samples';
-import { captureQueryStates, captureScreen } from './capture';
+import { captureScreen } from './capture';
 import { captureSheet } from './capture-sheet';
+import { captureLoadingAndError, captureOffline, captureQueryStates } from './capture-states';
 import { createOwnerScenario } from './owner-scenario';
 import { scrollToTop } from './scroll';
 
@@ -75,11 +76,25 @@ test('calendar and selection', async ({ api, app, language, t }) => {
   await captureScreen(app, 'owner-calendar-cached');
 });
 
+test('calendar month states', async ({ api, app, owner, t }) => {
+  await api.publishProperty(owner);
+  await captureLoadingAndError(app, 'owner-calendar-month', {
+    pathPattern: /\/calendar$/,
+    openScreen: async () => {
+      await app.launch({ session: owner, route: ['OwnerCalendar'] });
+      await expect(app.page.getByText(t('calendar:switcher.currency'))).toBeVisible();
+    },
+  });
+});
+
 test('calendar sheets', async ({ api, app, language, t }) => {
   await app.launch({ session: await createOwnerScenario(api, language), route: ['OwnerCalendar'] });
 
   await selectDates(app, '2027-01-21');
   await captureSheet(app, 'owner-phone-booking');
+  await selectDates(app, '2027-01-21');
+  await app.getButton(t('actions.edit')).click();
+  await captureSheet(app, 'owner-phone-booking-edit');
   await selectDates(app, '2027-01-21');
   await app.getButton(t('actions.delete')).click();
   await captureSheet(app, 'owner-phone-booking-delete');
@@ -95,24 +110,12 @@ test('calendar sheets', async ({ api, app, language, t }) => {
   await captureSheet(app, 'owner-seasonal-price-invalid');
 
   await app.getButton(t('calendar:legend.external')).click();
+  await captureOffline(app, 'owner-phone-booking-form-offline');
   await captureSheet(app, 'owner-phone-booking-form');
   await app.getButton(t('calendar:legend.external')).click();
   await app.page.getByRole('button', { name: t('calendar:external.arrival') }).click();
   await scrollToTop(app.getText(t('calendar:external.arrival')));
   await captureSheet(app, 'owner-phone-booking-date');
-});
-
-test('owner screens when signed out', async ({ app, t }) => {
-  await app.launch();
-  for (const { name, routeName } of [
-    ...SCREENS,
-    { name: 'payouts', routeName: 'Payouts' } as const,
-  ]) {
-    await app.navigate(routeName);
-    await expect(app.getHeading(t('auth:signedOut.title'))).toBeVisible();
-    await captureScreen(app, `${name}-signed-out`);
-    await app.getButton(t('actions.back')).click();
-  }
 });
 
 for (const { name, routeName } of SCREENS) {

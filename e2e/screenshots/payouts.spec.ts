@@ -8,8 +8,9 @@ import { expect } from '../support/fixtures';
 import { setAirplaneMode } from '../support/network';
 import { getLatestPayoutId, INVALID_IBAN, saveBankAccount, settlePayout } from '../support/payouts';
 import { OVERSIZED_HALL } from './booking-samples';
-import { captureQueryStates, captureScreen } from './capture';
+import { captureScreen } from './capture';
 import { captureSheet } from './capture-sheet';
+import { captureOffline, captureQueryStates } from './capture-states';
 
 const MONTHLY_STAYS = [
   { nightCount: 2, status: 'failed' },
@@ -71,6 +72,7 @@ test('a large payout and a change of IBAN', async ({ api, app, guest, owner, sta
   await app.page.getByRole('button', { name: t('payout:status.scheduled') }).click();
   await expect(app.getHeading(t('payout:detail.bookings'))).toBeVisible();
   await captureScreen(app, 'payout-oversized');
+  await captureOffline(app, 'payout-offline-cached');
 
   await app.navigate('BankAccount');
   await app.getTextField(t('payout:bank.iban')).fill('OM81');

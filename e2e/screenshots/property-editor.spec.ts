@@ -7,8 +7,9 @@ import { openEditorStep, pickFiles, pickPhotos } from '../support/owner';
 import { sendStaffRequest } from '../support/staff';
 import { waitUntilStored } from '../support/storage';
 import { OVERSIZED_HALL } from './booking-samples';
-import { captureQueryStates, captureScreen } from './capture';
+import { captureScreen } from './capture';
 import { captureSheet } from './capture-sheet';
+import { captureQueryStates } from './capture-states';
 
 test('a new property', async ({ app, owner, t }) => {
   await app.launch({ session: owner, route: ['PropertyEditor'], deniedPermission: 'photos' });

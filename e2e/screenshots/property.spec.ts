@@ -7,7 +7,8 @@ import { expect } from '../support/fixtures';
 import { setAirplaneMode } from '../support/network';
 import { sendStaffRequest } from '../support/staff';
 import { buildFullListing, createReviews, OVERSIZED_HALL } from './booking-samples';
-import { captureQueryStates, captureScreen } from './capture';
+import { captureScreen } from './capture';
+import { captureOffline, captureQueryStates } from './capture-states';
 import { scrollToTop } from './scroll';
 
 test('property detail', async ({ api, app, guest, language, owner, t }) => {
@@ -41,6 +42,7 @@ test('property detail', async ({ api, app, guest, language, owner, t }) => {
   await app.getButton(t('review:showAll', { total: 3 })).click();
   await expect(app.page.getByRole('img', { name: t('rating.stars', { value: 4 }) })).toBeVisible();
   await captureScreen(app, 'reviews');
+  await captureOffline(app, 'reviews-offline-cached');
 });
 
 test('property sheets', async ({ api, app, owner, t }) => {

@@ -1,9 +1,21 @@
-import type { Locator } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 
 /** Scrolls `element` to just below the height of a header. */
 export async function scrollToTop(element: Locator): Promise<void> {
   await element.evaluate((node: HTMLElement) => {
     node.style.scrollMarginTop = '76px';
-    node.scrollIntoView({ block: 'start' });
+    // Without `container`, the browser also scrolls the clipped frame of a sheet.
+    node.scrollIntoView({ block: 'start', container: 'nearest' } as ScrollIntoViewOptions);
   });
+}
+
+/** Scrolls the list of `item` down to `footer`. A virtualised list grows as it measures its rows. */
+export async function scrollToEnd(item: Locator, footer: Locator): Promise<void> {
+  await item.hover();
+  await expect(async () => {
+    const wasFooterVisible = await footer.isVisible();
+    await item.page().mouse.wheel(0, 100_000);
+    expect(wasFooterVisible, 'footer is rendered').toBe(true);
+    await expect(footer).toBeInViewport({ timeout: 1000 });
+  }).toPass({ timeout: 20_000 });
 }

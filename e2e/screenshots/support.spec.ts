@@ -8,8 +8,9 @@ import { getBubble } from '../support/chat';
 import { expect } from '../support/fixtures';
 import { setAirplaneMode } from '../support/network';
 import { sendStaffRequest } from '../support/staff';
-import { captureQueryStates, captureScreen } from './capture';
+import { captureScreen } from './capture';
 import { captureSheet } from './capture-sheet';
+import { captureOffline, captureQueryStates } from './capture-states';
 
 const TEXTS = {
   en: {
@@ -46,9 +47,11 @@ test('tickets', async ({ api, app, guest, language, owner, t }) => {
   await sendStaffRequest(api, `/tickets/${openId}/replies`, { text: answer });
   await expect(getBubble(app, answer)).toBeVisible();
   await captureScreen(app, 'ticket-answered');
+  await captureOffline(app, 'ticket-offline-cached');
 
   await app.getButton(t('actions.back')).click();
   await captureScreen(app, 'support');
+  await captureOffline(app, 'support-offline-cached');
 
   await app.getText(suggestion).click();
   await expect(getBubble(app, suggestion)).toBeVisible();
@@ -80,6 +83,18 @@ test('new ticket', async ({ api, app, format, guest, owner, t }) => {
   await captureScreen(app, 'new-ticket-offline');
 });
 
+test('booking sheet states', async ({ app, guest, t }) => {
+  async function openScreen(): Promise<void> {
+    await app.launch({ session: guest, route: ['NewTicket'] });
+    await app.getButton(t('support:form.booking')).click();
+  }
+  await openScreen();
+  await expect(app.getText(t('support:form.noBooking'))).toBeInViewport();
+  await captureScreen(app, 'new-ticket-bookings-empty');
+
+  await captureQueryStates(app, 'new-ticket-bookings', { pathPattern: /^\/bookings$/, openScreen });
+});
+
 test('a review report', async ({ app, guest, language, t }) => {
   await app.launch({ session: guest, route: ['NewTicket', { reviewId: randomUUID() }] });
   await app.getTextField(t('support:report.review.text')).fill(TEXTS[language].report);
@@ -87,12 +102,6 @@ test('a review report', async ({ app, guest, language, t }) => {
 
   await app.getButton(t('actions.back')).click();
   await captureSheet(app, 'new-ticket-discard-sheet');
-});
-
-test('support when signed out', async ({ app, t }) => {
-  await app.launch({ route: ['Support'] });
-  await expect(app.getHeading(t('auth:signedOut.title'))).toBeVisible();
-  await captureScreen(app, 'support-signed-out');
 });
 
 test('support states', async ({ app, guest, t }) => {

@@ -18,12 +18,26 @@ export async function failRequests(app: AppDriver, pathPattern: RegExp): Promise
   await app.page.route(matchApiPath(app, pathPattern), (route) => route.fulfill({ status: 500 }));
 }
 
+/** Stalls matching requests until the returned function is called, and then fails them. */
+export async function deferRequestFailure(
+  app: AppDriver,
+  pathPattern: RegExp,
+): Promise<() => void> {
+  let triggerFailure!: () => void;
+  const trigger = new Promise<void>((resolve) => (triggerFailure = resolve));
+  await app.page.route(matchApiPath(app, pathPattern), async (route) => {
+    await trigger;
+    await route.fulfill({ status: 500 });
+  });
+  return triggerFailure;
+}
+
 /** Makes the API unreachable. Unlike airplane mode, this lets the preview itself reload. */
 export async function disconnectServer(app: AppDriver): Promise<void> {
   await app.page.route(matchApiPath(app, /./), (route) => route.abort('internetdisconnected'));
 }
 
-/** Reverts `stallRequests`, `failRequests` and `disconnectServer`. */
+/** Removes the request interception of the functions above. */
 export async function restoreRequests(app: AppDriver): Promise<void> {
   await app.page.unrouteAll({ behavior: 'ignoreErrors' });
 }
