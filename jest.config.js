@@ -28,10 +28,14 @@ function createProject(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup-environment.js'],
     setupFilesAfterEnv: ['<rootDir>/test/setup-tests.ts'],
     clearMocks: true,
+    // React reads these for each element, and a global lookup is slow in Jest's sandbox.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
+      // These parts of the transformed packages are published as plain CommonJS.
+      '/node_modules/.+/(lib/commonjs|Renderer/implementations)/.+\\.js$',
     ],
     moduleNameMapper: {
       '^@solar-icons/react-native/(.+)$':
@@ -44,6 +48,6 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // The default leaves one core idle, which is half of a two-core machine.
   maxWorkers: '100%',
-  // The first test of a file also transpiles the modules that React Native loads lazily.
+  // The first test of a file also transpiles the modules that packages load lazily.
   testTimeout: 120_000,
 };

@@ -6,6 +6,9 @@ for (const member of ['ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat
 // React records a stack trace for each element, and Jest raises their length to 100 frames.
 Error.stackTraceLimit = 15;
 
+// React calls this for each component. The preset's `jest.fn(Date.now)` would record every call.
+performance.now = Date.now;
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),
