@@ -2,7 +2,7 @@ import './api-mock';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { cleanup, configure, waitFor } from '@testing-library/react-native';
+import { configure, waitFor } from '@testing-library/react-native';
 
 import { i18n } from '@/i18n';
 import { connectionLost } from '@/store/actions';
@@ -48,9 +48,8 @@ export function createTestStore({
   return { store, persistor, services };
 }
 
-// Unmounting starts the cache's eviction timers, so it precedes the reset that stops them.
+// The reset stops the cache's eviction timers, which the unmount in setup-tests.ts has started.
 afterEach(async () => {
-  cleanup();
   for (const { store, persistor } of createdStores.splice(0)) {
     persistor.pause();
     store.dispatch(api.util.resetApiState());
