@@ -4,16 +4,23 @@ package ratelimit
 import (
 	"context"
 	"log/slog"
+	"sync"
 	"time"
 
 	"github.com/go-redis/redis_rate/v10"
+	lru "github.com/hashicorp/golang-lru/v2"
 	"github.com/redis/go-redis/v9"
 
 	"areesh/server/internal/apperror"
 )
 
-// redisTimeout bounds the delay that a Redis outage adds to a request.
-const redisTimeout = time.Second
+const (
+	// redisTimeout bounds the delay that a Redis outage adds to a request.
+	redisTimeout = time.Second
+
+	maxReservationSize  = 10
+	maxReservationCount = 10_000
+)
 
 // Limit allows a burst of Count requests, and refills evenly over Period. A zero
 // Count turns the limit off.
@@ -22,15 +29,30 @@ type Limit struct {
 	Period time.Duration
 }
 
+// getReservationSize returns the number of requests that one call to Redis counts: at most
+// 1% of the limit. That is the most that a caller can lose to, or gain from, each instance.
+func (l Limit) getReservationSize() int {
+	return min(max(l.Count/100, 1), maxReservationSize)
+}
+
+// reservation holds the requests of one key that Redis has counted in advance.
+type reservation struct {
+	mutex       sync.Mutex
+	unusedCount int
+}
+
 // Limiter enforces limits.
 type Limiter struct {
-	limiter *redis_rate.Limiter
-	prefix  string
+	limiter      *redis_rate.Limiter
+	prefix       string
+	reservations *lru.Cache[string, *reservation]
 }
 
 // NewLimiter returns the Limiter that all instances with the same prefix share.
 func NewLimiter(client *redis.Client, prefix string) *Limiter {
-	return &Limiter{limiter: redis_rate.NewLimiter(client), prefix: prefix}
+	// The only error is for a size below 1.
+	reservations, _ := lru.New[string, *reservation](maxReservationCount)
+	return &Limiter{limiter: redis_rate.NewLimiter(client), prefix: prefix, reservations: reservations}
 }
 
 // Allow counts one request for key, and returns apperror.ErrRateLimited if it
@@ -40,11 +62,20 @@ func (l *Limiter) Allow(ctx context.Context, key string, limit Limit) error {
 	if limit.Count == 0 {
 		return nil
 	}
-	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
-	defer cancel()
+	// The deadline includes the wait for the mutex.
+	deadline := time.Now().Add(redisTimeout)
+	reserved := l.getReservation(key)
+	reserved.mutex.Lock()
+	defer reserved.mutex.Unlock()
+	if reserved.unusedCount > 0 {
+		reserved.unusedCount--
+		return nil
+	}
 
+	ctx, cancel := context.WithDeadline(ctx, deadline)
+	defer cancel()
 	rate := redis_rate.Limit{Rate: limit.Count, Burst: limit.Count, Period: limit.Period}
-	result, err := l.limiter.Allow(ctx, l.prefix+":"+key, rate)
+	result, err := l.limiter.AllowAtMost(ctx, l.prefix+":"+key, rate, limit.getReservationSize())
 	if err != nil {
 		slog.WarnContext(ctx, "rate limit not checked", "error", err)
 		return nil
@@ -54,5 +85,14 @@ func (l *Limiter) Allow(ctx context.Context, key string, limit Limit) error {
 			WithDetail("request count exceeds %d per %s", limit.Count, limit.Period).
 			WithRetryAfter(result.RetryAfter)
 	}
+	reserved.unusedCount = result.Allowed - 1
 	return nil
+}
+
+func (l *Limiter) getReservation(key string) *reservation {
+	created := &reservation{}
+	if existing, exists, _ := l.reservations.PeekOrAdd(key, created); exists {
+		return existing
+	}
+	return created
 }

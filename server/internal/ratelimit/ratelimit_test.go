@@ -50,6 +50,22 @@ func TestLimitHoldsAcrossInstances(t *testing.T) {
 	assert.ErrorIs(t, err, apperror.ErrRateLimited)
 }
 
+func TestInstancesThatReserveRequestsAllowExactlyTheLimit(t *testing.T) {
+	t.Parallel()
+	client, prefix := testdb.OpenRedis(t)
+	limiters := []*ratelimit.Limiter{ratelimit.NewLimiter(client, prefix), ratelimit.NewLimiter(client, prefix)}
+	limit := ratelimit.Limit{Count: 605, Period: 24 * time.Hour}
+
+	allowedCount := 0
+	for index := range 2 * limit.Count {
+		if limiters[index%2].Allow(t.Context(), "user", limit) == nil {
+			allowedCount++
+		}
+	}
+
+	assert.Equal(t, limit.Count, allowedCount)
+}
+
 func TestZeroCountTurnsTheLimitOff(t *testing.T) {
 	t.Parallel()
 	limiter := ratelimit.NewLimiter(testdb.OpenRedis(t))
