@@ -15,6 +15,7 @@ import (
 	"github.com/gin-gonic/gin"
 	"github.com/google/uuid"
 
+	"areesh/server/api"
 	"areesh/server/internal/apperror"
 	"areesh/server/internal/money"
 )
@@ -42,9 +43,10 @@ var validationOptions = &openapi3filter.Options{
 func validateRequest(c *gin.Context, operation operation) error {
 	ctx := c.Request.Context()
 	input := &openapi3filter.RequestValidationInput{
-		Request:    c.Request,
-		PathParams: map[string]string{},
-		Options:    validationOptions,
+		Request:     c.Request,
+		PathParams:  map[string]string{},
+		QueryParams: api.GetQuery(c),
+		Options:     validationOptions,
 	}
 	for _, parameter := range c.Params {
 		input.PathParams[parameter.Key] = parameter.Value
@@ -53,7 +55,10 @@ func validateRequest(c *gin.Context, operation operation) error {
 	var fields apperror.Fields
 	for _, parameter := range operation.Parameters {
 		name := parameter.Value.Name
-		if slices.ContainsFunc(input.GetQueryParams()[name], isMalformedText) {
+		if parameter.Value.In == openapi3.ParameterInQuery && !parameter.Value.Required && !input.QueryParams.Has(name) {
+			continue
+		}
+		if slices.ContainsFunc(input.QueryParams[name], isMalformedText) {
 			fields.Add(name, apperror.ErrInvalidValue)
 		} else if err := openapi3filter.ValidateParameter(ctx, input, parameter.Value); err != nil {
 			fields.Add(name, classifyViolation(err))
