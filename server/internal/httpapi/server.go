@@ -17,8 +17,8 @@ import (
 	"areesh/server/internal/config"
 )
 
-// A smaller response fits in one packet without compression.
-const minCompressedLength = 1400
+// Compressing a smaller response saves at most two packets, and no round trip.
+const minCompressedLength = 4 << 10
 
 // Server implements the operations of the contract.
 type Server struct {
