@@ -24,17 +24,18 @@ type connection struct {
 	// locale is the language of acknowledgements.
 	locale    model.Locale
 	sendQueue chan *outgoingEvent
-	closed    <-chan struct{}
+	// connected receives the library's socket when its handshake is complete.
+	connected chan socketio.Conn
 	// close does not block, and may be called repeatedly from any goroutine.
 	close func()
 }
 
-func newConnection(session model.Session, closed <-chan struct{}, closeSocket func()) *connection {
+func newConnection(session model.Session, closeSocket func()) *connection {
 	return &connection{
 		id:        rand.Text(),
 		session:   session,
 		sendQueue: make(chan *outgoingEvent, sendQueueSize),
-		closed:    closed,
+		connected: make(chan socketio.Conn, 1),
 		close:     closeSocket,
 	}
 }
@@ -49,14 +50,20 @@ func (c *connection) enqueueEvent(outgoing *outgoingEvent) {
 	}
 }
 
-// emitQueuedEvents needs its own goroutine: Emit blocks while the client is
-// stalled, and until the library's connect callback has returned.
-func (c *connection) emitQueuedEvents(socket socketio.Conn) {
+// emitQueuedEvents returns when closed is closed. Only it may call Emit, which blocks
+// while the client is stalled, and until the library's connect callback has returned.
+func (c *connection) emitQueuedEvents(closed <-chan struct{}) {
+	var socket socketio.Conn
+	select {
+	case socket = <-c.connected:
+	case <-closed:
+		return
+	}
 	for {
 		select {
 		case outgoing := <-c.sendQueue:
 			socket.Emit(outgoing.name, outgoing.payload)
-		case <-c.closed:
+		case <-closed:
 			return
 		}
 	}

@@ -54,15 +54,11 @@ type Server struct {
 
 // NewServer returns a Server. It accepts sockets while Run is running.
 func NewServer(dependencies Dependencies) *Server {
-	server := &Server{
-		Dependencies: dependencies,
-		library: socketio.NewServer(&engineio.Options{
-			Transports:         []transport.Transport{newValidatingTransport()},
-			SessionIDGenerator: randomIDGenerator{},
-		}),
-		connections: newRegistry(),
-		subscribed:  make(chan struct{}),
-	}
+	server := &Server{Dependencies: dependencies, connections: newRegistry(), subscribed: make(chan struct{})}
+	server.library = socketio.NewServer(&engineio.Options{
+		Transports:         []transport.Transport{newValidatingTransport(server.handleSocket)},
+		SessionIDGenerator: randomIDGenerator{},
+	})
 	server.library.OnConnect(rootNamespace, server.handleConnect)
 	server.library.OnEvent(rootNamespace, eventMessageSend, server.handleMessageSend)
 	server.library.OnEvent(rootNamespace, eventConversationRead, server.handleConversationRead)
@@ -91,7 +87,7 @@ func (s *Server) ServeSocket(writer http.ResponseWriter, request *http.Request, 
 
 	// Registration comes first, so that no event after the session check or the
 	// client's "connect" is missed, a sign-out included.
-	conn := newConnection(session, ctx.Done(), cancel)
+	conn := newConnection(session, cancel)
 	if err := s.connections.add(conn); err != nil {
 		return err
 	}
@@ -107,10 +103,18 @@ func (s *Server) ServeSocket(writer http.ResponseWriter, request *http.Request, 
 	return nil
 }
 
+// handleSocket emits from the request's goroutine, which is otherwise idle. One more
+// goroutine for each socket would add a sixth to the server's memory.
+func (s *Server) handleSocket(request *http.Request, closed <-chan struct{}) {
+	if conn, isOpen := s.connections.find(request.Header.Get(connectionIDHeader)); isOpen {
+		conn.emitQueuedEvents(closed)
+	}
+}
+
 // handleConnect never returns an error, which would make the library leak its session.
 func (s *Server) handleConnect(socket socketio.Conn) error {
 	if conn, isOpen := s.findConnection(socket); isOpen {
-		go conn.emitQueuedEvents(socket)
+		conn.connected <- socket
 	}
 	return nil
 }

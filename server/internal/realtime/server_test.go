@@ -89,7 +89,7 @@ func TestStalledConnectionIsClosedAndDelaysNoOther(t *testing.T) {
 	h := startHarness(t)
 	socket := sockettest.Connect(t, h.url, "token")
 	stalledContext, closeStalled := context.WithCancel(t.Context())
-	require.NoError(t, h.connections.add(newConnection(h.session, stalledContext.Done(), closeStalled)))
+	require.NoError(t, h.connections.add(newConnection(h.session, closeStalled)))
 
 	for range sendQueueSize + 1 {
 		expected := h.dispatchBookingChange()

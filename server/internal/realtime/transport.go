@@ -24,14 +24,19 @@ var eventPacketPattern = regexp.MustCompile(`^2\d*\[`)
 
 var errNotAnEvent = errors.New("packet is not a text event in the root namespace")
 
+// socketHandler runs in the goroutine of an upgraded request, until closed is closed.
+type socketHandler func(request *http.Request, closed <-chan struct{})
+
 // validatingTransport is the library's WebSocket transport with validatingConn connections.
 type validatingTransport struct {
 	transport.Transport
+
+	handleSocket socketHandler
 }
 
-func newValidatingTransport() validatingTransport {
+func newValidatingTransport(handleSocket socketHandler) validatingTransport {
 	// Any origin may connect, because a browser never adds the token by itself as it does a cookie.
-	return validatingTransport{&websocket.Transport{CheckOrigin: func(*http.Request) bool { return true }}}
+	return validatingTransport{&websocket.Transport{CheckOrigin: func(*http.Request) bool { return true }}, handleSocket}
 }
 
 func (t validatingTransport) Accept(writer http.ResponseWriter, request *http.Request) (transport.Conn, error) {
@@ -41,7 +46,7 @@ func (t validatingTransport) Accept(writer http.ResponseWriter, request *http.Re
 	}
 	ctx, cancel := context.WithCancel(request.Context())
 	context.AfterFunc(ctx, func() { _ = conn.Close() })
-	return validatingConn{Conn: conn, closed: ctx.Done(), cancel: cancel}, nil
+	return validatingConn{Conn: conn, closed: ctx.Done(), cancel: cancel, handleSocket: t.handleSocket}, nil
 }
 
 // validatingConn checks each packet before the library parses it. It closes
@@ -49,8 +54,9 @@ func (t validatingTransport) Accept(writer http.ResponseWriter, request *http.Re
 type validatingConn struct {
 	transport.Conn
 
-	closed <-chan struct{}
-	cancel context.CancelFunc
+	closed       <-chan struct{}
+	cancel       context.CancelFunc
+	handleSocket socketHandler
 }
 
 func (c validatingConn) Close() error {
@@ -59,8 +65,8 @@ func (c validatingConn) Close() error {
 }
 
 // ServeHTTP is how the library keeps the upgraded request open.
-func (c validatingConn) ServeHTTP(http.ResponseWriter, *http.Request) {
-	<-c.closed
+func (c validatingConn) ServeHTTP(_ http.ResponseWriter, request *http.Request) {
+	c.handleSocket(request, c.closed)
 }
 
 func (c validatingConn) NextReader() (frame.Type, packet.Type, io.ReadCloser, error) {
