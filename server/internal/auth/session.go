@@ -52,11 +52,15 @@ func (s *Service) Authenticate(ctx context.Context, token string) (model.Session
 	if err != nil {
 		return model.Session{}, apperror.ErrUnauthenticated.WithDetail("parse session token: %v", err)
 	}
-	session, err := database.FindOne[model.Session](s.DB.WithContext(ctx).Where("id = ?", claims.ID))
+	session, err := database.ScanOne(s.DB.WithContext(ctx).Table("sessions").Where("id = ?", claims.ID), bindSessionColumns)
 	if errors.Is(err, apperror.ErrNotFound) {
 		return model.Session{}, apperror.ErrUnauthenticated.WithDetail("session %s is revoked", claims.ID)
 	}
 	return session, err
+}
+
+func bindSessionColumns(session *model.Session) database.Columns {
+	return database.Columns{{"id", &session.ID}, {"user_id", &session.UserID}, {"expires_at", &session.ExpiresAt}}
 }
 
 // SignOut revokes a session and closes its socket. A foreign key removes its push token.

@@ -105,7 +105,7 @@ func (s *Service) resumeOrCreate(tx *gorm.DB, listing model.Property, input Inpu
 }
 
 func (s *Service) buildBooking(tx *gorm.DB, listing model.Property, input Input) (model.Booking, error) {
-	quote, err := calendar.LoadQuote(tx, input.GuestID, listing, input.Stay, s.Clock.Now())
+	quote, err := calendar.LoadQuote(tx, input.GuestID, listing.ID, input.Stay, s.Clock.Now())
 	if err != nil {
 		return model.Booking{}, err
 	}

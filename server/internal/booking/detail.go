@@ -60,7 +60,7 @@ func (s *Service) findDetail(db, query *gorm.DB, viewerID uuid.UUID) (Detail, er
 
 func bindDetailColumns(summary *Summary) database.Columns {
 	return bindRelatedColumns(summary).Merge(database.Columns{
-		"guest.phone": &summary.Guest.Phone, "owner.phone": &summary.Owner.Phone, "owner.display_name": &summary.Owner.DisplayName,
+		{"guest.phone", &summary.Guest.Phone}, {"owner.phone", &summary.Owner.Phone}, {"owner.display_name", &summary.Owner.DisplayName},
 	})
 }
 

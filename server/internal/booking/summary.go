@@ -8,6 +8,7 @@ import (
 
 	"areesh/server/internal/database"
 	"areesh/server/internal/model"
+	"areesh/server/internal/property"
 )
 
 const (
@@ -35,43 +36,33 @@ func joinRelations(query *gorm.DB) *gorm.DB {
 // bindSummaryColumns omits the JSON and text columns of a booking, which are the slowest to decode.
 func bindSummaryColumns(summary *Summary) database.Columns {
 	return bindRelatedColumns(summary).Merge(database.Columns{
-		"bookings.id":         &summary.ID,
-		"bookings.status":     &summary.Status,
-		"bookings.owner_id":   &summary.OwnerID,
-		"bookings.created_at": &summary.CreatedAt,
-		"ref":                 &summary.Ref,
-		"guest_id":            &summary.GuestID,
-		"stay_type":           &summary.StayType,
-		"start_date":          &summary.StartDate,
-		"end_date":            &summary.EndDate,
-		"check_in_at":         &summary.CheckInAt,
-		"check_out_at":        &summary.CheckOutAt,
-		"guests":              &summary.Guests,
-		"subtotal":            &summary.Subtotal,
-		"total":               &summary.Total,
-		"request_expires_at":  &summary.RequestExpiresAt,
-		"hold_started_at":     &summary.HoldStartedAt,
-		"hold_expires_at":     &summary.HoldExpiresAt,
+		{"bookings.id", &summary.ID},
+		{"bookings.status", &summary.Status},
+		{"bookings.owner_id", &summary.OwnerID},
+		{"bookings.created_at", &summary.CreatedAt},
+		{"ref", &summary.Ref},
+		{"guest_id", &summary.GuestID},
+		{"stay_type", &summary.StayType},
+		{"start_date", &summary.StartDate},
+		{"end_date", &summary.EndDate},
+		{"check_in_at", &summary.CheckInAt},
+		{"check_out_at", &summary.CheckOutAt},
+		{"guests", &summary.Guests},
+		{"subtotal", &summary.Subtotal},
+		{"total", &summary.Total},
+		{"request_expires_at", &summary.RequestExpiresAt},
+		{"hold_started_at", &summary.HoldStartedAt},
+		{"hold_expires_at", &summary.HoldExpiresAt},
 	})
 }
 
 func bindRelatedColumns(summary *Summary) database.Columns {
-	return database.Columns{
-		"properties.id":      &summary.Property.ID,
-		"properties.status":  &summary.Property.Status,
-		"type":               &summary.Property.Type,
-		"name_ar":            &summary.Property.NameAr,
-		"name_en":            &summary.Property.NameEn,
-		"governorate":        &summary.Property.Governorate,
-		"wilayat":            &summary.Property.Wilayat,
-		"lat":                &summary.Property.Lat,
-		"lng":                &summary.Property.Lng,
-		"card_images":        &summary.Property.CardImages,
-		"guest.display_name": &summary.Guest.DisplayName,
-		"guest.deleted_at":   &summary.Guest.DeletedAt,
-		"owner.deleted_at":   &summary.Owner.DeletedAt,
-		isReviewedColumn:     &summary.IsReviewed,
-	}
+	return property.BindSummaryColumns(&summary.Property).Merge(database.Columns{
+		{"guest.display_name", &summary.Guest.DisplayName},
+		{"guest.deleted_at", &summary.Guest.DeletedAt},
+		{"owner.deleted_at", &summary.Owner.DeletedAt},
+		{isReviewedColumn, &summary.IsReviewed},
+	})
 }
 
 func (s *Service) findSummaries(query *gorm.DB, viewerID uuid.UUID) ([]Summary, error) {

@@ -11,6 +11,7 @@ import (
 	"areesh/server/internal/database"
 	"areesh/server/internal/model"
 	"areesh/server/internal/notification"
+	"areesh/server/internal/property"
 )
 
 const maxAlertCount = 20
@@ -33,7 +34,11 @@ func (s *Service) CreateAlert(ctx context.Context, userID, propertyID uuid.UUID,
 		if _, err := database.LockActiveUser(tx, userID); err != nil {
 			return err
 		}
-		_, stay, err := s.resolvePublishedStay(tx, propertyID, stay)
+		listing, err := property.FindPublished(tx, propertyID)
+		if err != nil {
+			return err
+		}
+		stay, err := ResolveStay(listing, stay, s.getToday())
 		if err != nil {
 			return err
 		}

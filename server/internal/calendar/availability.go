@@ -2,102 +2,71 @@ package calendar
 
 import (
 	"context"
-	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"areesh/server/internal/database"
 	"areesh/server/internal/model"
 	"areesh/server/internal/pricing"
 	"areesh/server/internal/property"
 )
 
-const maxAlternativeCount = 3
+const (
+	requestJoin = "CROSS JOIN (SELECT ?::uuid AS viewer_id, ?::date AS first_date, ?::date AS last_date) request"
 
-// priceColumns selects the id of a property and the fields that pricing.PriceList reads.
-const priceColumns = `id, pricing_unit, price_weekday, price_weekend, thursday_is_weekend,
-	day_use_price_weekday, day_use_price_weekend`
+	unavailableDatesColumn = `to_json(ARRAY(
+		SELECT date FROM blocked_days
+		WHERE property_id = properties.id AND date BETWEEN first_date AND last_date AND hold_guest_id IS DISTINCT FROM viewer_id
+		ORDER BY date
+	))`
 
-// Availability is what a guest's calendar shows for a date range.
+	// The keys are the fields of model.SeasonalRate.
+	seasonalRatesColumn = `to_json(ARRAY(
+		SELECT json_build_object('ID', id, 'Sequence', sequence, 'FromDate', from_date, 'ToDate', to_date,
+			'Label', label, 'Price', price, 'DayUsePrice', day_use_price, 'MinNights', min_nights)
+		FROM seasonal_rates
+		WHERE property_id = properties.id AND from_date <= last_date AND to_date >= first_date
+		ORDER BY sequence DESC
+	))`
+)
+
+// Availability is the calendar of a property in a date range, as one viewer sees it.
 type Availability struct {
+	// UnavailableDates has the blocked, held and booked dates, except those that the viewer holds.
 	UnavailableDates []model.Date
 	PriceList        *pricing.PriceList
-}
 
-// isFree reports whether every date that stay occupies is available.
-func (a Availability) isFree(stay model.Stay) bool {
-	return !slices.ContainsFunc(a.UnavailableDates, stay.GetOccupiedRange().Contains)
-}
-
-// loadAvailability reads the availability of listing in dateRange, as viewerID sees it.
-func loadAvailability(db *gorm.DB, viewerID uuid.UUID, listing model.Property, dateRange model.DateRange) (Availability, error) {
-	unavailableDates, err := ListUnavailableDates(db, viewerID, listing.ID, dateRange)
-	if err != nil {
-		return Availability{}, err
-	}
-	rates, err := listSeasonalRates(db, listing.ID, dateRange)
-	return Availability{UnavailableDates: unavailableDates, PriceList: pricing.NewPriceList(listing, rates)}, err
+	// listing has only the fields of property.BindQuoteColumns.
+	listing model.Property
+	// seasonalRates has the newest rate first.
+	seasonalRates []model.SeasonalRate
 }
 
 // GetAvailability returns the availability of a published property, or of one that its owner previews.
 func (s *Service) GetAvailability(ctx context.Context, viewerID, propertyID uuid.UUID, dateRange model.DateRange) (Availability, error) {
-	db := s.DB.WithContext(ctx)
-	listing, err := property.FindVisible(db.Select(priceColumns), viewerID, propertyID)
-	if err != nil {
-		return Availability{}, err
-	}
 	if err := checkRangeLength(dateRange); err != nil {
 		return Availability{}, err
 	}
-	return loadAvailability(db, viewerID, listing, dateRange)
+	return loadAvailability(property.FilterVisible(s.DB.WithContext(ctx), viewerID), viewerID, propertyID, dateRange)
 }
 
-// ListAlternativeStays returns the bookable stays of the same type and length that start
-// nearest to stay, nearest first. Of two that are equally near, the later comes first.
-func (s *Service) ListAlternativeStays(ctx context.Context, viewerID, propertyID uuid.UUID, stay model.Stay) ([]model.Stay, error) {
-	db := s.DB.WithContext(ctx)
-	listing, stay, err := s.resolvePublishedStay(db, propertyID, stay)
-	if err != nil {
-		return nil, err
-	}
-	availability, err := loadAvailability(db, viewerID, listing, s.getBookableRange())
-	if err != nil {
-		return nil, err
-	}
-
-	var alternatives []model.Stay
-	for distance := 1; distance <= model.BookingHorizonDays; distance++ {
-		for _, dayOffset := range []int{distance, -distance} {
-			if candidate := shiftStay(stay, dayOffset); s.isBookable(listing, availability, candidate) {
-				alternatives = append(alternatives, candidate)
-			}
-			if len(alternatives) == maxAlternativeCount {
-				return alternatives, nil
-			}
-		}
-	}
-	return alternatives, nil
+// ListUnavailableDates returns the UnavailableDates of a property of any status.
+func ListUnavailableDates(db *gorm.DB, viewerID, propertyID uuid.UUID, dateRange model.DateRange) ([]model.Date, error) {
+	availability, err := loadAvailability(db, viewerID, propertyID, dateRange)
+	return availability.UnavailableDates, err
 }
 
-func (s *Service) isBookable(listing model.Property, availability Availability, stay model.Stay) bool {
-	if _, err := ResolveStay(listing, stay, s.getToday()); err != nil || !availability.isFree(stay) {
-		return false
-	}
-	_, err := calculateQuote(listing, availability.PriceList, stay, s.Clock.Now())
-	return err == nil
-}
-
-func shiftStay(stay model.Stay, dayOffset int) model.Stay {
-	stay.StartDate, stay.EndDate = stay.StartDate.AddDays(dayOffset), stay.EndDate.AddDays(dayOffset)
-	return stay
-}
-
-// resolvePublishedStay returns a published property and the result of ResolveStay for it.
-func (s *Service) resolvePublishedStay(db *gorm.DB, propertyID uuid.UUID, stay model.Stay) (model.Property, model.Stay, error) {
-	listing, err := property.FindPublished(db, propertyID)
-	if err != nil {
-		return listing, stay, err
-	}
-	stay, err = ResolveStay(listing, stay, s.getToday())
-	return listing, stay, err
+// loadAvailability reads a property's availability in one statement, or returns property.ErrNotFound
+// unless query selects the property. viewerID is uuid.Nil for an anonymous caller.
+func loadAvailability(query *gorm.DB, viewerID, propertyID uuid.UUID, dateRange model.DateRange) (Availability, error) {
+	query = query.Joins(requestJoin, viewerID, dateRange.FromDate, dateRange.ToDate)
+	availability, err := property.ScanProperty(query, propertyID, func(row *Availability) database.Columns {
+		return property.BindQuoteColumns(&row.listing).Merge(database.Columns{
+			{unavailableDatesColumn, database.ScanJSON(&row.UnavailableDates)},
+			{seasonalRatesColumn, database.ScanJSON(&row.seasonalRates)},
+		})
+	})
+	availability.PriceList = pricing.NewPriceList(availability.listing, availability.seasonalRates)
+	return availability, err
 }

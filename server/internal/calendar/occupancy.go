@@ -10,12 +10,6 @@ import (
 	"areesh/server/internal/model"
 )
 
-// ListUnavailableDates returns the blocked, held and booked dates in dateRange,
-// except those that viewerID holds. viewerID is uuid.Nil for an anonymous caller.
-func ListUnavailableDates(db *gorm.DB, viewerID, propertyID uuid.UUID, dateRange model.DateRange) ([]model.Date, error) {
-	return listDates(filterDays(db, propertyID, dateRange).Where("hold_guest_id IS DISTINCT FROM ?", viewerID))
-}
-
 // HoldDates occupies the dates of booking, or fails with ErrDatesUnavailable.
 func HoldDates(tx *gorm.DB, booking model.Booking) error {
 	return insertDays(tx, booking.GetOccupiedRange(), model.BlockedDay{

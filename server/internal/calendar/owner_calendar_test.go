@@ -42,6 +42,16 @@ func TestOwnerCalendarOmitsBookingsThatOccupyNoneOfItsDates(t *testing.T) {
 	assert.Empty(t, scenario.GetOwnerCalendar().Bookings)
 }
 
+func TestOwnerCalendarListsABookingThatStartsBeforeItOnce(t *testing.T) {
+	t.Parallel()
+	scenario := bookingtest.Start(t)
+	fixture.CreateBooking(t, scenario.DB, scenario.Property, scenario.Guest.User, func(booking *model.Booking) {
+		booking.Stay = fixture.NewStay("2027-03-30", "2027-04-04")
+	})
+
+	assert.Len(t, scenario.GetOwnerCalendar().Bookings, 1)
+}
+
 func TestOnlyTheOwnerCanReadOrChangeACalendar(t *testing.T) {
 	t.Parallel()
 	scenario := bookingtest.Start(t)

@@ -2,6 +2,7 @@ package calendar
 
 import (
 	"context"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -10,6 +11,7 @@ import (
 	"areesh/server/internal/apperror"
 	"areesh/server/internal/model"
 	"areesh/server/internal/pricing"
+	"areesh/server/internal/property"
 )
 
 // Refusals of a stay whose dates are valid.
@@ -32,37 +34,40 @@ type Quote struct {
 
 // GetQuote prices a stay that viewerID could book now.
 func (s *Service) GetQuote(ctx context.Context, viewerID, propertyID uuid.UUID, stay model.Stay, guestCount int) (Quote, error) {
-	db := s.DB.WithContext(ctx)
-	listing, stay, err := s.resolvePublishedStay(db, propertyID, stay)
+	dates := model.DateRange{FromDate: stay.StartDate, ToDate: stay.EndDate}
+	availability, err := loadAvailability(property.FilterPublished(s.DB.WithContext(ctx)), viewerID, propertyID, dates)
 	if err != nil {
 		return Quote{}, err
 	}
-	if err := CheckCapacity(listing, guestCount); err != nil {
+	if stay, err = ResolveStay(availability.listing, stay, s.getToday()); err != nil {
 		return Quote{}, err
 	}
-	return LoadQuote(db, viewerID, listing, stay, s.Clock.Now())
+	if err := CheckCapacity(availability.listing, guestCount); err != nil {
+		return Quote{}, err
+	}
+	return availability.calculateQuote(stay, s.Clock.Now())
 }
 
 // LoadQuote prices a stay that ResolveStay returned, or fails with ErrDatesUnavailable.
-func LoadQuote(db *gorm.DB, viewerID uuid.UUID, listing model.Property, stay model.Stay, now time.Time) (Quote, error) {
-	availability, err := loadAvailability(db, viewerID, listing, stay.GetOccupiedRange())
+func LoadQuote(db *gorm.DB, viewerID, propertyID uuid.UUID, stay model.Stay, now time.Time) (Quote, error) {
+	availability, err := loadAvailability(db, viewerID, propertyID, stay.GetOccupiedRange())
 	if err != nil {
 		return Quote{}, err
 	}
-	if !availability.isFree(stay) {
-		return Quote{}, ErrDatesUnavailable.WithDetail("date %s is unavailable", availability.UnavailableDates[0])
-	}
-	return calculateQuote(listing, availability.PriceList, stay, now)
+	return availability.calculateQuote(stay, now)
 }
 
-// calculateQuote also enforces the minimum stay and the booking cutoff.
-func calculateQuote(listing model.Property, priceList *pricing.PriceList, stay model.Stay, now time.Time) (Quote, error) {
+// calculateQuote requires free dates, and enforces the minimum stay and the booking cutoff.
+func (a *Availability) calculateQuote(stay model.Stay, now time.Time) (Quote, error) {
+	if index := slices.IndexFunc(a.UnavailableDates, stay.GetOccupiedRange().Contains); index >= 0 {
+		return Quote{}, ErrDatesUnavailable.WithDetail("date %s is unavailable", a.UnavailableDates[index])
+	}
 	nightCount := stay.GetOccupiedRange().CountDates()
-	if minNights := priceList.GetMinNights(stay); nightCount < minNights {
+	if minNights := a.PriceList.GetMinNights(stay); nightCount < minNights {
 		return Quote{}, ErrMinimumStay.WithDetail("night count %d is below minimum %d", nightCount, minNights).
 			WithParams(apperror.Params{"Count": minNights}).WithField("endDate")
 	}
-	checkInAt, checkOutAt, err := stay.GetPeriod(listing)
+	checkInAt, checkOutAt, err := stay.GetPeriod(a.listing)
 	if err != nil {
 		return Quote{}, err
 	}
@@ -70,14 +75,14 @@ func calculateQuote(listing model.Property, priceList *pricing.PriceList, stay m
 		return Quote{}, ErrTooLateToBook.
 			WithDetail("check-out at %s is less than %s away", checkOutAt, model.BookingCutoff).WithField("startDate")
 	}
-	breakdown := priceList.PriceStay(stay)
+	breakdown := a.PriceList.PriceStay(stay)
 	return Quote{
 		Stay:           stay,
 		PriceBreakdown: breakdown,
 		CheckInAt:      checkInAt,
 		CheckOutAt:     checkOutAt,
-		CancelPolicy:   listing.CancelPolicy,
-		RefundTiers:    pricing.ListRefundTiers(listing.CancelPolicy, breakdown.Subtotal, checkInAt, now),
+		CancelPolicy:   a.listing.CancelPolicy,
+		RefundTiers:    pricing.ListRefundTiers(a.listing.CancelPolicy, breakdown.Subtotal, checkInAt, now),
 	}, nil
 }
 

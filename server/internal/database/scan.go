@@ -1,23 +1,27 @@
 package database
 
 import (
+	"database/sql"
+	"encoding/json"
 	"fmt"
-	"maps"
 	"slices"
 	"strings"
 
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"areesh/server/internal/apperror"
 )
 
-// Columns maps each selected SQL expression to a pointer to the field that receives it.
-type Columns map[string]any
+// Columns pairs each selected SQL expression with a pointer to the field that receives it.
+type Columns []struct {
+	SQL   string
+	Field any
+}
 
-// Merge adds other to c and returns c.
+// Merge returns c followed by other.
 func (c Columns) Merge(other Columns) Columns {
-	maps.Copy(c, other)
-	return c
+	return slices.Concat(c, other)
 }
 
 // ScanRows returns the rows of query in a slice of capacity, with the fields that bindColumns names.
@@ -25,14 +29,12 @@ func (c Columns) Merge(other Columns) Columns {
 func ScanRows[Row any](query *gorm.DB, capacity int, bindColumns func(*Row) Columns) ([]Row, error) {
 	var row, zero Row
 	columns := bindColumns(&row)
-	// A fixed order gives the same SQL each time, so its prepared statement is reused.
-	expressions := slices.Sorted(maps.Keys(columns))
-	fields := make([]any, len(expressions))
-	for index, expression := range expressions {
-		fields[index] = columns[expression]
+	expressions, fields := make([]string, len(columns)), make([]any, len(columns))
+	for index, column := range columns {
+		expressions[index], fields[index] = column.SQL, column.Field
 	}
 
-	result, err := query.Select(strings.Join(expressions, ", ")).Rows()
+	result, err := query.Clauses(clause.Select{Columns: []clause.Column{{Name: strings.Join(expressions, ", "), Raw: true}}}).Rows()
 	if err != nil {
 		return nil, fmt.Errorf("select %T: %w", row, err)
 	}
@@ -57,4 +59,21 @@ func ScanOne[Row any](query *gorm.DB, bindColumns func(*Row) Columns) (row Row, 
 		return row, apperror.ErrNotFound.WithDetail("no matching %T", row)
 	}
 	return rows[0], nil
+}
+
+// ScanJSON returns a field for Columns that decodes a JSON column into destination.
+func ScanJSON(destination any) sql.Scanner {
+	return jsonScanner{destination}
+}
+
+type jsonScanner struct {
+	destination any
+}
+
+func (s jsonScanner) Scan(value any) error {
+	data, isJSON := value.([]byte)
+	if !isJSON {
+		return fmt.Errorf("column has type %T, not JSON", value)
+	}
+	return json.Unmarshal(data, s.destination)
 }

@@ -16,7 +16,7 @@ type numberRow struct {
 }
 
 func bindNumberColumns(row *numberRow) database.Columns {
-	return database.Columns{"number * number": &row.Square, "nullif(number, 2)": &row.UnlessTwo}
+	return database.Columns{{"number * number", &row.Square}, {"nullif(number, 2)", &row.UnlessTwo}}
 }
 
 func TestScanRowsGivesEachRowItsOwnValues(t *testing.T) {

@@ -69,7 +69,7 @@ func (s *Service) ListProperties(
 		Where("user_id = ? AND status = ?", userID, model.PropertyStatusPublished)
 	return database.ScanPage(query, page, lastSavedFirst, func(saved *SavedProperty) database.Columns {
 		return property.BindCardColumns(&saved.Property).
-			Merge(database.Columns{"from_price": &saved.FromPrice, "favourites.created_at": &saved.SavedAt})
+			Merge(database.Columns{{"from_price", &saved.FromPrice}, {"favourites.created_at", &saved.SavedAt}})
 	})
 }
 

@@ -80,19 +80,19 @@ func (s *Server) toConversation(ctx context.Context, summary chat.Summary) api.C
 		OwnerID:       summary.OwnerID,
 		Property:      s.toPropertySummary(summary.Property),
 		PricingUnit:   api.PricingUnit(summary.Property.PricingUnit),
-		PeerName:      getOwnerName(ctx, summary.Owner),
+		PeerName:      getOwnerName(ctx, summary.Peer),
 		PeerReadAt:    summary.PeerReadAt,
 		LastMessageAt: summary.LastMessageAt,
 		UnreadCount:   summary.UnreadCount,
 	}
 	if getUserID(ctx) == summary.OwnerID {
-		conversation.PeerName = getGuestName(ctx, summary.Guest)
+		conversation.PeerName = getGuestName(ctx, summary.Peer)
 	}
 	if conversation.Property.IsPublished {
 		conversation.FromPrice = &summary.Property.FromPrice
 	}
-	if summary.LastMessage != nil {
-		conversation.LastMessage = new(toStoredMessage(ctx, *summary.LastMessage))
+	if summary.LastMessageAt != nil {
+		conversation.LastMessage = new(toStoredMessage(ctx, summary.LastMessage))
 	}
 	return conversation
 }

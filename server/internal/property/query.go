@@ -20,14 +20,15 @@ func FindProperty(query *gorm.DB, propertyID uuid.UUID) (model.Property, error) 
 	return property, convertNotFound(err, propertyID)
 }
 
-// FindPublished returns a property that guests can see, or ErrNotFound.
-func FindPublished(db *gorm.DB, propertyID uuid.UUID) (model.Property, error) {
-	return FindProperty(db.Where("status = ?", model.PropertyStatusPublished), propertyID)
+// ScanProperty is FindProperty with the columns of database.ScanRows.
+func ScanProperty[Row any](query *gorm.DB, propertyID uuid.UUID, bindColumns func(*Row) database.Columns) (Row, error) {
+	row, err := database.ScanOne(query.Table("properties").Where("id = ?", propertyID), bindColumns)
+	return row, convertNotFound(err, propertyID)
 }
 
-// FindVisible is FindPublished, but it also returns any property of viewerID.
-func FindVisible(db *gorm.DB, viewerID, propertyID uuid.UUID) (model.Property, error) {
-	return FindProperty(filterVisible(db, viewerID), propertyID)
+// FindPublished returns a property that guests can see, or ErrNotFound.
+func FindPublished(db *gorm.DB, propertyID uuid.UUID) (model.Property, error) {
+	return FindProperty(FilterPublished(db), propertyID)
 }
 
 // LockProperty locks and returns a property of any status, or returns ErrNotFound.
@@ -45,8 +46,14 @@ func LockOwned(tx *gorm.DB, ownerID, propertyID uuid.UUID) (model.Property, erro
 	return FindOwned(tx.Clauses(database.ForUpdate), ownerID, propertyID)
 }
 
-func filterVisible(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
-	return db.Where("status = ? OR owner_id = ?", model.PropertyStatusPublished, viewerID)
+// FilterPublished selects the properties that guests can see.
+func FilterPublished(db *gorm.DB) *gorm.DB {
+	return db.Where("status = 'published'")
+}
+
+// FilterVisible is FilterPublished, but it also selects every property of viewerID.
+func FilterVisible(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
+	return db.Where("status = 'published' OR owner_id = ?", viewerID)
 }
 
 func convertNotFound(err error, propertyID uuid.UUID) error {

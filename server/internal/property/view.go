@@ -10,9 +10,12 @@ import (
 	"areesh/server/internal/model"
 )
 
-const listingColumns = `properties.*, array_to_string(ARRAY(
-	SELECT media_id || ' ' || blurhash FROM photos WHERE property_id = properties.id ORDER BY position
-), E'\n') AS images`
+const (
+	imagesColumn = `array_to_string(ARRAY(
+		SELECT media_id || ' ' || blurhash FROM photos WHERE property_id = properties.id ORDER BY position
+	), E'\n')`
+	listingColumns = "properties.*, " + imagesColumn + " AS images"
+)
 
 // Listing is a property with all its photos, in display order.
 type Listing struct {
@@ -21,31 +24,11 @@ type Listing struct {
 	Images model.Images `gorm:"type:text"`
 }
 
-// GuestView is a listing as guests see it.
-type GuestView struct {
-	Listing
-
-	OwnerName string
-}
-
 // OwnerView is a listing as its owner edits it.
 type OwnerView struct {
 	Listing
 
 	IsDeletable bool
-}
-
-// GetGuestView returns a published listing, or ErrNotFound. An owner can also
-// preview an unpublished listing that meets the publishing rules. viewerID is
-// uuid.Nil for a viewer who is not signed in.
-func (s *Service) GetGuestView(ctx context.Context, viewerID, propertyID uuid.UUID) (GuestView, error) {
-	query := filterVisible(s.DB.WithContext(ctx), viewerID).Table("properties").
-		Select(listingColumns + ", (SELECT display_name FROM users WHERE users.id = owner_id) AS owner_name")
-	view, err := database.FindByID[GuestView](query, propertyID)
-	if err != nil || view.Status == model.PropertyStatusPublished {
-		return view, convertNotFound(err, propertyID)
-	}
-	return view, CheckPublishable(view.Listing)
 }
 
 // GetOwnerView returns a listing of ownerID, or apperror.ErrNotFound.

@@ -1,6 +1,8 @@
 package search
 
 import (
+	"slices"
+
 	"gorm.io/gorm"
 
 	"areesh/server/internal/database"
@@ -10,7 +12,7 @@ import (
 )
 
 // cardJoin adds the card columns that a search entry lacks, to only the rows of one page.
-const cardJoin = "JOIN (SELECT id, name_ar, name_en, licence_verified_at, card_images FROM properties) card USING (id)"
+const cardJoin = "JOIN (SELECT id, name_ar, name_en, licence_verified_at, card_images, amenities FROM properties) card USING (id)"
 
 // Card is a search result. Its Property has only the fields of property.BindCardColumns.
 type Card struct {
@@ -39,10 +41,10 @@ func (s PricedStay) CalculateTotal() int64 {
 // findCards returns the cards of page, a result of selectPage that has up to limit rows.
 func findCards(page *gorm.DB, filter Filter, limit int, bindExtraColumns func(*Card) database.Columns) ([]Card, error) {
 	cards, err := database.ScanRows(page.Joins(cardJoin), limit, func(card *Card) database.Columns {
-		columns := property.BindCardColumns(&card.Property).Merge(bindExtraColumns(card))
-		columns[filter.getPriceSQL()] = &card.Price
+		columns := slices.Concat(
+			property.BindCardColumns(&card.Property), bindExtraColumns(card), database.Columns{{filter.getPriceSQL(), &card.Price}})
 		if filter.hasDates() {
-			columns["start_date"], columns["subtotal"] = &card.Stay.StartDate, &card.Stay.Subtotal
+			return columns.Merge(database.Columns{{"start_date", &card.Stay.StartDate}, {"subtotal", &card.Stay.Subtotal}})
 		}
 		return columns
 	})
@@ -57,6 +59,6 @@ func findCards(page *gorm.DB, filter Filter, limit int, bindExtraColumns func(*C
 
 func bindComparedColumns(card *Card) database.Columns {
 	return database.Columns{
-		"amenities": &card.Amenities, "bedroom_count": &card.BedroomCount, "families_only": &card.FamiliesOnly,
+		{"amenities", &card.Amenities}, {"bedroom_count", &card.BedroomCount}, {"families_only", &card.FamiliesOnly},
 	}
 }

@@ -14,25 +14,47 @@ import (
 	"areesh/server/test/fixture"
 )
 
-func TestBookedDatesFollowABookingFromHoldToRelease(t *testing.T) {
+func TestSearchOfAGuestFollowsTheirBookingFromHoldToRelease(t *testing.T) {
 	t.Parallel()
 	service := newService(t)
 	db := service.DB
-	readBookedDates := func() (bookedDates string) {
-		require.NoError(t, db.Raw("SELECT booked_dates::text FROM search_entries").Scan(&bookedDates).Error)
-		return bookedDates
-	}
-
 	booking := fixture.CreateBooking(t, db, createListing(t, service), fixture.CreateUser(t, db), func(booking *model.Booking) {
 		booking.Status = model.BookingStatusAwaitingPayment
 	})
-	assert.Equal(t, "{}", readBookedDates())
+	filter := search.Filter{StartDate: booking.StartDate, EndDate: booking.EndDate, ViewerID: booking.GuestID}
+	assert.Equal(t, 1, countMatches(t, service, filter))
 
 	require.NoError(t, calendar.ConfirmDates(db, booking))
-	assert.Equal(t, "{[2027-04-15,2027-04-17)}", readBookedDates())
+	assert.Zero(t, countMatches(t, service, filter))
 
 	require.NoError(t, calendar.ReleaseDates(db, booking))
-	assert.Equal(t, "{}", readBookedDates())
+	assert.Equal(t, 1, countMatches(t, service, filter))
+}
+
+func TestEntryHoldsBlocksAtBothEndsOfTheBookingHorizon(t *testing.T) {
+	t.Parallel()
+	service := newService(t)
+	hall := createListing(t, service, fixture.AsWeddingHall)
+	today := model.GetMuscatDate(service.Clock.Now())
+	lastDate := today.AddDays(model.BookingHorizonDays)
+
+	fixture.BlockDates(t, service.DB, hall, model.DateRange{FromDate: today, ToDate: today})
+	fixture.BlockDates(t, service.DB, hall, model.DateRange{FromDate: lastDate, ToDate: lastDate})
+
+	for date, expectedCount := range map[model.Date]int{today: 0, today.AddDays(1): 1, lastDate.AddDays(-1): 1, lastDate: 0} {
+		assert.Equal(t, expectedCount, countMatches(t, service, search.Filter{StartDate: date}), "date %s", date)
+	}
+}
+
+func TestBlocksOfAnEarlierYearExcludeNoDate(t *testing.T) {
+	t.Parallel()
+	service := newService(t)
+	fixture.BlockDates(t, service.DB, createListing(t, service), fixture.NewDateRange("2026-01-10", "2026-01-12"))
+	today := model.GetMuscatDate(service.Clock.Now())
+
+	matchCount := countMatches(t, service, search.Filter{StartDate: today, EndDate: today.AddDays(model.BookingHorizonDays)})
+
+	assert.Equal(t, 1, matchCount)
 }
 
 func countMatches(t *testing.T, service *search.Service, filter search.Filter) int {
@@ -42,12 +64,18 @@ func countMatches(t *testing.T, service *search.Service, filter search.Filter) i
 	return count.Value
 }
 
-func TestEveryAmenityCanBeSearchedFor(t *testing.T) {
+// An amenity's bit comes from its index in the SQL type when stored, and in model.Amenities when searched.
+func TestEveryAmenityFindsItsOwnProperty(t *testing.T) {
 	t.Parallel()
 	service := newService(t)
-	createListing(t, service, func(listing *model.Property) { listing.Amenities = model.Amenities })
+	listing := createListing(t, service)
+	for _, amenity := range model.Amenities {
+		listing.Amenities = []string{amenity}
 
-	assert.Equal(t, 1, countMatches(t, service, search.Filter{Amenities: model.Amenities}))
+		require.NoError(t, service.DB.Save(&listing).Error)
+
+		assert.Equal(t, 1, countMatches(t, service, search.Filter{Amenities: listing.Amenities}), amenity)
+	}
 }
 
 func TestRenamedPropertyIsFoundOnlyByItsNewName(t *testing.T) {

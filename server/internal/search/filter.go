@@ -1,10 +1,10 @@
 package search
 
 import (
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/lib/pq"
 	"gorm.io/gorm"
 
 	"areesh/server/internal/apperror"
@@ -87,7 +87,7 @@ func (f Filter) applyAttributes(query *gorm.DB) *gorm.DB {
 		{f.MinPrice > 0, f.getPriceSQL() + " >= ?", f.MinPrice},
 		{f.MaxPrice != nil, f.getPriceSQL() + " <= ?", f.MaxPrice},
 		// Without coalesce, a cached plan expects 1 row in 200 to match, and sorts all rows instead of using an index's order.
-		{len(f.Amenities) > 0, "coalesce(amenities @> ?, false)", pq.StringArray(f.Amenities)},
+		{len(f.Amenities) > 0, "coalesce(? & ~amenity_bits = 0, false)", encodeAmenities(f.Amenities)},
 		{f.MinRating > 0, "rating_avg >= ?", f.MinRating},
 		{f.FamiliesOnly, "families_only = ?", true},
 		{f.MinBedrooms > 0, "bedroom_count >= ?", f.MinBedrooms},
@@ -101,4 +101,15 @@ func (f Filter) applyAttributes(query *gorm.DB) *gorm.DB {
 		query = query.Where("day_use_price_weekday IS NOT NULL")
 	}
 	return query
+}
+
+// encodeAmenities returns the amenity_bits of an entry that has only amenities.
+func encodeAmenities(amenities []string) int64 {
+	var bits int64
+	for index, amenity := range model.Amenities {
+		if slices.Contains(amenities, amenity) {
+			bits |= 1 << index
+		}
+	}
+	return bits
 }

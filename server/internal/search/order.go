@@ -73,9 +73,9 @@ func (o Order) getSortKey(card Card) sortKey {
 // bindKeyColumns selects what a sortKey needs besides the columns of a card.
 func (o Order) bindKeyColumns(card *Card) database.Columns {
 	if o.Sort == SortDistance {
-		return database.Columns{"distance_km": &card.DistanceKm}
+		return database.Columns{{"distance_km", &card.DistanceKm}}
 	}
-	return database.Columns{"published_at": &card.PublishedAt}
+	return database.Columns{{"published_at", &card.PublishedAt}}
 }
 
 // applyTo sorts query and, with a cursor, skips the results up to and including that one.

@@ -94,7 +94,7 @@ func (s *Service) ListPins(ctx context.Context, filter Filter, viewport Viewport
 		Where("lng BETWEEN ? AND ?", viewport.West, viewport.East).
 		Order("rating_avg DESC, rating_count DESC, id DESC")
 	return database.ScanRows(s.selectPage(ctx, query, filter, maxPinCount), maxPinCount, func(pin *Pin) database.Columns {
-		return database.Columns{"id": &pin.ID, "lat": &pin.Lat, "lng": &pin.Lng, filter.getPriceSQL(): &pin.Price}
+		return database.Columns{{"id", &pin.ID}, {"lat", &pin.Lat}, {"lng", &pin.Lng}, {filter.getPriceSQL(), &pin.Price}}
 	})
 }
 

@@ -3,17 +3,28 @@ package search
 import (
 	"cmp"
 	_ "embed"
-	"fmt"
+	"regexp"
 	"time"
 
 	"github.com/lib/pq"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"areesh/server/internal/model"
 )
 
+// searchJoin names the parameters of stayJoins. The subquery hides the number of dates
+// from the planner, which then reuses one plan.
+const searchJoin = `CROSS JOIN (
+	SELECT ?::date AS first_date, (SELECT ?::date[]) AS dates, ?::int AS date_count, ?::int AS night_count,
+		?::boolean AS is_day_use, ?::uuid AS viewer_id, ?::timestamp AS min_check_out
+) search`
+
 //go:embed stay.sql
-var stayJoins string
+var staySource string
+
+// stayJoins has no comments or indentation, which every request would copy and hash.
+var stayJoins = regexp.MustCompile(`(\s|--.*)+`).ReplaceAllString(staySource, " ")
 
 func (f Filter) hasDates() bool {
 	return !f.StartDate.IsZero()
@@ -59,18 +70,10 @@ func (f Filter) applyDates(query *gorm.DB, now time.Time) *gorm.DB {
 	if !isDayUse && overnightStay.EndDate.DaysSince(model.GetMuscatDate(now)) > model.BookingHorizonDays {
 		query = query.Where("pricing_unit = ?", model.PricingUnitEvent)
 	}
-	return query.Joins(stayJoins, map[string]any{
-		"isDayUse":   isDayUse,
-		"nights":     formatDateRange(overnightStay.GetOccupiedRange()),
-		"nightCount": f.getNightCount(),
-		"dates":      formatDateRange(f.getDates()),
-		"dateList":   pq.Array(f.getDates().ListDates()),
-		"viewerID":   f.ViewerID,
-		// The latest local check-out time that is refused.
-		"cutoff": now.Add(model.BookingCutoff - time.Microsecond).In(model.Muscat),
-	})
-}
-
-func formatDateRange(dates model.DateRange) string {
-	return fmt.Sprintf("[%s,%s]", dates.FromDate, dates.ToDate)
+	dates := f.getDates().ListDates()
+	return query.Joins(searchJoin+" ?",
+		f.StartDate, pq.Array(dates), len(dates), f.getNightCount(), isDayUse, f.ViewerID,
+		now.Add(model.BookingCutoff).In(model.Muscat),
+		// GORM copies a raw name, instead of reading each of its bytes for placeholders.
+		clause.Table{Name: stayJoins, Raw: true})
 }

@@ -4,7 +4,6 @@ import (
 	"slices"
 	"strings"
 
-	"github.com/lib/pq"
 	"gorm.io/gorm"
 
 	"areesh/server/internal/lexicon"
@@ -25,7 +24,7 @@ func applyText(db, query *gorm.DB, text string) (*gorm.DB, error) {
 	phrases, otherWords := lexicon.SplitAmenityPhrases(queryWords)
 	for _, phrase := range phrases {
 		query = query.Where(
-			"amenities && ? OR search_vector @@ ?::tsquery", pq.StringArray(phrase.Amenities), strings.Join(phrase.Words, " & "))
+			"amenity_bits & ? <> 0 OR search_vector @@ ?::tsquery", encodeAmenities(phrase.Amenities), strings.Join(phrase.Words, " & "))
 	}
 	return applyWords(db, query, otherWords)
 }

@@ -20,11 +20,12 @@ func listSimilarWords(db *gorm.DB, queryWords []string) ([]string, error) {
 	for _, queryWord := range queryWords {
 		typoKeys = append(typoKeys, lexicon.ListTypoKeys(queryWord)...)
 	}
+	// The subqueries hide the lengths of the arrays from the planner, which then reuses one plan.
 	var words []string
 	err := db.Raw(`
-		SELECT word FROM search_words WHERE typo_key = ANY(?)
+		SELECT word FROM search_words WHERE typo_key = ANY((SELECT ?::text[])::text[])
 		UNION ALL
-		SELECT word FROM unnest(?::text[]) AS query_word, LATERAL (
+		SELECT word FROM unnest((SELECT ?::text[])) AS query_word, LATERAL (
 			SELECT word FROM search_words WHERE typo_key = word AND word >= query_word ORDER BY word LIMIT 1
 		) next_word`, typoKeys, pq.StringArray(queryWords)).Scan(&words).Error
 	if err != nil {
