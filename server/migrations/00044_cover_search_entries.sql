@@ -1,6 +1,7 @@
 -- +goose Up
 -- Gives every filter value of a search entry a bounded size, so that an index can hold them all.
 -- Entries are derived data, so there is no Down section: the Down of version 42 drops them.
+LOCK TABLE properties;
 DROP TABLE search_entries;
 DROP VIEW computed_search_entries;
 
@@ -52,7 +53,7 @@ ALTER TABLE search_entries
     -- An index-only scan reads every table page that has changed since the last vacuum.
     SET (autovacuum_vacuum_scale_factor = 0.002);
 
--- A search by governorate reads this index alone, whatever its other filters and its order.
+-- Without text, a search by governorate can read this index alone, whatever its filters and order.
 CREATE INDEX search_entries_region_index ON search_entries (governorate, type, published_at, id) INCLUDE (
     amenity_bits, rating_avg, lat, lng, rating_count, capacity, families_only, thursday_is_weekend,
     from_price, price_weekday, price_weekend, calendar_origin, booked_dates, pricing_unit, wilayat, seasonal_dates,

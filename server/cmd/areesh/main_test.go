@@ -70,13 +70,16 @@ func getStatus(t *testing.T, url string) int {
 	return response.StatusCode
 }
 
-func TestProductionServerIsReadyWithoutDevRoutes(t *testing.T) {
+func TestProductionServerBecomesReady(t *testing.T) {
 	t.Parallel()
 
-	origin := startServer(t)
+	assert.Equal(t, http.StatusOK, getStatus(t, startServer(t)+"/readyz"))
+}
 
-	assert.Equal(t, http.StatusOK, getStatus(t, origin+"/readyz"))
-	assert.Equal(t, http.StatusNotFound, getStatus(t, origin+"/dev/clock"))
+func TestProductionServerHasNoDevRoutes(t *testing.T) {
+	t.Parallel()
+
+	assert.Equal(t, http.StatusNotFound, getStatus(t, startServer(t)+"/dev/clock"))
 }
 
 func TestProductionBinaryImportsNoDevOrTestPackage(t *testing.T) {

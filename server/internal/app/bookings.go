@@ -32,7 +32,7 @@ func (a *App) wireBookings() error {
 
 	outbox.Register(a.Outbox, outbox.UnlimitedAttempts, a.Payments.SendRefund)
 	outbox.Register(a.Outbox, outbox.UnlimitedAttempts,
-		func(ctx context.Context, task booking.SessionCancellationTask, _ outbox.Attempt) error {
+		func(ctx context.Context, task booking.SessionCancellationTask) error {
 			return a.Bookings.CancelPaymentSession(ctx, task.BookingID)
 		})
 

@@ -1,12 +1,10 @@
 package app
 
 import (
-	"context"
 	"time"
 
 	"areesh/server/internal/chat"
 	"areesh/server/internal/event"
-	"areesh/server/internal/mail"
 	"areesh/server/internal/notification"
 	"areesh/server/internal/outbox"
 	"areesh/server/internal/payout"
@@ -16,8 +14,8 @@ import (
 
 // Attempt limits. With the outbox's backoff they span about 40 minutes and 2 days.
 const (
-	maxAlertAttempts = 10
-	maxMailAttempts  = 60
+	maxDeliveryAttempts = 10
+	maxMailAttempts     = 60
 )
 
 func (a *App) wireDelivery() error {
@@ -60,12 +58,8 @@ func (a *App) wireChat(events *event.Bus) {
 }
 
 func (a *App) registerDeliveryTasks(events *event.Bus) {
-	outbox.Register(a.Outbox, maxAlertAttempts, a.Notifications.DeliverPush)
-	outbox.Register(a.Outbox, maxAlertAttempts, a.Notifications.DeliverSMS)
-	outbox.Register(a.Outbox, maxAlertAttempts, func(ctx context.Context, task event.Event, _ outbox.Attempt) error {
-		return events.Publish(ctx, task)
-	})
-	outbox.Register(a.Outbox, maxMailAttempts, func(ctx context.Context, task mail.Message, _ outbox.Attempt) error {
-		return a.Mail.Send(ctx, task)
-	})
+	outbox.Register(a.Outbox, maxDeliveryAttempts, a.Notifications.DeliverPush)
+	outbox.Register(a.Outbox, maxDeliveryAttempts, a.Notifications.DeliverSMS)
+	outbox.Register(a.Outbox, maxDeliveryAttempts, events.Publish)
+	outbox.Register(a.Outbox, maxMailAttempts, a.Mail.Send)
 }

@@ -118,14 +118,20 @@ func TestInvalidBookingFieldsAreReported(t *testing.T) {
 	}
 }
 
-func TestBookingMayReachTheCapacityAndTheNoteLength(t *testing.T) {
+func TestBookingMayReachTheCapacity(t *testing.T) {
 	t.Parallel()
-	scenario := bookingtest.Start(t)
-	note := strings.Repeat("ع", 500)
 
-	booking := scenario.CreateBooking(defaultStay, apptest.JSON{"guests": 10, "note": " " + note + "\x00"})
+	booking := bookingtest.Start(t).CreateBooking(defaultStay, apptest.JSON{"guests": 10})
 
 	assert.Equal(t, 10, booking.Guests)
+}
+
+func TestNoteMayReachItsMaximumLengthAfterNormalisation(t *testing.T) {
+	t.Parallel()
+	note := strings.Repeat("ع", 500)
+
+	booking := bookingtest.Start(t).CreateBooking(defaultStay, apptest.JSON{"note": " " + note + "\x00"})
+
 	assert.Equal(t, note, booking.Note)
 }
 

@@ -118,7 +118,7 @@ func TestRequestCannotBeApprovedWithinTwoHoursOfCheckOut(t *testing.T) {
 	scenario.Owner.Post(bookingtest.GetPath(request)+"/approve", nil).RequireError(http.StatusConflict, "request_expired")
 }
 
-func TestDeclineEndsTheRequestAndTellsTheGuest(t *testing.T) {
+func TestDeclineEndsTheRequestAndNotifiesTheGuest(t *testing.T) {
 	t.Parallel()
 	scenario := bookingtest.Start(t, fixture.WithRequestMode)
 	request := scenario.CreateBooking(defaultStay)

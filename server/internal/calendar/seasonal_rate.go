@@ -72,21 +72,12 @@ func validateSeasonalRate(listing model.Property, rate model.SeasonalRate) error
 }
 
 func (s *Service) checkSeasonalRateLimit(tx *gorm.DB, propertyID uuid.UUID) error {
-	upcomingRates, err := listSeasonalRates(tx, propertyID, s.getBookableRange())
-	if err != nil {
-		return err
+	var rateCount int64
+	if err := filterOverlapping(tx.Model(&model.SeasonalRate{}), propertyID, s.getBookableRange()).Count(&rateCount).Error; err != nil {
+		return fmt.Errorf("count seasonal rates of property %s: %w", propertyID, err)
 	}
-	if len(upcomingRates) >= maxUpcomingRateCount {
-		return ErrSeasonalRateLimit.WithDetail("property %s has %d upcoming rates", propertyID, len(upcomingRates))
+	if rateCount >= maxUpcomingRateCount {
+		return ErrSeasonalRateLimit.WithDetail("property %s has %d upcoming rates", propertyID, rateCount)
 	}
 	return nil
-}
-
-// listSeasonalRates returns the rates that cover a date of dateRange, newest first.
-func listSeasonalRates(db *gorm.DB, propertyID uuid.UUID, dateRange model.DateRange) ([]model.SeasonalRate, error) {
-	var rates []model.SeasonalRate
-	if err := filterOverlapping(db, propertyID, dateRange).Order("sequence DESC").Find(&rates).Error; err != nil {
-		return nil, fmt.Errorf("select seasonal rates of property %s: %w", propertyID, err)
-	}
-	return rates, nil
 }

@@ -64,9 +64,9 @@ func (s *Service) Remove(ctx context.Context, userID, propertyID uuid.UUID) erro
 func (s *Service) ListProperties(
 	ctx context.Context, userID uuid.UUID, page database.PageRequest,
 ) (database.Page[SavedProperty], error) {
-	query := s.DB.WithContext(ctx).Table("favourites").
+	query := property.FilterPublished(s.DB.WithContext(ctx)).Table("favourites").
 		Joins("JOIN properties ON properties.id = property_id").
-		Where("user_id = ? AND status = ?", userID, model.PropertyStatusPublished)
+		Where("user_id = ?", userID)
 	return database.ScanPage(query, page, lastSavedFirst, func(saved *SavedProperty) database.Columns {
 		return property.BindCardColumns(&saved.Property).
 			Merge(database.Columns{{"from_price", &saved.FromPrice}, {"favourites.created_at", &saved.SavedAt}})

@@ -144,16 +144,29 @@ func TestStaffListCreatedPayoutBatch(t *testing.T) {
 	require.Equal(t, market.Booking.Subtotal, batches[0].Amount)
 }
 
-func TestBankFileIsAnAuditedDownload(t *testing.T) {
+func downloadBankFile(client *apptest.Client) *apptest.Response {
+	batch := apptest.Decode[api.PayoutBatch](client.Post("/staff/payout-batches", nil))
+	return client.Get("/staff/payout-batches/" + batch.ID.String() + "/csv")
+}
+
+func TestBankFileIsAnAttachment(t *testing.T) {
+	t.Parallel()
+	app := apptest.Start(t)
+	app.CreateMarketplace()
+
+	response := downloadBankFile(app.SignInAsStaff())
+
+	require.Contains(t, string(response.Body), apptest.IBAN)
+	require.Regexp(t, `^attachment; filename=.*-1\.csv$`, response.Header.Get("Content-Disposition"))
+}
+
+func TestBankFileDownloadIsAudited(t *testing.T) {
 	t.Parallel()
 	app := apptest.Start(t)
 	app.CreateMarketplace()
 	client := app.SignInAsStaff()
-	batch := apptest.Decode[api.PayoutBatch](client.Post("/staff/payout-batches", nil))
 
-	response := client.Get("/staff/payout-batches/" + batch.ID.String() + "/csv")
+	downloadBankFile(client)
 
-	require.Contains(t, string(response.Body), apptest.IBAN)
-	require.Regexp(t, `^attachment; filename=.*-1\.csv$`, response.Header.Get("Content-Disposition"))
 	require.Equal(t, "export_payout_batch", listAuditEntries(client)[0].Action)
 }

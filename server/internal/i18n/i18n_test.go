@@ -57,10 +57,11 @@ func TestEveryDeclaredErrorHasAMessage(t *testing.T) {
 	catalogue := readCatalogue(t, model.LocaleEnglish)
 	declarationPattern := regexp.MustCompile(`= (?:apperror\.)?New\([\w.]+, "(\w+)"\)`)
 
-	for _, source := range readFiles(t, "../*/*.go") {
-		for _, match := range declarationPattern.FindAllSubmatch(source, -1) {
-			assert.NotNil(t, catalogue["error."+string(match[1])], "error code %s", match[1])
-		}
+	matches := declarationPattern.FindAllSubmatch(slices.Concat(readFiles(t, "../*/*.go")...), -1)
+
+	require.NotEmpty(t, matches)
+	for _, match := range matches {
+		assert.NotNil(t, catalogue["error."+string(match[1])], "error code %s", match[1])
 	}
 }
 

@@ -8,8 +8,6 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
-
-	"areesh/server/internal/outbox"
 )
 
 // UnusedRetention is how long an upload can stay in an unsaved form before it is deleted.
@@ -24,7 +22,7 @@ type FileDeletion struct {
 func (FileDeletion) Kind() string { return "media.delete_files" }
 
 // DeleteFiles runs a FileDeletion.
-func (s *Service) DeleteFiles(ctx context.Context, task FileDeletion, _ outbox.Attempt) error {
+func (s *Service) DeleteFiles(ctx context.Context, task FileDeletion) error {
 	for _, size := range sizesLargestFirst {
 		if err := s.Store.Delete(ctx, getFileName(task.MediaID, size)); err != nil {
 			return fmt.Errorf("delete %s size of media %s: %w", size.name, task.MediaID, err)

@@ -24,8 +24,8 @@ func (m Media) GetImage() Image {
 
 // Image identifies the files of a Media, with the placeholder to show while they load.
 type Image struct {
-	MediaID  uuid.UUID `json:"mediaId"`
-	Blurhash string    `json:"blurhash"`
+	MediaID  uuid.UUID
+	Blurhash string
 }
 
 // Images is stored as text, with the line "<media id> <blurhash>" for each image.

@@ -76,7 +76,8 @@ const (
 	CancelPolicyStrict   CancelPolicy = "strict"
 )
 
-// Amenities lists every amenity code in display order.
+// Amenities lists every amenity code in display order. A new code goes last, because
+// its index is its bit in search entries.
 var Amenities = []string{
 	"private_pool", "children_pool", "indoor_pool", "not_overlooked", "majlis", "separate_majlis",
 	"barbecue", "play_area", "football_pitch", "garden", "sea_view", "mountain_view",

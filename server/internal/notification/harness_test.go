@@ -39,7 +39,7 @@ func newHarness(t *testing.T, userOverrides ...func(*model.User)) *harness {
 	}
 	outbox.Register(h.Outbox, outbox.UnlimitedAttempts, h.DeliverPush)
 	outbox.Register(h.Outbox, outbox.UnlimitedAttempts, h.DeliverSMS)
-	outbox.Register(h.Outbox, outbox.UnlimitedAttempts, func(ctx context.Context, task event.Event, _ outbox.Attempt) error {
+	outbox.Register(h.Outbox, outbox.UnlimitedAttempts, func(ctx context.Context, task event.Event) error {
 		return h.events.Send(ctx, task)
 	})
 	h.user = fixture.CreateUser(t, db, userOverrides...)

@@ -51,7 +51,7 @@ func (s *Service) RegisterPushToken(ctx context.Context, token model.PushToken) 
 }
 
 // DeliverPush is the outbox handler of PushTask.
-func (s *Service) DeliverPush(ctx context.Context, task PushTask, _ outbox.Attempt) error {
+func (s *Service) DeliverPush(ctx context.Context, task PushTask) error {
 	db := s.DB.WithContext(ctx)
 	message, err := buildPushMessage(db, task)
 	if errors.Is(err, apperror.ErrNotFound) {

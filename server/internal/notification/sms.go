@@ -9,7 +9,6 @@ import (
 	"areesh/server/internal/database"
 	"areesh/server/internal/i18n"
 	"areesh/server/internal/model"
-	"areesh/server/internal/outbox"
 	"areesh/server/internal/sms"
 )
 
@@ -29,7 +28,7 @@ func (s *Service) EnqueueSMS(tx *gorm.DB, user model.User, text string) error {
 }
 
 // DeliverSMS is the outbox handler of SMSTask.
-func (s *Service) DeliverSMS(ctx context.Context, task SMSTask, _ outbox.Attempt) error {
+func (s *Service) DeliverSMS(ctx context.Context, task SMSTask) error {
 	user, err := database.FindByID[model.User](s.DB.WithContext(ctx), task.UserID)
 	if err != nil || user.DeletedAt != nil {
 		return err

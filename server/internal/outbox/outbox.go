@@ -7,7 +7,6 @@ import (
 	"encoding/json"
 	"fmt"
 
-	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
 	"gorm.io/gorm"
 
@@ -21,14 +20,6 @@ const UnlimitedAttempts = 0
 type Task interface {
 	// Kind selects the handler. It is called on the zero value too.
 	Kind() string
-}
-
-// Attempt describes one run of a task.
-type Attempt struct {
-	// Number starts at 1.
-	Number int
-	// IdempotencyKey is the same for every attempt of a task.
-	IdempotencyKey string
 }
 
 // Service enqueues and runs tasks.
@@ -46,7 +37,7 @@ type handler struct {
 
 // Register sets the handler for tasks of type T. A task that has failed maxAttempts times is
 // discarded. Register every handler before the first call to ProcessDue.
-func Register[T Task](s *Service, maxAttempts int, handle func(context.Context, T, Attempt) error) {
+func Register[T Task](s *Service, maxAttempts int, handle func(context.Context, T) error) {
 	if s.handlers == nil {
 		s.handlers = map[string]handler{}
 	}
@@ -58,7 +49,7 @@ func Register[T Task](s *Service, maxAttempts int, handle func(context.Context, 
 			if err := json.Unmarshal(row.Payload, &task); err != nil {
 				return fmt.Errorf("decode payload: %w", err)
 			}
-			return handle(ctx, task, Attempt{Number: row.AttemptCount, IdempotencyKey: row.IdempotencyKey.String()})
+			return handle(ctx, task)
 		},
 	}
 }
@@ -75,13 +66,7 @@ func (s *Service) Enqueue(tx *gorm.DB, tasks ...Task) error {
 		if err != nil {
 			return fmt.Errorf("encode outbox task of kind %q: %w", task.Kind(), err)
 		}
-		rows[index] = model.OutboxTask{
-			Kind:           task.Kind(),
-			Payload:        payload,
-			IdempotencyKey: uuid.New(),
-			NextAttemptAt:  now,
-			CreatedAt:      now,
-		}
+		rows[index] = model.OutboxTask{Kind: task.Kind(), Payload: payload, NextAttemptAt: now, CreatedAt: now}
 	}
 	if err := tx.Create(&rows).Error; err != nil {
 		return fmt.Errorf("insert %d outbox tasks: %w", len(rows), err)

@@ -14,7 +14,6 @@ import (
 	"areesh/server/internal/model"
 	"areesh/server/internal/money"
 	"areesh/server/internal/notification"
-	"areesh/server/internal/outbox"
 )
 
 // RefundFailureThreshold is the failure count at which a refund is reported to support.
@@ -48,7 +47,7 @@ func (s *Service) RequestRefund(tx *gorm.DB, payment model.Payment, amount int64
 }
 
 // SendRefund handles a RefundTask. The refund's ID makes the processor ignore a repeated call.
-func (s *Service) SendRefund(ctx context.Context, task RefundTask, _ outbox.Attempt) error {
+func (s *Service) SendRefund(ctx context.Context, task RefundTask) error {
 	db := s.DB.WithContext(ctx)
 	refund, err := database.FindByID[model.Refund](db, task.RefundID)
 	if err != nil || refund.CompletedAt != nil {

@@ -12,7 +12,6 @@ import (
 	"areesh/server/internal/app"
 	"areesh/server/internal/database"
 	"areesh/server/internal/model"
-	"areesh/server/internal/outbox"
 	"areesh/server/internal/payment"
 	"areesh/server/test/apptest"
 	"areesh/server/test/bookingtest"
@@ -77,7 +76,7 @@ func TestRefundIsSentByARestartedServer(t *testing.T) {
 	assert.EqualValues(t, 50_000, scenario.Processor.ListCharges()[0].RefundAmount)
 }
 
-func TestGuestIsToldOnceWhenTheRefundIsAccepted(t *testing.T) {
+func TestGuestIsNotifiedOnceWhenTheRefundIsAccepted(t *testing.T) {
 	t.Parallel()
 	scenario := bookingtest.Start(t)
 	cancelUnderFault(scenario, fake.NoFault)
@@ -99,7 +98,7 @@ func TestRepeatedTaskOfACompletedRefundDoesNotCallTheProcessor(t *testing.T) {
 	require.NoError(t, err)
 	scenario.Processor.SetFault(fake.FaultOutage)
 
-	err = scenario.Payments.SendRefund(t.Context(), payment.RefundTask{RefundID: refund.ID}, outbox.Attempt{})
+	err = scenario.Payments.SendRefund(t.Context(), payment.RefundTask{RefundID: refund.ID})
 
 	assert.NoError(t, err)
 }

@@ -15,6 +15,12 @@ func CalculateServiceFee(subtotal int64) int64 {
 	return money.CalculatePercent(subtotal, serviceFeePercent)
 }
 
+// IsWeekend reports whether date has the weekend price.
+func IsWeekend(date model.Date, thursdayIsWeekend bool) bool {
+	weekday := date.Weekday()
+	return weekday == time.Friday || weekday == time.Saturday || (weekday == time.Thursday && thursdayIsWeekend)
+}
+
 // PriceList prices the dates of one property.
 type PriceList struct {
 	property model.Property
@@ -95,19 +101,13 @@ func (l *PriceList) getDayUsePrice(date model.Date) model.NightlyPrice {
 }
 
 func (l *PriceList) getRegularPrice(date model.Date, weekdayPrice int64, weekendPrice *int64) model.NightlyPrice {
-	if !l.isWeekend(date) {
+	if !IsWeekend(date, l.property.ThursdayIsWeekend) {
 		return model.NightlyPrice{Date: date, Price: weekdayPrice, Kind: model.RateKindWeekday}
 	}
 	if weekendPrice == nil {
 		weekendPrice = &weekdayPrice
 	}
 	return model.NightlyPrice{Date: date, Price: *weekendPrice, Kind: model.RateKindWeekend}
-}
-
-func (l *PriceList) isWeekend(date model.Date) bool {
-	weekday := date.Weekday()
-	return weekday == time.Friday || weekday == time.Saturday ||
-		(weekday == time.Thursday && l.property.ThursdayIsWeekend)
 }
 
 func (l *PriceList) getDateMinNights(date model.Date) int {

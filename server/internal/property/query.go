@@ -36,14 +36,9 @@ func LockProperty(tx *gorm.DB, propertyID uuid.UUID) (model.Property, error) {
 	return FindProperty(tx.Clauses(database.ForUpdate), propertyID)
 }
 
-// FindOwned returns a property of ownerID, or apperror.ErrNotFound.
-func FindOwned(db *gorm.DB, ownerID, propertyID uuid.UUID) (model.Property, error) {
-	return database.FindByID[model.Property](db.Where("owner_id = ?", ownerID), propertyID)
-}
-
-// LockOwned is FindOwned with a row lock.
+// LockOwned locks and returns a property of ownerID, or returns apperror.ErrNotFound.
 func LockOwned(tx *gorm.DB, ownerID, propertyID uuid.UUID) (model.Property, error) {
-	return FindOwned(tx.Clauses(database.ForUpdate), ownerID, propertyID)
+	return database.LockByID[model.Property](tx.Where("owner_id = ?", ownerID), propertyID)
 }
 
 // FilterPublished selects the properties that guests can see.

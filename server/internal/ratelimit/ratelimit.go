@@ -4,7 +4,6 @@ package ratelimit
 import (
 	"context"
 	"log/slog"
-	"sync"
 	"time"
 
 	"github.com/go-redis/redis_rate/v10"
@@ -18,8 +17,8 @@ const (
 	// redisTimeout bounds the delay that a Redis outage adds to a request.
 	redisTimeout = time.Second
 
-	maxReservationSize  = 10
-	maxReservationCount = 10_000
+	maxReservationSize = 10
+	maxCachedKeyCount  = 10_000
 )
 
 // Limit allows a burst of Count requests, and refills evenly over Period. A zero
@@ -35,12 +34,6 @@ func (l Limit) getReservationSize() int {
 	return min(max(l.Count/100, 1), maxReservationSize)
 }
 
-// reservation holds the requests of one key that Redis has counted in advance.
-type reservation struct {
-	mutex       sync.Mutex
-	unusedCount int
-}
-
 // Limiter enforces limits.
 type Limiter struct {
 	limiter      *redis_rate.Limiter
@@ -51,7 +44,7 @@ type Limiter struct {
 // NewLimiter returns the Limiter that all instances with the same prefix share.
 func NewLimiter(client *redis.Client, prefix string) *Limiter {
 	// The only error is for a size below 1.
-	reservations, _ := lru.New[string, *reservation](maxReservationCount)
+	reservations, _ := lru.New[string, *reservation](maxCachedKeyCount)
 	return &Limiter{limiter: redis_rate.NewLimiter(client), prefix: prefix, reservations: reservations}
 }
 
@@ -62,20 +55,22 @@ func (l *Limiter) Allow(ctx context.Context, key string, limit Limit) error {
 	if limit.Count == 0 {
 		return nil
 	}
-	// The deadline includes the wait for the mutex.
-	deadline := time.Now().Add(redisTimeout)
 	reserved := l.getReservation(key)
-	reserved.mutex.Lock()
-	defer reserved.mutex.Unlock()
-	if reserved.unusedCount > 0 {
-		reserved.unusedCount--
+	if reserved.takeRequest() {
 		return nil
 	}
+	// While one request refills the reservation, the others count only themselves. Waiting
+	// for it would make a burst exceed redisTimeout, and pass uncounted.
+	requestCount := 1
+	if reserved.refillMutex.TryLock() {
+		defer reserved.refillMutex.Unlock()
+		requestCount = limit.getReservationSize()
+	}
 
-	ctx, cancel := context.WithDeadline(ctx, deadline)
+	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
 	defer cancel()
 	rate := redis_rate.Limit{Rate: limit.Count, Burst: limit.Count, Period: limit.Period}
-	result, err := l.limiter.AllowAtMost(ctx, l.prefix+":"+key, rate, limit.getReservationSize())
+	result, err := l.limiter.AllowAtMost(ctx, l.prefix+":"+key, rate, requestCount)
 	if err != nil {
 		slog.WarnContext(ctx, "rate limit not checked", "error", err)
 		return nil
@@ -85,11 +80,14 @@ func (l *Limiter) Allow(ctx context.Context, key string, limit Limit) error {
 			WithDetail("request count exceeds %d per %s", limit.Count, limit.Period).
 			WithRetryAfter(result.RetryAfter)
 	}
-	reserved.unusedCount = result.Allowed - 1
+	reserved.addRequests(result.Allowed - 1)
 	return nil
 }
 
 func (l *Limiter) getReservation(key string) *reservation {
+	if existing, exists := l.reservations.Get(key); exists {
+		return existing
+	}
 	created := &reservation{}
 	if existing, exists, _ := l.reservations.PeekOrAdd(key, created); exists {
 		return existing

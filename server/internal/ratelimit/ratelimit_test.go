@@ -4,6 +4,8 @@ import (
 	"context"
 	"errors"
 	"net"
+	"sync"
+	"sync/atomic"
 	"testing"
 	"time"
 
@@ -64,6 +66,25 @@ func TestInstancesThatReserveRequestsAllowExactlyTheLimit(t *testing.T) {
 	}
 
 	assert.Equal(t, limit.Count, allowedCount)
+}
+
+func TestParallelRequestsAllowExactlyTheLimit(t *testing.T) {
+	t.Parallel()
+	limiter := ratelimit.NewLimiter(testdb.OpenRedis(t))
+	limit := ratelimit.Limit{Count: 20, Period: 24 * time.Hour}
+
+	var allowedCount atomic.Int64
+	var group sync.WaitGroup
+	for range 3 * limit.Count {
+		group.Go(func() {
+			if limiter.Allow(t.Context(), "user", limit) == nil {
+				allowedCount.Add(1)
+			}
+		})
+	}
+	group.Wait()
+
+	assert.EqualValues(t, limit.Count, allowedCount.Load())
 }
 
 func TestZeroCountTurnsTheLimitOff(t *testing.T) {

@@ -34,9 +34,9 @@ func (s *Service) GetRating(ctx context.Context, propertyID uuid.UUID) (Rating, 
 	return calculateRating(db, propertyID)
 }
 
-// RecomputeRating sets a property's rating from its visible reviews. It locks
+// recomputeRating sets a property's rating from its visible reviews. It locks
 // the property first, so that it counts every review committed before it.
-func RecomputeRating(tx *gorm.DB, propertyID uuid.UUID) error {
+func recomputeRating(tx *gorm.DB, propertyID uuid.UUID) error {
 	if _, err := property.LockProperty(tx, propertyID); err != nil {
 		return err
 	}

@@ -84,7 +84,7 @@ func SetHidden(tx *gorm.DB, reviewID uuid.UUID, isHidden bool) error {
 	if err := tx.Model(&review).Update("hidden", isHidden).Error; err != nil {
 		return fmt.Errorf("update review %s: %w", reviewID, err)
 	}
-	return RecomputeRating(tx, review.PropertyID)
+	return recomputeRating(tx, review.PropertyID)
 }
 
 func (s *Service) findReviewableBooking(tx *gorm.DB, guestID, bookingID uuid.UUID) (model.Booking, error) {
@@ -109,5 +109,5 @@ func insertReview(tx *gorm.DB, review *model.Review) error {
 	if err != nil {
 		return fmt.Errorf("insert review of booking %s: %w", review.BookingID, err)
 	}
-	return RecomputeRating(tx, review.PropertyID)
+	return recomputeRating(tx, review.PropertyID)
 }

@@ -1,8 +1,6 @@
 package search
 
 import (
-	"slices"
-
 	"gorm.io/gorm"
 
 	"areesh/server/internal/database"
@@ -41,8 +39,9 @@ func (s PricedStay) CalculateTotal() int64 {
 // findCards returns the cards of page, a result of selectPage that has up to limit rows.
 func findCards(page *gorm.DB, filter Filter, limit int, bindExtraColumns func(*Card) database.Columns) ([]Card, error) {
 	cards, err := database.ScanRows(page.Joins(cardJoin), limit, func(card *Card) database.Columns {
-		columns := slices.Concat(
-			property.BindCardColumns(&card.Property), bindExtraColumns(card), database.Columns{{filter.getPriceSQL(), &card.Price}})
+		columns := property.BindCardColumns(&card.Property).
+			Merge(bindExtraColumns(card)).
+			Merge(database.Columns{{filter.getPriceSQL(), &card.Price}})
 		if filter.hasDates() {
 			return columns.Merge(database.Columns{{"start_date", &card.Stay.StartDate}, {"subtotal", &card.Stay.Subtotal}})
 		}

@@ -31,7 +31,7 @@ func TestSearchOfAGuestFollowsTheirBookingFromHoldToRelease(t *testing.T) {
 	assert.Equal(t, 1, countMatches(t, service, filter))
 }
 
-func TestEntryHoldsBlocksAtBothEndsOfTheBookingHorizon(t *testing.T) {
+func TestEntryStoresBlocksAtBothEndsOfTheBookingHorizon(t *testing.T) {
 	t.Parallel()
 	service := newService(t)
 	hall := createListing(t, service, fixture.AsWeddingHall)

@@ -43,14 +43,15 @@ type Order struct {
 	Lng  *float64
 }
 
-// sortKey is the content of a cursor: the values by which a card can be sorted.
+// sortKey is the content of a cursor: the values by which a card can be sorted. The
+// integers have the size of their columns, so a cursor with a larger value is invalid.
 type sortKey struct {
 	Sort        Sort       `json:"sort"`
 	PublishedAt *time.Time `json:"publishedAt,omitempty"`
 	DistanceKm  *float64   `json:"distanceKm,omitempty"`
 	RatingAvg   float64    `json:"ratingAvg"`
-	RatingCount int        `json:"ratingCount"`
-	Price       int64      `json:"price"`
+	RatingCount int32      `json:"ratingCount"`
+	Price       int32      `json:"price"`
 	ID          uuid.UUID  `json:"id"`
 }
 
@@ -64,8 +65,8 @@ func (o Order) getSortKey(card Card) sortKey {
 		PublishedAt: card.PublishedAt,
 		DistanceKm:  card.DistanceKm,
 		RatingAvg:   card.RatingAvg,
-		RatingCount: card.RatingCount,
-		Price:       card.Price,
+		RatingCount: int32(card.RatingCount),
+		Price:       int32(card.Price),
 		ID:          card.ID,
 	}
 }

@@ -1,6 +1,7 @@
 package search_test
 
 import (
+	"encoding/base64"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -87,4 +88,14 @@ func TestPageWithTextAndDatesTakesTwoStatements(t *testing.T) {
 	require.NoError(t, err)
 	require.Len(t, page.Items, 2)
 	assert.Equal(t, 2, statementCount)
+}
+
+func TestCursorWithAPriceBeyondItsColumnIsInvalid(t *testing.T) {
+	t.Parallel()
+	cursor := base64.RawURLEncoding.EncodeToString([]byte(`{"sort":"price_asc","price":3000000000}`))
+	order, page := search.Order{Sort: search.SortPriceAsc}, database.PageRequest{Limit: 1, Cursor: cursor}
+
+	_, err := newService(t).ListCards(t.Context(), search.Filter{}, order, page)
+
+	assert.ErrorIs(t, err, database.ErrInvalidCursor)
 }

@@ -1,6 +1,7 @@
 package search
 
 import (
+	"bytes"
 	"cmp"
 	_ "embed"
 	"regexp"
@@ -11,12 +12,14 @@ import (
 	"gorm.io/gorm/clause"
 
 	"areesh/server/internal/model"
+	"areesh/server/internal/pricing"
 )
 
 // searchJoin names the parameters of stayJoins. The subquery hides the number of dates
 // from the planner, which then reuses one plan.
 const searchJoin = `CROSS JOIN (
 	SELECT ?::date AS first_date, (SELECT ?::date[]) AS dates, ?::int AS date_count, ?::int AS night_count,
+		?::varbit AS weekend_dates, ?::varbit AS long_weekend_dates,
 		?::boolean AS is_day_use, ?::uuid AS viewer_id, ?::timestamp AS min_check_out
 ) search`
 
@@ -72,8 +75,20 @@ func (f Filter) applyDates(query *gorm.DB, now time.Time) *gorm.DB {
 	}
 	dates := f.getDates().ListDates()
 	return query.Joins(searchJoin+" ?",
-		f.StartDate, pq.Array(dates), len(dates), f.getNightCount(), isDayUse, f.ViewerID,
-		now.Add(model.BookingCutoff).In(model.Muscat),
+		f.StartDate, pq.Array(dates), len(dates), f.getNightCount(),
+		encodeWeekends(dates, false), encodeWeekends(dates, true),
+		isDayUse, f.ViewerID, now.Add(model.BookingCutoff).In(model.Muscat),
 		// GORM copies a raw name, instead of reading each of its bytes for placeholders.
 		clause.Table{Name: stayJoins, Raw: true})
+}
+
+// encodeWeekends returns a bit string with a 1 for each of dates that has the weekend price.
+func encodeWeekends(dates []model.Date, thursdayIsWeekend bool) string {
+	bits := bytes.Repeat([]byte{'0'}, len(dates))
+	for index, date := range dates {
+		if pricing.IsWeekend(date, thursdayIsWeekend) {
+			bits[index] = '1'
+		}
+	}
+	return string(bits)
 }

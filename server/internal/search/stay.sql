@@ -13,8 +13,8 @@ JOIN LATERAL (
     < candidate_count
 
 CROSS JOIN LATERAL (
-    SELECT start_date FROM unnest(search.dates) WITH ORDINALITY AS candidates (start_date, number)
-    WHERE number <= candidate_count
+    SELECT start_date, start_number::int FROM unnest(search.dates) WITH ORDINALITY AS candidates (start_date, start_number)
+    WHERE start_number <= candidate_count
         AND bit_count(substring(booked_dates FROM start_date - calendar_origin FOR stay_length)) = 0
         AND start_date + CASE WHEN is_overnight THEN search.night_count ELSE 0 END
             + CASE WHEN search.is_day_use THEN day_use_end_offset ELSE check_out_offset END >= search.min_check_out
@@ -23,28 +23,39 @@ CROSS JOIN LATERAL (
             WHERE property_id = search_entries.id AND date >= start_date AND date < start_date + stay_length
                 AND reason = 'hold' AND hold_guest_id <> search.viewer_id
         )
-    ORDER BY number LIMIT 1
+    ORDER BY candidates.start_number LIMIT 1
 ) availability
 
 CROSS JOIN LATERAL (
-    SELECT sum(date_price) AS subtotal,
-           -- The average, rounded half up.
-           (sum(date_price) + count(*) / 2) / count(*) AS price
-    FROM unnest(search.dates) AS date
-    LEFT JOIN LATERAL (
-        SELECT price, day_use_price, min_nights FROM seasonal_rates
-        WHERE substring(seasonal_dates FROM date - calendar_origin FOR 1) = B'1'
-            AND property_id = search_entries.id AND date BETWEEN from_date AND to_date
+    SELECT CASE WHEN search.is_day_use THEN day_use_price_weekday ELSE price_weekday END AS weekday_price,
+           CASE WHEN search.is_day_use THEN day_use_price_weekend ELSE price_weekend END AS weekend_price,
+           CASE WHEN thursday_is_weekend THEN search.long_weekend_dates ELSE search.weekend_dates END AS weekend_dates
+) regular
+
+-- Only the dates with a seasonal rate are read one by one.
+CROSS JOIN LATERAL (
+    -- A sum of bigint values would use slow decimal arithmetic.
+    SELECT coalesce(sum(rate.price::int), 0) AS amount, count(rate.price) AS date_count,
+           count(rate.price) FILTER (WHERE get_bit(regular.weekend_dates, date - search.first_date) = 1) AS weekend_count
+    FROM unnest(search.dates) AS date, LATERAL (
+        SELECT CASE WHEN search.is_day_use THEN day_use_price ELSE price END AS price, min_nights FROM seasonal_rates
+        WHERE property_id = search_entries.id AND date BETWEEN from_date AND to_date
         ORDER BY sequence DESC LIMIT 1
-    ) rate ON true,
-    LATERAL (SELECT date_part('isodow', date) BETWEEN 5 - thursday_is_weekend::int AND 6 AS is_weekend) weekday,
-    -- The only SQL expression of a date's price. A sum of bigint values would use slow decimal arithmetic.
-    LATERAL (
-        SELECT CASE WHEN search.is_day_use
-            THEN coalesce(rate.day_use_price, CASE WHEN is_weekend THEN day_use_price_weekend ELSE day_use_price_weekday END)
-            ELSE coalesce(rate.price, CASE WHEN is_weekend THEN price_weekend ELSE price_weekday END)
-        END::integer AS date_price
-    ) priced
-    WHERE date >= start_date AND date < start_date + stay_length
-    HAVING NOT is_overnight OR count(*) >= coalesce(max(rate.min_nights), 1)
+    ) rate
+    WHERE bit_count(substring(seasonal_dates FROM start_date - calendar_origin FOR stay_length)) > 0
+        AND date >= start_date AND date < start_date + stay_length
+        AND substring(seasonal_dates FROM date - calendar_origin FOR 1) = B'1'
+    HAVING NOT is_overnight OR stay_length >= coalesce(max(rate.min_nights), 1)
+) seasonal
+
+-- Each other date costs the weekday price, and each weekend date among them the difference as well.
+CROSS JOIN LATERAL (
+    SELECT seasonal.amount + weekday_price * (stay_length - seasonal.date_count) + (weekend_price - weekday_price)
+        * (bit_count(substring(regular.weekend_dates FROM start_number FOR stay_length)) - seasonal.weekend_count) AS subtotal,
+        stay_length AS date_count
+    -- OFFSET keeps the planner from copying this expression into each use of the price.
+    OFFSET 0
 ) stay
+
+-- The average, rounded half up.
+CROSS JOIN LATERAL (SELECT (subtotal + stay.date_count / 2) / stay.date_count AS price) average

@@ -9,7 +9,6 @@ import (
 	"github.com/google/uuid"
 
 	"areesh/server/internal/mail"
-	"areesh/server/internal/outbox"
 )
 
 var mailTemplate = template.Must(template.New("ticket").Parse(`{{with .Ticket -}}
@@ -35,7 +34,7 @@ type MailTask struct {
 func (MailTask) Kind() string { return "mail_ticket" }
 
 // MailTicket handles a MailTask.
-func (s *Service) MailTicket(ctx context.Context, task MailTask, _ outbox.Attempt) error {
+func (s *Service) MailTicket(ctx context.Context, task MailTask) error {
 	thread, err := s.GetThread(ctx, task.TicketID)
 	if err != nil {
 		return err

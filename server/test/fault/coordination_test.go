@@ -38,7 +38,7 @@ func TestMessageReachesSocketOnOtherInstance(t *testing.T) {
 	assertMessageCrossesInstances(t, startCluster(t))
 }
 
-func TestBookingRequestReachesOwnerOnBothInstancesAndOnceBySMS(t *testing.T) {
+func TestBookingRequestReachesOwnerOnBothInstances(t *testing.T) {
 	t.Parallel()
 	c := startCluster(t)
 	property := fixture.CreateProperty(t, c.db, c.owner.User, fixture.WithRequestMode)
@@ -52,6 +52,15 @@ func TestBookingRequestReachesOwnerOnBothInstancesAndOnceBySMS(t *testing.T) {
 		assert.Equal(t, booking.ID, sockettest.ReceiveEvent[api.BookingChange](socket, "booking:changed").BookingID)
 		assert.Equal(t, &booking.ID, sockettest.ReceiveEvent[api.Notification](socket, "notification:new").Target.BookingID)
 	}
+}
+
+func TestTwoInstancesSendOneSMSForABookingRequest(t *testing.T) {
+	t.Parallel()
+	c := startCluster(t)
+	property := fixture.CreateProperty(t, c.db, c.owner.User, fixture.WithRequestMode)
+
+	require.NoError(t, c.newGuest().callAPI(t.Context(), http.MethodPost, "/bookings", newBookingInput(property, newStay(0)), nil))
+
 	c.waitUntilSettled()
 	assert.Len(t, c.sms.ListMessages(c.owner.User.Phone), 1)
 }
