@@ -34,6 +34,9 @@ SELECT id,
        day_use_price_weekday::integer,
        coalesce(day_use_price_weekend, day_use_price_weekday)::integer AS day_use_price_weekend,
        bedroom_count,
+       least(from_price, (
+           SELECT min(price) FROM seasonal_rates WHERE property_id = properties.id AND to_date > calendar_origin
+       ))::integer AS lowest_price,
        (SELECT search_vector FROM property_words WHERE property_id = properties.id)
 FROM properties, LATERAL (
     -- The last date in use is within the booking horizon, so every date up to the origin is in the past.
@@ -68,6 +71,8 @@ CREATE INDEX search_entries_newest_index ON search_entries (published_at, id) IN
 CREATE INDEX search_entries_region_rating_index ON search_entries (governorate, type, rating_avg, rating_count, id);
 CREATE INDEX search_entries_wilayat_index ON search_entries (wilayat, published_at, id);
 CREATE INDEX search_entries_price_index ON search_entries (from_price, id);
+CREATE INDEX search_entries_lowest_price_index ON search_entries (lowest_price);
+CREATE INDEX search_entries_position_index ON search_entries USING gist (point(lng, lat));
 -- With lat and lng in the key, the map skips the properties outside its viewport without reading their rows.
 CREATE INDEX search_entries_rating_index ON search_entries (rating_avg, rating_count, id, lat, lng);
 -- Every text search would read the whole pending list of fastupdate.

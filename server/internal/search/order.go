@@ -27,14 +27,14 @@ const (
 	SortDistance  Sort = "distance"
 )
 
-// entriesByDistance uses the haversine formula, with the Earth's diameter in kilometres.
-// It sorts the entries before any join, so only the nearest ones are priced.
-const entriesByDistance = `(
-	SELECT *, 12742 * asin(least(1, sqrt(
+const (
+	// entriesWithDistance uses the haversine formula, with the Earth's diameter in kilometres.
+	entriesWithDistance = `SELECT *, 12742 * asin(least(1, sqrt(
 		sin(radians(lat - ?) / 2) ^ 2 + cos(radians(lat)) * cos(radians(?)) * sin(radians(lng - ?) / 2) ^ 2
-	))) AS distance_km
-	FROM search_entries ORDER BY distance_km, id
-) search_entries`
+	))) AS distance_km FROM search_entries`
+	// entriesByDistance sorts the entries before any join, so only the nearest ones are priced.
+	entriesByDistance = entriesWithDistance + " ORDER BY distance_km, id"
+)
 
 // Order sorts results. SortDistance requires Lat and Lng.
 type Order struct {
@@ -79,13 +79,13 @@ func (o Order) bindKeyColumns(card *Card) database.Columns {
 	return database.Columns{{"published_at", &card.PublishedAt}}
 }
 
-// applyTo sorts query and, with a cursor, skips the results up to and including that one.
-func (o Order) applyTo(query *gorm.DB, filter Filter, cursor string) (*gorm.DB, error) {
+// applyTo sorts query for a page of rowCount rows. With a cursor, it skips the results up to and including that one.
+func (o Order) applyTo(query *gorm.DB, filter Filter, cursor string, rowCount int) (*gorm.DB, error) {
 	if o.Sort == SortDistance {
 		if o.Lat == nil || o.Lng == nil {
 			return nil, ErrPositionRequired.WithField("lat")
 		}
-		query = query.Table(entriesByDistance, *o.Lat, *o.Lat, *o.Lng)
+		query = o.replaceEntries(query, entriesByDistance)
 	}
 	if cursor != "" {
 		key, err := o.decodeCursor(cursor)
@@ -99,7 +99,11 @@ func (o Order) applyTo(query *gorm.DB, filter Filter, cursor string) (*gorm.DB, 
 		columns, values := o.listSortColumns(filter, key)
 		query = query.Where("("+strings.Join(columns, ", ")+") "+operator+" ?", values)
 	}
-	return query.Order(o.getOrderSQL(filter)), nil
+	return o.applyBound(query, filter, rowCount).Order(o.getOrderSQL(filter)), nil
+}
+
+func (o Order) replaceEntries(query *gorm.DB, distanceSQL string) *gorm.DB {
+	return query.Table("("+distanceSQL+") search_entries", *o.Lat, *o.Lat, *o.Lng)
 }
 
 func (o Order) getOrderSQL(filter Filter) string {

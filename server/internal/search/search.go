@@ -55,11 +55,11 @@ func (s *Service) ListCards(
 	if err != nil {
 		return database.Page[Card]{}, err
 	}
-	query, err = order.applyTo(query, filter, page.Cursor)
+	rowCount := page.Limit + 1
+	query, err = order.applyTo(query, filter, page.Cursor, rowCount)
 	if err != nil {
 		return database.Page[Card]{}, err
 	}
-	rowCount := page.Limit + 1
 	query = s.selectPage(ctx, query, filter, rowCount).Order(order.getOrderSQL(filter))
 	cards, err := findCards(query, filter, rowCount, order.bindKeyColumns)
 	if err != nil {
