@@ -15,7 +15,7 @@ function findChromium(): string {
 
 export default defineConfig({
   testDir: __dirname,
-  testIgnore: 'screenshots/**',
+  testIgnore: ['benchmarks/**', 'screenshots/**'],
   outputDir: path.join(REPOSITORY_ROOT, 'test-results', 'e2e'),
   globalSetup: path.join(__dirname, 'support', 'global-setup.ts'),
   fullyParallel: true,
