@@ -1,9 +1,11 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-
+import { i18n } from '@/i18n';
 import { createFormatter, type Formatter } from '@/utils/formatter';
 
+import { useIsRtl } from './use-is-rtl';
+
+const arabicFormatter = createFormatter(i18n.getFixedT('ar', ['common', 'vocabulary']), 'ar');
+const englishFormatter = createFormatter(i18n.getFixedT('en', ['common', 'vocabulary']), 'en');
+
 export function useFormat(): Formatter {
-  const { t, i18n } = useTranslation(['common', 'vocabulary']);
-  return useMemo(() => createFormatter(t, i18n.language), [t, i18n.language]);
+  return useIsRtl() ? arabicFormatter : englishFormatter;
 }
