@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -37,7 +37,11 @@ function AmenityGrid({ amenities }: { amenities: Amenity[] }): ReactElement {
   );
 }
 
-export function AmenitiesSection({ amenities }: { amenities: Amenity[] }): ReactElement | null {
+export const AmenitiesSection = memo(function AmenitiesSection({
+  amenities,
+}: {
+  amenities: Amenity[];
+}): ReactElement | null {
   const { t } = useTranslation('property');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const total = amenities.length;
@@ -62,7 +66,7 @@ export function AmenitiesSection({ amenities }: { amenities: Amenity[] }): React
       </Sheet>
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { marginHorizontal: -spacing.md, marginBottom: -spacing.lg },

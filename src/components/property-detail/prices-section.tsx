@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -46,7 +46,11 @@ function PriceTable({
   );
 }
 
-export function PricesSection({ property }: { property: Property }): ReactElement {
+export const PricesSection = memo(function PricesSection({
+  property,
+}: {
+  property: Property;
+}): ReactElement {
   const { t } = useTranslation('property');
   const { formatTime } = useFormat();
   const { dayUse } = property;
@@ -67,7 +71,7 @@ export function PricesSection({ property }: { property: Property }): ReactElemen
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cell: { padding: spacing.md, borderRadius: radii.row, backgroundColor: colors.surface },

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/text';
@@ -9,7 +9,11 @@ import type { Property } from '@/store/api';
 /** The first 140 characters or so, ending at a word, of a text that has at least 40 more. */
 const EXCERPT_PATTERN = /^.{100,140}(?=\s.{40})/s;
 
-export function PropertyDescription({ property }: { property: Property }): ReactElement | null {
+export const PropertyDescription = memo(function PropertyDescription({
+  property,
+}: {
+  property: Property;
+}): ReactElement | null {
   const { t, i18n } = useTranslation('property');
   const [isExpanded, setIsExpanded] = useState(false);
   const descriptions: Record<string, string> = {
@@ -35,4 +39,4 @@ export function PropertyDescription({ property }: { property: Property }): React
       </UserText>
     </Touchable>
   );
-}
+});

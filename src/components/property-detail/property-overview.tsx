@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -14,7 +14,11 @@ import { useFormat } from '@/hooks/use-format';
 import type { Property } from '@/store/api';
 import { joinDetails } from '@/utils/text';
 
-export function PropertyOverview({ property }: { property: Property }): ReactElement {
+export const PropertyOverview = memo(function PropertyOverview({
+  property,
+}: {
+  property: Property;
+}): ReactElement {
   const { t } = useTranslation(['vocabulary', 'property']);
   const { formatLocation, formatName, formatTime } = useFormat();
   const { bedroomCount = 0, bathroomCount = 0 } = property;
@@ -70,7 +74,7 @@ export function PropertyOverview({ property }: { property: Property }): ReactEle
       </Card>
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   name: { flex: 1 },

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RatingSummaryCard } from '@/components/review/rating-summary-card';
@@ -40,7 +40,11 @@ function LatestReviews({ property }: { property: Property }): ReactElement {
   );
 }
 
-export function ReviewsSection({ property }: { property: Property }): ReactElement {
+export const ReviewsSection = memo(function ReviewsSection({
+  property,
+}: {
+  property: Property;
+}): ReactElement {
   const { t } = useTranslation('review');
   return (
     <Column gap="md">
@@ -54,4 +58,4 @@ export function ReviewsSection({ property }: { property: Property }): ReactEleme
       )}
     </Column>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HouseRulesSection, RuleRow } from '@/components/booking/house-rules';
@@ -6,7 +6,11 @@ import type { Property } from '@/store/api';
 import { isolateLtr } from '@/utils/text';
 
 /** The house rules, followed by the cancellation policy and the licence. */
-export function TermsSection({ property }: { property: Property }): ReactElement {
+export const TermsSection = memo(function TermsSection({
+  property,
+}: {
+  property: Property;
+}): ReactElement {
   const { t } = useTranslation(['property', 'vocabulary']);
   const { cancelPolicy, licenceNumber, isLicenceVerified } = property;
   const policy = t(`vocabulary:cancelPolicy.${cancelPolicy}.name`);
@@ -28,4 +32,4 @@ export function TermsSection({ property }: { property: Property }): ReactElement
       ) : null}
     </HouseRulesSection>
   );
-}
+});

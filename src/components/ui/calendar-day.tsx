@@ -1,10 +1,9 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, colors, fontScaleLimits, radii, sizes, spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
-import type { DateSelection } from '@/utils/date-selection';
 import { getDayOfMonth } from '@/utils/dates';
 import { formatShortAmount } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
@@ -15,7 +14,9 @@ import { Touchable } from './touchable';
 
 interface CalendarDayProps {
   date: string;
-  selection: DateSelection;
+  isSelected: boolean;
+  isStart: boolean;
+  isEnd: boolean;
   isToday: boolean;
   isSelectable: boolean;
   isUnavailable: boolean;
@@ -23,9 +24,11 @@ interface CalendarDayProps {
   onPress: (date: string) => void;
 }
 
-export function CalendarDay({
+export const CalendarDay = memo(function CalendarDay({
   date,
-  selection,
+  isSelected,
+  isStart,
+  isEnd,
   isToday,
   isSelectable,
   isUnavailable,
@@ -34,9 +37,7 @@ export function CalendarDay({
 }: CalendarDayProps): ReactElement {
   const { t } = useTranslation();
   const { formatDatePattern, formatPrice } = useFormat();
-  const { startDate = '', endDate = startDate } = selection;
-  const isSelected = date >= startDate && date <= endDate;
-  const isEndpoint = date === startDate || date === endDate;
+  const isEndpoint = isStart || isEnd;
   const isCrossedOut = isUnavailable && !isSelectable && !isEndpoint;
   const hasPrice = price !== undefined && isSelectable && !isUnavailable;
 
@@ -65,13 +66,7 @@ export function CalendarDay({
       style={styles.cell}
     >
       {isSelected && (
-        <View
-          style={[
-            styles.band,
-            date === startDate && styles.bandStart,
-            date === endDate && styles.bandEnd,
-          ]}
-        />
+        <View style={[styles.band, isStart && styles.bandStart, isEnd && styles.bandEnd]} />
       )}
       <View
         style={[
@@ -107,7 +102,7 @@ export function CalendarDay({
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cell: { flexGrow: 1, alignItems: 'center', paddingVertical: spacing.xxs, opacity: 1 },

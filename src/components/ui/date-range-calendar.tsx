@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '@/constants/theme';
+import { useStableHandler } from '@/hooks/use-stable-handler';
 import {
   type DateSelection,
   isDateSelectable,
@@ -58,6 +59,7 @@ export function DateRangeCalendar({
     paging && paging.startDate === selection.startDate
       ? paging.month
       : (selection.startDate ?? today);
+  const { startDate = '', endDate = startDate } = selection;
   const rules: SelectionRules = {
     mode,
     minDate: today,
@@ -69,10 +71,10 @@ export function DateRangeCalendar({
     setPaging({ month: nextMonth, startDate: selection.startDate });
   }
 
-  function handleDayPress(date: string): void {
+  const handleDayPress = useStableHandler((date: string) => {
     playSelectionHaptic();
     onChange(selectDate(date, selection, rules));
-  }
+  });
 
   return (
     <Column gap="xs">
@@ -84,7 +86,9 @@ export function DateRangeCalendar({
         renderDay={(date) => (
           <CalendarDay
             date={date}
-            selection={selection}
+            isSelected={date >= startDate && date <= endDate}
+            isStart={date === startDate}
+            isEnd={date === endDate}
             isToday={date === today}
             isSelectable={isDateSelectable(date, selection, rules)}
             isUnavailable={date >= today && rules.unavailableDates.includes(date)}
