@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,7 +8,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { Sheet } from '@/components/ui/sheet';
 import { Column, Row } from '@/components/ui/stack';
 import { formatPriceLimit, parsePriceRange } from '@/utils/price-range';
-import type { SearchCriteria } from '@/utils/search-criteria';
+import type { CriteriaEditorProps, SearchCriteria } from '@/utils/search-criteria';
 
 import { ApplyFiltersButton } from './apply-filters-button';
 import {
@@ -42,6 +42,20 @@ const sectionEditors = {
   governorate: GovernorateFilter,
 };
 
+interface SectionEditorProps extends SearchCriteria, Pick<CriteriaEditorProps, 'onChange'> {
+  section: keyof typeof sectionEditors;
+}
+
+/** The fields of `criteria` are separate props, so that `memo` skips the unchanged sections. */
+const SectionEditor = memo(function SectionEditor({
+  section,
+  onChange,
+  ...criteria
+}: SectionEditorProps): ReactElement {
+  const Editor = sectionEditors[section];
+  return <Editor criteria={criteria} onChange={onChange} />;
+});
+
 interface FilterSheetProps {
   isOpen: boolean;
   onClose: () => void;
@@ -70,9 +84,9 @@ export function FilterSheet({
   );
   const sections: readonly FilterSection[] = scope === 'all' ? SECTIONS : [scope];
 
-  function changeDraft(changes: SearchCriteria): void {
+  const changeDraft = useCallback((changes: SearchCriteria) => {
     setDraft((current) => ({ ...current, ...changes }));
-  }
+  }, []);
 
   function clearSections(): void {
     const fields = sections.flatMap((section) => sectionFields[section]);
@@ -91,8 +105,8 @@ export function FilterSheet({
     if (section === 'price') {
       return <PriceFilter text={priceText} onChange={setPriceText} />;
     }
-    const Editor = sectionEditors[section];
-    return <Editor criteria={criteria} onChange={changeDraft} />;
+    const values = Object.fromEntries(sectionFields[section].map((field) => [field, draft[field]]));
+    return <SectionEditor {...values} section={section} onChange={changeDraft} />;
   }
 
   return (
