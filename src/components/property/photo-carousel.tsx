@@ -27,7 +27,7 @@ interface PhotoCarouselProps<Item> {
 }
 
 /** The carousel follows `I18nManager.isRTL`, so in Arabic the first photo is the rightmost. */
-export function PhotoCarousel<Item extends { url: string }>({
+export function PhotoCarousel<Item>({
   ref,
   photos,
   width,
@@ -68,7 +68,6 @@ export function PhotoCarousel<Item extends { url: string }>({
     <Carousel
       ref={ref}
       data={photos}
-      keyExtractor={(photo) => photo.url}
       renderItem={({ item, index }) => renderPhoto(item, index)}
       defaultIndex={initialIndex}
       itemSize={width}

@@ -45,8 +45,7 @@ export const ResultCard = memo(function ResultCard({
         unstable_pressDelay={CAROUSEL_PRESS_DELAY_MS}
         onPress={() => openProperty(property, criteria)}
       >
-        {/* The key resets the carousel when FlashList recycles the card for another property. */}
-        <CardPhotos key={property.id} photos={property.photos} />
+        <CardPhotos propertyId={property.id} photos={property.photos} />
         <Column gap="xxs" style={styles.text}>
           <Row gap="md">
             <Row gap="xs" isFlexible>

@@ -77,6 +77,8 @@ export function ResultList({ list, criteria, header, emptyState }: ResultListPro
       data={list.currentData}
       renderItem={renderCard}
       keyExtractor={(property) => property.id}
+      // A card that is recycled for the same number of photos does not render its carousel again.
+      getItemType={(property) => property.photos.length}
       // By default a card that a refetch prepends would stay above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={contentStyle}
