@@ -32,6 +32,11 @@ function getRowKey({ clientId, status }: MessageRow): string {
   return status === 'received' ? `peer:${clientId}` : clientId;
 }
 
+/** A row that is recycled for the same `status` keeps its styles and its status icon. */
+function getRowType({ status }: MessageRow): string {
+  return status;
+}
+
 interface MessageListProps {
   conversation: Conversation;
   emptyState: ReactElement;
@@ -61,6 +66,7 @@ export function MessageList({ conversation, emptyState, listRef }: MessageListPr
           ref={listRef}
           data={rows}
           keyExtractor={getRowKey}
+          getItemType={getRowType}
           renderItem={({ item }) => <MessageItem {...item} peerName={conversation.peerName} />}
           ListHeaderComponent={<PagedListFooter list={list} />}
           ListEmptyComponent={emptyState}
