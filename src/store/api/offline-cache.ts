@@ -25,6 +25,9 @@ function isStorable(pair: [string, Queries[string]]): pair is [string, QueryEntr
   );
 }
 
+/** Each write would otherwise serialise every entry once more, only to measure it. */
+const lengthsByEntry = new WeakMap<QueryEntry, number>();
+
 /** Returns the most recently fetched offline queries that fit in `MAX_CACHE_CHARACTERS`. */
 function selectStoredQueries(queries: Queries): Queries {
   const newestFirst = Object.entries(queries)
@@ -36,7 +39,9 @@ function selectStoredQueries(queries: Queries): Queries {
   for (const [cacheKey, entry] of newestFirst) {
     // The last good response is stored even if its refetch is running or has failed.
     const storedEntry = { ...entry, status: QueryStatus.fulfilled, error: undefined } as QueryEntry;
-    const entryLength = cacheKey.length + JSON.stringify(storedEntry).length;
+    const entryLength =
+      lengthsByEntry.get(entry) ?? cacheKey.length + JSON.stringify(storedEntry).length;
+    lengthsByEntry.set(entry, entryLength);
     if (characterCount + entryLength <= MAX_CACHE_CHARACTERS) {
       storedQueries[cacheKey] = storedEntry;
       characterCount += entryLength;
