@@ -30,6 +30,7 @@ export async function takeStableScreenshot(page: Page): Promise<Buffer> {
         return image.complete;
       }),
   );
+  // The session stays attached until the page closes, because detaching resets `navigator.onLine`.
   const session = await page.context().newCDPSession(page);
   let latest = await takeScreenshot(page, session);
   await expect(async () => {
@@ -37,6 +38,5 @@ export async function takeStableScreenshot(page: Page): Promise<Buffer> {
     latest = await takeScreenshot(page, session);
     expect(latest.equals(previous), 'the page is still changing').toBe(true);
   }).toPass({ intervals: [100], timeout: 20_000 });
-  await session.detach();
   return latest;
 }
