@@ -62,7 +62,7 @@ export function CountBadge({ count, color = 'primary' }: CountBadgeProps): React
         weight="semibold"
         color="inverse"
         isCentered
-        maxFontSizeMultiplier={fontScaleLimits.fixed}
+        maxFontSizeMultiplier={fontScaleLimits.repeated}
       >
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>

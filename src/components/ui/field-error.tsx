@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { iconSizes, spacing } from '@/constants/theme';
+import { fontScaleLimits, iconSizes, typography } from '@/constants/theme';
 import { useVoiceOverAnnouncement } from '@/hooks/use-voice-over-announcement';
 
 import { Icon } from './icon';
@@ -9,13 +9,15 @@ import { Row } from './stack';
 import { Text } from './text';
 
 export function FieldError({ message }: { message?: string }): ReactElement | null {
+  const fontScale = Math.min(useWindowDimensions().fontScale, fontScaleLimits.flowing);
+  const firstLineHeight = typography.caption.lineHeight * fontScale;
   useVoiceOverAnnouncement(message);
   if (!message) {
     return null;
   }
   return (
     <Row gap="xs" align="flex-start">
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: firstLineHeight }]}>
         <Icon name="warning" size={iconSizes.sm} color="danger" />
       </View>
       <Text role="alert" aria-live="polite" variant="caption" color="danger" style={styles.message}>
@@ -26,6 +28,6 @@ export function FieldError({ message }: { message?: string }): ReactElement | nu
 }
 
 const styles = StyleSheet.create({
-  icon: { paddingTop: spacing.xxs },
+  icon: { justifyContent: 'center' },
   message: { flex: 1 },
 });
