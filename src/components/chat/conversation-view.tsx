@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { OfflineBanner } from '@/components/state/offline-banner';
 import { Avatar } from '@/components/ui/avatar';
@@ -8,6 +9,7 @@ import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/use-current-user';
 import type { Conversation } from '@/store/api';
 import type { MessageRow } from '@/utils/message-rows';
@@ -28,7 +30,7 @@ export function ConversationView({ conversation }: { conversation: Conversation 
       header={
         <Header>
           <Avatar name={conversation.peerName} />
-          <Column isFlexible>
+          <Column isFlexible style={styles.peer}>
             <Text role="heading" variant="subheading" numberOfLines={1}>
               {conversation.peerName}
             </Text>
@@ -55,3 +57,7 @@ export function ConversationView({ conversation }: { conversation: Conversation 
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  peer: { paddingVertical: spacing.xs },
+});

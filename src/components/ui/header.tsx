@@ -48,7 +48,7 @@ export function Header({
             </Text>
           ) : null)}
       </Row>
-      <Row gap="sm" justify="flex-end" style={styles.end}>
+      <Row gap="sm" justify="flex-end" style={!children && styles.end}>
         {end}
       </Row>
     </Row>
@@ -74,5 +74,6 @@ export function LargeHeader({ title, end }: LargeHeaderProps): ReactElement {
 const styles = StyleSheet.create({
   header: { minHeight: sizes.header, marginTop: spacing.xs, paddingHorizontal: spacing.gutter },
   title: { flex: 1 },
+  // Matches the back button's width, which centres the title.
   end: { minWidth: sizes.touchTarget },
 });
