@@ -5,7 +5,7 @@ import type { Ticket, TicketCategory } from '@/store/api';
 export const CATEGORY_SEALS: Record<TicketCategory, { icon: IconName; tone: Tone }> = {
   inquiry: { icon: 'chatFilled', tone: 'primary' },
   payment_technical: { icon: 'walletFilled', tone: 'green' },
-  complaint: { icon: 'flag', tone: 'orange' },
+  complaint: { icon: 'flagFilled', tone: 'orange' },
   suggestion: { icon: 'starFilled', tone: 'pink' },
 };
 

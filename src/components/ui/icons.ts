@@ -6,6 +6,7 @@ import { ChatRoundLineIcon as ChatRoundLineBoldIcon } from '@solar-icons/react-n
 import { CheckCircleIcon as CheckCircleBoldIcon } from '@solar-icons/react-native/bold/check-circle';
 import { DangerTriangleIcon as DangerTriangleBoldIcon } from '@solar-icons/react-native/bold/danger-triangle';
 import { DocumentTextIcon as DocumentTextBoldIcon } from '@solar-icons/react-native/bold/document-text';
+import { FlagIcon as FlagBoldIcon } from '@solar-icons/react-native/bold/flag';
 import { GalleryIcon as GalleryBoldIcon } from '@solar-icons/react-native/bold/gallery';
 import { GlobalIcon as GlobalBoldIcon } from '@solar-icons/react-native/bold/global';
 import { HeadphonesRoundIcon as HeadphonesRoundBoldIcon } from '@solar-icons/react-native/bold/headphones-round';
@@ -110,6 +111,7 @@ export const icons = {
   eye: EyeIcon,
   filters: Tuning2Icon,
   flag: FlagIcon,
+  flagFilled: FlagBoldIcon,
   forward: AltArrowRightIcon,
   gallery: GalleryIcon,
   galleryAdd: GalleryAddIcon,
