@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SkeletonGroup } from '@/components/ui/skeleton';
 import { spacing } from '@/constants/theme';
@@ -24,26 +24,26 @@ export function PagedListView<Item extends { id: string }>({
 }: PagedListViewProps<Item>): ReactElement {
   const contentStyle = StyleSheet.flatten([useListContentStyle(), styles.content]);
   return (
-    <QueryState
-      query={list}
-      skeleton={<SkeletonGroup style={contentStyle}>{skeleton}</SkeletonGroup>}
-    >
-      {(items) => (
-        <FlashList
-          data={items}
-          keyExtractor={({ id }) => id}
-          ListFooterComponent={<PagedListFooter list={list} />}
-          // The default would keep a new item above the visible area.
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={contentStyle}
-          {...list.listProps}
-          {...flashListProps}
-        />
-      )}
-    </QueryState>
+    <View style={[styles.container, !list.currentData && contentStyle]}>
+      <QueryState query={list} skeleton={<SkeletonGroup>{skeleton}</SkeletonGroup>}>
+        {(items) => (
+          <FlashList
+            data={items}
+            keyExtractor={({ id }) => id}
+            ListFooterComponent={<PagedListFooter list={list} />}
+            // The default would keep a new item above the visible area.
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={contentStyle}
+            {...list.listProps}
+            {...flashListProps}
+          />
+        )}
+      </QueryState>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
   content: { flexGrow: 1, paddingTop: spacing.xs },
 });
