@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { DateRangeCalendar } from '@/components/ui/date-range-calendar';
 import { LinkButton } from '@/components/ui/link-button';
+import { MonthGridSkeleton } from '@/components/ui/month-grid-skeleton';
 import { Notice } from '@/components/ui/notice';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
+import { SkeletonGroup } from '@/components/ui/skeleton';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
@@ -15,7 +16,7 @@ import { type DatePrice, useGetAvailabilityQuery } from '@/store/api';
 import { addDaysToDate, MAX_DAYS_AHEAD } from '@/utils/dates';
 import { createEmptyStay, hasDates, type StaySelection } from '@/utils/stay';
 
-const CALENDAR_HEIGHT = 340;
+const SKELETON_ROW_HEIGHT = 52;
 const NIGHTLY_STAY_TYPES = ['overnight', 'day_use'] as const;
 
 /** Renders nothing unless the property offers day use. */
@@ -106,7 +107,7 @@ export function StayCalendar({ property, stay, onStayChange }: StayPickerProps):
       />
     ) : (
       <SkeletonGroup>
-        <Skeleton height={CALENDAR_HEIGHT} />
+        <MonthGridSkeleton rowHeight={SKELETON_ROW_HEIGHT} />
       </SkeletonGroup>
     );
   }
