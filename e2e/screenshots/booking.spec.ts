@@ -5,7 +5,7 @@ import { addDaysToDate } from '@/utils/dates';
 import { AUTHORISED_CARD, REFUSED_CARD } from '../support/api-client';
 import { getAmountRow, payByCard, selectDates, test } from '../support/booking-fixtures';
 import { expect } from '../support/fixtures';
-import { setAirplaneMode } from '../support/network';
+import { disconnectServer, setAirplaneMode } from '../support/network';
 import { buildFullListing, OVERSIZED_HALL, SAMPLE_TEXTS } from './booking-samples';
 import { captureScreen } from './capture';
 import { captureLoadingAndError, captureQueryStates } from './capture-states';
@@ -62,6 +62,7 @@ test('same-day day use, with a note and house rules', async ({
 
   await app.getButton(t('booking:form.addNote')).click();
   await app.getTextField(t('booking:form.note')).fill(SAMPLE_TEXTS[language].note);
+  await captureScreen(app, 'booking-note');
   await scrollToTop(app.getHeading(t('booking:terms.title')));
   await captureScreen(app, 'booking-rules');
   await app.getButton(t('actions.back')).click();
@@ -117,11 +118,14 @@ test('a changed price, and airplane mode', async ({ api, app, guest, owner, stay
   await captureScreen(app, 'booking-offline-cached');
 });
 
-test('booking form states', async ({ app }) => {
-  await captureQueryStates(app, 'booking', {
-    pathPattern: /^\/properties\//,
-    openScreen: () => app.launch({ route: ['Booking', { propertyId: randomUUID() }] }),
-  });
+test('booking form states', async ({ app, t }) => {
+  const openScreen = () => app.launch({ route: ['Booking', { propertyId: randomUUID() }] });
+  await captureLoadingAndError(app, 'booking', { pathPattern: /^\/properties\//, openScreen });
+
+  await disconnectServer(app);
+  await openScreen();
+  await expect(app.getHeading(t('booking:form.notCached.title'))).toBeVisible();
+  await captureScreen(app, 'booking-offline');
 });
 
 test('dates sheet and quote states', async ({ api, app, owner, stay, t }) => {

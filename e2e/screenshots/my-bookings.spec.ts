@@ -98,6 +98,15 @@ test("an owner's request, and its expiry", async ({ api, app, guest, language, o
   await captureScreen(app, 'booking-detail-expired');
 });
 
+test('a declined request', async ({ api, app, guest, owner, t }) => {
+  const property = await api.publishProperty(owner, { bookingMode: 'request' });
+  const booking = await api.createBooking(guest, property.id);
+  await api.sendRequest('POST', `/v1/bookings/${booking.id}/decline`, { session: owner });
+  await app.launch({ session: guest, route: ['BookingDetail', { bookingId: booking.id }] });
+  await expect(app.getText(t('booking:statusHint.guest.declined'))).toBeVisible();
+  await captureScreen(app, 'booking-detail-declined');
+});
+
 test("an owner's cancellation", async ({ api, app, guest, owner, t }) => {
   const booking = await api.createConfirmedBooking(guest, (await api.publishProperty(owner)).id);
   await app.launch({ session: owner, route: ['BookingDetail', { bookingId: booking.id }] });
@@ -127,8 +136,14 @@ test('past and cancelled bookings', async ({ api, app, guest, owner, t }) => {
 test('review form', async ({ api, app, guest, language, owner, t }) => {
   const booking = await api.createConfirmedBooking(guest, (await api.publishProperty(owner)).id);
   const params = { bookingId: booking.id };
+  await app.launch({ session: guest, route: ['ReviewForm', params] });
+  await expect(app.getHeading(t('review:closed.title'))).toBeVisible();
+  await captureScreen(app, 'review-form-closed');
+
   await api.setClock(booking.checkOutAt);
   await app.launch({ session: guest, route: ['BookingDetail', params] });
+  await expect(app.getButton(t('review:form.title'))).toBeVisible();
+  await captureScreen(app, 'booking-detail-completed');
   await app.getButton(t('review:form.title')).click();
   await app.getButton(t('review:form.submit')).click();
   await captureScreen(app, 'review-form-invalid');
@@ -140,8 +155,10 @@ test('review form', async ({ api, app, guest, language, owner, t }) => {
   await app.getButton(t('review:form.submit')).click();
   await expect(app.getHeading(t('review:ownReview.guest'))).toBeVisible();
   await captureScreen(app, 'booking-detail-reviewed');
-  await app.navigate('ReviewForm', params);
-  await captureScreen(app, 'review-form-closed');
+
+  await app.launch({ session: guest, route: ['ReviewForm', params] });
+  await expect(app.getHeading(t('review:alreadyReviewed.title'))).toBeVisible();
+  await captureScreen(app, 'review-form-reviewed');
 });
 
 test('review form states', async ({ app, guest }) => {

@@ -18,7 +18,7 @@ export function AmountRow({ label, amount, isTotal, amountColor }: AmountRowProp
   const money = useFormat().formatMoney(amount);
   const variant = isTotal ? 'heading' : 'label';
   return (
-    <Row accessible role="group" aria-label={`${label}: ${money}`} gap="md">
+    <Row accessible role="group" aria-label={`${label}: ${money}`} gap="md" align="flex-start">
       <Text variant={variant} color={isTotal ? 'text' : 'secondary'} style={styles.label}>
         {label}
       </Text>

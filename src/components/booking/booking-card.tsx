@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
@@ -17,18 +18,25 @@ import { joinDetails } from '@/utils/text';
 import { BookingStatusBadge } from './booking-status-badge';
 import { HoldCountdown } from './hold-countdown';
 import { NextStepButton } from './next-step-button';
+import { PropertyHeadingSkeleton } from './property-heading';
 import { RequestCountdownCaption } from './request-countdown';
 
-export const BOOKING_PHOTO_SIZE = 96;
+const PHOTO_SIZE = 96;
 
 interface BookingCardProps {
   booking: BookingSummary;
   role: BookingRole;
 }
 
+/** The photo shrinks as the font scale grows, which leaves the text more width. */
+function usePhotoSize(): number {
+  return PHOTO_SIZE / Math.max(useWindowDimensions().fontScale, 1);
+}
+
 function BookingOverview({ booking, role }: BookingCardProps): ReactElement {
   const { t } = useTranslation('vocabulary');
-  const { formatMoney, formatName, formatShortDateRange } = useFormat();
+  const { formatDateRange, formatMoney, formatName } = useFormat();
+  const photoSize = usePhotoSize();
   const { property, stayType } = booking;
   const isGuest = role === 'guest';
   return (
@@ -36,13 +44,16 @@ function BookingOverview({ booking, role }: BookingCardProps): ReactElement {
       <Thumbnail
         uri={property.coverPhoto?.url}
         blurhash={property.coverPhoto?.blurhash}
-        size={BOOKING_PHOTO_SIZE}
+        size={photoSize}
       />
       <Column gap="xxs" isFlexible>
         <BookingStatusBadge status={booking.status} role={role} />
-        <Text variant="subheading" numberOfLines={2}>
-          {isGuest ? formatName(property) : booking.guestName}
-        </Text>
+        <Row gap="xs">
+          <Text variant="subheading" numberOfLines={2} style={styles.name}>
+            {isGuest ? formatName(property) : booking.guestName}
+          </Text>
+          <Icon name="forward" color="secondary" />
+        </Row>
         {!isGuest && (
           <Text variant="caption" numberOfLines={1}>
             {formatName(property)}
@@ -50,16 +61,19 @@ function BookingOverview({ booking, role }: BookingCardProps): ReactElement {
         )}
         <Text variant="caption" color="secondary">
           {joinDetails(
-            formatShortDateRange(booking.startDate, booking.endDate),
+            formatDateRange(booking.startDate, booking.endDate),
             stayType === 'day_use' && t('stayType.day_use'),
-            t('count.guests', { count: booking.guests }),
           )}
         </Text>
-        <Text variant="label" weight="semibold">
-          {formatMoney(isGuest ? booking.total : booking.subtotal)}
-        </Text>
+        <Row gap="sm" isWrapping>
+          <Text variant="label" weight="semibold">
+            {formatMoney(isGuest ? booking.total : booking.subtotal)}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {t('count.guests', { count: booking.guests })}
+          </Text>
+        </Row>
       </Column>
-      <Icon name="forward" color="secondary" />
     </Row>
   );
 }
@@ -75,7 +89,7 @@ export const BookingCard = memo(function BookingCard({
       <Touchable onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}>
         <BookingOverview booking={booking} role={role} />
       </Touchable>
-      <HoldCountdown booking={booking} role={role} />
+      <HoldCountdown booking={booking} role={role} isInCard />
       {booking.status === 'requested' && booking.requestExpiresAt && (
         <>
           <Divider />
@@ -85,4 +99,17 @@ export const BookingCard = memo(function BookingCard({
       <NextStepButton booking={booking} isInCard />
     </Card>
   );
+});
+
+export function BookingCardSkeleton(): ReactElement {
+  const photoSize = usePhotoSize();
+  return (
+    <Card padding="md">
+      <PropertyHeadingSkeleton photoSize={photoSize} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { flex: 1 },
 });

@@ -10,7 +10,7 @@ import { Header } from '@/components/ui/header';
 import { Notice } from '@/components/ui/notice';
 import { Rating } from '@/components/ui/rating';
 import { Screen } from '@/components/ui/screen';
-import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
+import { SkeletonGroup } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { type BookingFormValues, useBookingForm } from '@/hooks/use-booking-form';
 import { useRouteStay } from '@/hooks/use-route-stay';
@@ -20,6 +20,7 @@ import { getDefaultPayerCount } from '@/utils/cost-split';
 import { parseInteger } from '@/utils/digits';
 import { hasDates, type StaySelection } from '@/utils/stay';
 
+import { AmountCardSkeleton } from './amount-card-skeleton';
 import { BookingSubmitBar } from './booking-submit-bar';
 import { CancellationTerms } from './cancellation-terms';
 import { CostSplit } from './cost-split';
@@ -86,7 +87,7 @@ export function BookingForm({ property, initialValues }: BookingFormProps): Reac
       {!hasDates(stay) && <Notice icon="calendar" message={t('form.datesRequired')} />}
       {hasDates(stay) && !quote && !stayQuote.error && (
         <SkeletonGroup>
-          <Skeleton aspectRatio={1.8} />
+          <AmountCardSkeleton />
         </SkeletonGroup>
       )}
       {hasDates(stay) && quote && (

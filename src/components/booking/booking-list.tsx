@@ -7,8 +7,7 @@ import type { BookingRole } from '@/hooks/use-booking';
 import type { PagedList } from '@/hooks/use-paged-list';
 import type { BookingSummary } from '@/store/api';
 
-import { BookingCard } from './booking-card';
-import { BookingCardSkeleton } from './booking-skeleton';
+import { BookingCard, BookingCardSkeleton } from './booking-card';
 
 function CardSeparator(): ReactElement {
   return <View style={styles.separator} />;

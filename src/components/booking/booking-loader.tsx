@@ -7,16 +7,20 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { useBooking } from '@/hooks/use-booking';
 import type { Booking } from '@/store/api';
 
-import { BookingSkeleton } from './booking-skeleton';
-
 interface BookingLoaderProps {
   bookingId: string;
   /** The header's title until the booking has loaded. */
   title: string;
+  skeleton: ReactNode;
   children: (booking: Booking) => ReactNode;
 }
 
-export function BookingLoader({ bookingId, title, children }: BookingLoaderProps): ReactNode {
+export function BookingLoader({
+  bookingId,
+  title,
+  skeleton,
+  children,
+}: BookingLoaderProps): ReactNode {
   const { t } = useTranslation('booking');
   const navigation = useNavigation();
   const notFound = (
@@ -32,7 +36,7 @@ export function BookingLoader({ bookingId, title, children }: BookingLoaderProps
     <QueryScreen
       query={useBooking(bookingId)}
       title={title}
-      skeleton={<BookingSkeleton />}
+      skeleton={skeleton}
       notFound={notFound}
     >
       {children}

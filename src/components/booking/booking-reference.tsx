@@ -8,7 +8,7 @@ import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import { Touchable } from '@/components/ui/touchable';
-import { sizes } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { isolateLtr } from '@/utils/text';
 
 /** A cell beside a `LabelledValue`. A tap copies the reference. */
@@ -29,7 +29,7 @@ export function BookingReference({ reference }: { reference: string }): ReactEle
       <Text variant="footnote" color="secondary">
         {t('stay.reference')}
       </Text>
-      <Row gap="sm" isWrapping>
+      <Row gap="sm" isWrapping style={styles.value}>
         <Text weight="bold">{isolateLtr(reference)}</Text>
         <Icon name="copy" color="primary" />
       </Row>
@@ -39,4 +39,6 @@ export function BookingReference({ reference }: { reference: string }): ReactEle
 
 const styles = StyleSheet.create({
   cell: { flex: 1, minHeight: sizes.touchTarget },
+  // With large text, the icon extends into the gap between the cells before it wraps.
+  value: { marginEnd: -spacing.lg },
 });

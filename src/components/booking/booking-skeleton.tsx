@@ -1,34 +1,98 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/card';
+import { Divider } from '@/components/ui/divider';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { Column, Row } from '@/components/ui/stack';
-import { radii } from '@/constants/theme';
+import { radii, sizes } from '@/constants/theme';
 
-import { BOOKING_PHOTO_SIZE } from './booking-card';
+import { AmountCardSkeleton } from './amount-card-skeleton';
+import { BADGE_SIZE } from './confirmation-badge';
+import { PropertyHeadingSkeleton } from './property-heading';
 
-export function BookingCardSkeleton(): ReactElement {
+const NOTICE_HEIGHT = 64;
+
+function LabelledValueSkeleton(): ReactElement {
   return (
-    <Card padding="md">
-      <Row gap="md">
-        <Skeleton width={BOOKING_PHOTO_SIZE} aspectRatio={1} radius={radii.row} />
-        <Column gap="md" isFlexible>
-          <Skeleton width="45%" />
-          <Skeleton width="85%" />
-          <Skeleton width="60%" />
-        </Column>
+    <Column gap="sm" isFlexible>
+      <Skeleton width="40%" />
+      <Skeleton width="65%" />
+    </Column>
+  );
+}
+
+function FieldSkeleton(): ReactElement {
+  return (
+    <Row>
+      <LabelledValueSkeleton />
+      <Skeleton width="20%" />
+    </Row>
+  );
+}
+
+function StayCardSkeleton(): ReactElement {
+  return (
+    <Card gap="lg">
+      <PropertyHeadingSkeleton />
+      <Divider />
+      <Row gap="xl">
+        <LabelledValueSkeleton />
+        <LabelledValueSkeleton />
       </Row>
     </Card>
   );
 }
 
-/** The shape of a screen with a property, its stay and a price breakdown. */
-export function BookingSkeleton(): ReactElement {
+export function BookingFormSkeleton(): ReactElement {
   return (
     <SkeletonGroup gap="lg">
-      <BookingCardSkeleton />
-      <Skeleton aspectRatio={3} />
-      <Skeleton aspectRatio={1.8} />
+      <PropertyHeadingSkeleton />
+      <Card gap="lg">
+        <FieldSkeleton />
+        <Divider />
+        <FieldSkeleton />
+        <Divider />
+        <Skeleton width="60%" />
+      </Card>
+      <AmountCardSkeleton />
+    </SkeletonGroup>
+  );
+}
+
+export function PaymentSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={NOTICE_HEIGHT} radius={radii.row} />
+      <StayCardSkeleton />
+      <AmountCardSkeleton />
+    </SkeletonGroup>
+  );
+}
+
+export function ConfirmationSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup gap="xl">
+      <Column gap="md" align="center">
+        <Skeleton width={BADGE_SIZE} aspectRatio={1} radius={radii.full} />
+        <Skeleton width="55%" />
+        <Skeleton width="75%" />
+      </Column>
+      <StayCardSkeleton />
+    </SkeletonGroup>
+  );
+}
+
+export function BookingDetailSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup gap="lg">
+      <Skeleton height={NOTICE_HEIGHT} radius={radii.row} />
+      <Row gap="md">
+        <Skeleton width={sizes.touchTarget} aspectRatio={1} radius={radii.full} />
+        <LabelledValueSkeleton />
+        <Skeleton width="28%" height={sizes.touchTarget} radius={radii.full} />
+      </Row>
+      <StayCardSkeleton />
+      <AmountCardSkeleton />
     </SkeletonGroup>
   );
 }

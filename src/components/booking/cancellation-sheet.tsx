@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Divider } from '@/components/ui/divider';
 import { Notice } from '@/components/ui/notice';
-import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
+import { SkeletonGroup } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import type { BookingRole } from '@/hooks/use-booking';
@@ -16,6 +16,7 @@ import {
   useGetRefundQuoteQuery,
 } from '@/store/api';
 
+import { AmountCardSkeleton } from './amount-card-skeleton';
 import { AmountRow } from './amount-row';
 
 function RefundSummary({ quote, role }: { quote: RefundQuote; role: BookingRole }): ReactElement {
@@ -93,6 +94,7 @@ export function CancellationSheet({
       {query.error && (
         <Notice
           tone="danger"
+          title={t('cancel.refundLoadError')}
           message={toApiError(query.error).message}
           actionLabel={t('common:actions.retry')}
           onAction={query.refetch}
@@ -100,7 +102,7 @@ export function CancellationSheet({
       )}
       {!quote && !query.error && (
         <SkeletonGroup>
-          <Skeleton aspectRatio={3.7} />
+          <AmountCardSkeleton rowCount={1} />
         </SkeletonGroup>
       )}
     </ConfirmSheet>

@@ -1,20 +1,22 @@
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
 
 import { Seal } from '@/components/ui/seal';
-import { springs, type Tone } from '@/constants/theme';
+import { sealPaths } from '@/constants/brand-paths';
+import { type ColorName, colors, springs } from '@/constants/theme';
 
-const BADGE_SIZE = 88;
+export const BADGE_SIZE = 88;
 const CONFETTI_WIDTH = 270;
 
-const CONFETTI: { tone: Tone; size: number; start: number; top: number }[] = [
-  { tone: 'orange', size: 9, start: 0, top: 60 },
-  { tone: 'pink', size: 16, start: 34, top: 6 },
-  { tone: 'primary', size: 11, start: 64, top: 56 },
-  { tone: 'primary', size: 11, start: 200, top: 0 },
-  { tone: 'orange', size: 17, start: 214, top: 46 },
-  { tone: 'green', size: 9, start: 260, top: 72 },
+const CONFETTI: { color: ColorName; size: number; start: number; top: number }[] = [
+  { color: 'star', size: 9, start: 0, top: 60 },
+  { color: 'pink', size: 16, start: 34, top: 6 },
+  { color: 'primary', size: 11, start: 64, top: 56 },
+  { color: 'star', size: 11, start: 200, top: 0 },
+  { color: 'orange', size: 17, start: 214, top: 46 },
+  { color: 'green', size: 9, start: 260, top: 72 },
 ];
 
 /** Scales in once. Reanimated skips the spring when reduced motion is on. */
@@ -28,9 +30,11 @@ export function ConfirmationBadge(): ReactElement {
 
   return (
     <Animated.View aria-hidden style={[styles.badge, scaleStyle]}>
-      {CONFETTI.map(({ tone, size, start, top }) => (
+      {CONFETTI.map(({ color, size, start, top }) => (
         <View key={start} style={[styles.confetti, { start, top }]}>
-          <Seal tone={tone} size={size} />
+          <Svg width={size} height={size} viewBox="0 0 48 48">
+            <Path d={sealPaths.eightLobes} fill={colors[color]} />
+          </Svg>
         </View>
       ))}
       <Seal icon="check" tone="success" size={BADGE_SIZE} />

@@ -100,6 +100,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
     marginVertical: -spacing.sm,
+    paddingVertical: spacing.sm,
   },
   label: { flex: 1 },
 });

@@ -2,8 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Icon } from '@/components/ui/icon';
 import { Thumbnail } from '@/components/ui/photo';
+import { Skeleton } from '@/components/ui/skeleton';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { radii } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import type { CardPhoto, Property, PropertySummary } from '@/store/api';
 
@@ -44,6 +46,23 @@ export function PropertyHeading({
         {children}
       </Column>
       {hasChevron && <Icon name="forward" color="secondary" />}
+    </Row>
+  );
+}
+
+export function PropertyHeadingSkeleton({
+  photoSize = PHOTO_SIZE,
+}: {
+  photoSize?: number;
+}): ReactElement {
+  return (
+    <Row gap="md">
+      <Skeleton width={photoSize} aspectRatio={1} radius={radii.row} />
+      <Column gap="sm" isFlexible>
+        <Skeleton width="75%" />
+        <Skeleton width="55%" />
+        <Skeleton width="30%" />
+      </Column>
     </Row>
   );
 }

@@ -58,7 +58,7 @@ export function QuoteError({
   stayQuote: { error, refetch },
   isRefusalShown = false,
 }: QuoteErrorProps): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['booking', 'common']);
 
   // The screen's offline banner explains a lost connection.
   if (!error || error.code === 'offline' || !hasDates(stay)) {
@@ -83,8 +83,9 @@ export function QuoteError({
   return (
     <Notice
       tone="danger"
+      title={t('price.loadError')}
       message={error.message}
-      actionLabel={t('actions.retry')}
+      actionLabel={t('common:actions.retry')}
       onAction={refetch}
     />
   );

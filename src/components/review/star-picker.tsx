@@ -10,7 +10,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { sizes, spacing } from '@/constants/theme';
 import { playSelectionHaptic } from '@/utils/haptics';
 
-const STAR_VALUES = [1, 2, 3, 4, 5] as const;
+export const STAR_VALUES = [1, 2, 3, 4, 5] as const;
 
 interface StarPickerProps {
   /** 0 until a star is chosen. */
@@ -45,7 +45,7 @@ export function StarPicker({ value, onChange, error }: StarPickerProps): ReactEl
           >
             <Icon
               name={starValue <= value ? 'starFilled' : 'star'}
-              color={starValue <= value ? 'star' : 'disabled'}
+              color={starValue <= value ? 'star' : 'secondary'}
               size={sizes.touchTarget}
               strokeWidth={1}
             />

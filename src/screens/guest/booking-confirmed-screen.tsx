@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BookingLoader } from '@/components/booking/booking-loader';
+import { ConfirmationSkeleton } from '@/components/booking/booking-skeleton';
 import { BookingTicket } from '@/components/booking/booking-ticket';
 import { ChatButton } from '@/components/booking/chat-button';
 import { ConfirmationBadge } from '@/components/booking/confirmation-badge';
@@ -107,7 +108,11 @@ export function BookingConfirmedScreen(props: ScreenProps): ReactElement {
   }, [enablePush]);
 
   return (
-    <BookingLoader bookingId={props.route.params.bookingId} title={t('confirmed.title')}>
+    <BookingLoader
+      bookingId={props.route.params.bookingId}
+      title={t('confirmed.title')}
+      skeleton={<ConfirmationSkeleton />}
+    >
       {(booking) => <Confirmation booking={booking} {...props} />}
     </BookingLoader>
   );

@@ -7,6 +7,7 @@ import { BookingCounterpart } from '@/components/booking/booking-counterpart';
 import { BookingLoader } from '@/components/booking/booking-loader';
 import { BookingMenu } from '@/components/booking/booking-menu';
 import { BookingReviewCard } from '@/components/booking/booking-review-card';
+import { BookingDetailSkeleton } from '@/components/booking/booking-skeleton';
 import { BookingStatusNotice } from '@/components/booking/booking-status-notice';
 import { BookingTimeline } from '@/components/booking/booking-timeline';
 import { CancellationTerms } from '@/components/booking/cancellation-terms';
@@ -78,6 +79,9 @@ function BookingDetail({
           })}
         />
       )}
+      {role === 'guest' && booking.status === 'requested' && (
+        <IconText icon="info" text={t('request.payAfterApproval')} />
+      )}
       {role === 'guest' && allowedActions.includes('cancel') && (
         <CancellationTerms quote={booking} />
       )}
@@ -92,7 +96,11 @@ export function BookingDetailScreen(props: ScreenProps): ReactElement {
   const { t } = useTranslation('booking');
   return (
     <SignInGuard title={t('detail.title')}>
-      <BookingLoader bookingId={props.route.params.bookingId} title={t('detail.title')}>
+      <BookingLoader
+        bookingId={props.route.params.bookingId}
+        title={t('detail.title')}
+        skeleton={<BookingDetailSkeleton />}
+      >
         {/* A new status remounts the page, which returns it to the notice at its top. */}
         {(booking) => <BookingDetail key={booking.status} booking={booking} {...props} />}
       </BookingLoader>

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BookingForm } from '@/components/booking/booking-form';
-import { BookingSkeleton } from '@/components/booking/booking-skeleton';
+import { BookingFormSkeleton } from '@/components/booking/booking-skeleton';
 import { OfflineBookBar } from '@/components/booking/offline-book-bar';
 import { PropertyLoader } from '@/components/property-detail/property-loader';
 import { OfflineBanner } from '@/components/state/offline-banner';
-import { ErrorState } from '@/components/ui/error-state';
+import { EmptyState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -17,18 +17,26 @@ export function BookingScreen({ route }: RootScreenProps<'Booking'>): ReactEleme
   const { t } = useTranslation('booking');
   const isOnline = useIsOnline();
   const { propertyId, guests, note } = route.params;
-  const { currentData: cachedProperty, refetch } = useGetPropertyQuery({ id: propertyId });
+  const { currentData: cachedProperty } = useGetPropertyQuery({ id: propertyId });
 
   if (!isOnline && !cachedProperty) {
     return (
       <Screen header={<Header title={t('form.title')} />} footer={<OfflineBookBar />}>
         <OfflineBanner message={t('form.offline')} />
-        <ErrorState isOffline onRetry={refetch} />
+        <EmptyState
+          icon="calendar"
+          title={t('form.notCached.title')}
+          hint={t('form.notCached.hint')}
+        />
       </Screen>
     );
   }
   return (
-    <PropertyLoader propertyId={propertyId} title={t('form.title')} skeleton={<BookingSkeleton />}>
+    <PropertyLoader
+      propertyId={propertyId}
+      title={t('form.title')}
+      skeleton={<BookingFormSkeleton />}
+    >
       {(property) => <BookingForm property={property} initialValues={{ guests, note }} />}
     </PropertyLoader>
   );

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BookingLoader } from '@/components/booking/booking-loader';
+import { PaymentSkeleton } from '@/components/booking/booking-skeleton';
 import { PaymentForm } from '@/components/booking/payment-form';
 import { isUnresolved } from '@/hooks/use-booking';
 import type { RootScreenProps } from '@/navigation/types';
@@ -34,7 +35,7 @@ export function PaymentScreen({ navigation, route }: RootScreenProps<'Payment'>)
   }, [bookingId, dispatch, isFocused, navigation, payerCount, status]);
 
   return (
-    <BookingLoader bookingId={bookingId} title={t('payment.title')}>
+    <BookingLoader bookingId={bookingId} title={t('payment.title')} skeleton={<PaymentSkeleton />}>
       {(booking) => <PaymentForm booking={booking} />}
     </BookingLoader>
   );

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BookingLoader } from '@/components/booking/booking-loader';
-import { BookingSkeleton } from '@/components/booking/booking-skeleton';
 import { ReviewForm } from '@/components/review/review-form';
+import { ReviewFormSkeleton } from '@/components/review/review-form-skeleton';
 import { OfflineBanner } from '@/components/state/offline-banner';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
@@ -30,7 +30,7 @@ export function ReviewFormScreen({
       <Screen header={<Header title={t('form.title')} />}>
         <OfflineBanner />
         {isCacheStale ? (
-          <BookingSkeleton />
+          <ReviewFormSkeleton />
         ) : (
           <EmptyState
             icon="star"
@@ -45,7 +45,7 @@ export function ReviewFormScreen({
   }
 
   return (
-    <BookingLoader bookingId={bookingId} title={t('form.title')}>
+    <BookingLoader bookingId={bookingId} title={t('form.title')} skeleton={<ReviewFormSkeleton />}>
       {renderContent}
     </BookingLoader>
   );
