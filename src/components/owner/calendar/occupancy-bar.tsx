@@ -3,19 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
-import {
-  type ColorName,
-  colors,
-  fontScaleLimits,
-  iconSizes,
-  radii,
-  sizes,
-  spacing,
-} from '@/constants/theme';
-import { getFirstName } from '@/utils/first-name';
-import { getInitials } from '@/utils/initials';
+import { type ColorName, colors, iconSizes, radii, sizes, spacing } from '@/constants/theme';
 import { getBarCellCount, type Occupancy, type OccupancyKind } from '@/utils/owner-calendar';
+
+import { BarLabel, NarrowBarLabel } from './bar-label';
 
 const MIN_BAR_HEIGHT = 23;
 
@@ -39,26 +30,19 @@ export function OccupancyBar({ occupancy, date }: OccupancyBarProps): ReactEleme
   }
   const { color, icon } = barContents[occupancy.kind];
   const isNarrow = cellCount === 1;
+  const Label = isNarrow ? NarrowBarLabel : BarLabel;
   return (
     <View aria-hidden style={[styles.track, { width: `${cellCount * 100}%` }]}>
       <Row
         gap="xs"
-        style={[styles.bar, occupancyStyles[occupancy.kind], isNarrow && styles.narrow]}
+        style={[
+          styles.bar,
+          occupancyStyles[occupancy.kind],
+          isNarrow ? styles.narrow : styles.wide,
+        ]}
       >
         {icon && <Icon name={icon} size={iconSizes.xs} color={color} strokeWidth={2} />}
-        {!(isNarrow && icon) && (
-          <Text
-            variant="footnote"
-            weight="semibold"
-            color={color}
-            numberOfLines={1}
-            adjustsFontSizeToFit={isNarrow}
-            maxFontSizeMultiplier={fontScaleLimits.fixed}
-            style={styles.name}
-          >
-            {isNarrow ? getInitials(occupancy.guestName) : getFirstName(occupancy.guestName)}
-          </Text>
-        )}
+        {!(isNarrow && icon) && <Label guestName={occupancy.guestName} color={color} />}
       </Row>
     </View>
   );
@@ -85,7 +69,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxs,
     pointerEvents: 'none',
   },
-  bar: { minHeight: MIN_BAR_HEIGHT, paddingHorizontal: spacing.sm },
-  narrow: { justifyContent: 'center', paddingHorizontal: spacing.none },
-  name: { flexShrink: 1 },
+  bar: { minHeight: MIN_BAR_HEIGHT },
+  wide: { paddingStart: spacing.sm, paddingEnd: spacing.xs },
+  narrow: { justifyContent: 'center' },
 });
