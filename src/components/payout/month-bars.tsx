@@ -12,7 +12,7 @@ import { getMonthTotal, listMonthSegments } from './month-segments';
 
 export const PLOT_HEIGHT = 148;
 const TOP_LABEL_HEIGHT = spacing.xl;
-const BAR_GAP = spacing.lg;
+const BAR_GAP = spacing.md;
 
 // The library positions bars with physical edges, so the data is mirrored instead of the layout.
 // Its gap follows each bar, and half a gap of padding centres the bars in their columns.
@@ -45,10 +45,10 @@ export function MonthBars({ months, selectedMonth, width }: MonthBarsProps): Rea
         weight="semibold"
         color={month.month === selectedMonth ? 'primary' : 'secondary'}
         isCentered
-        maxFontSizeMultiplier={fontScaleLimits.fixed}
+        maxFontSizeMultiplier={fontScaleLimits.repeated}
         style={{ width: columnWidth }}
       >
-        {Math.round(getMonthTotal(month) / BAISA_PER_RIAL)}
+        {Math.floor(getMonthTotal(month) / BAISA_PER_RIAL)}
       </Text>
     ),
   }));

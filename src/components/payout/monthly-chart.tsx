@@ -6,7 +6,7 @@ import { Divider } from '@/components/ui/divider';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { spacing } from '@/constants/theme';
+import { fontScaleLimits, spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import type { PayoutMonth } from '@/store/api';
 import { playSelectionHaptic } from '@/utils/haptics';
@@ -58,6 +58,7 @@ export function MonthlyChart({ months, selectedMonth, onSelect }: MonthChoicePro
               isCentered
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={fontScaleLimits.repeated}
             >
               {formatDatePattern(month, 'MMM')}
             </Text>

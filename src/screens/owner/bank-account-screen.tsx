@@ -29,6 +29,8 @@ export function BankAccountScreen({ navigation }: RootScreenProps<'BankAccount'>
     }
   });
   const { isDirty, isSubmitting } = form.formState;
+  // No-break spaces keep the IBAN on one line.
+  const currentIban = account && isolateLtr(account.iban.replaceAll(' ', '\u00a0'));
 
   return (
     <Screen
@@ -39,7 +41,7 @@ export function BankAccountScreen({ navigation }: RootScreenProps<'BankAccount'>
       <ScreenIntro
         icon={BANK_ICON}
         title={t('bank.heading')}
-        subtitle={account ? t('bank.current', { iban: isolateLtr(account.iban) }) : t('bank.hint')}
+        subtitle={currentIban ? t('bank.current', { iban: currentIban }) : t('bank.hint')}
       />
       <FormTextField
         control={form.control}
