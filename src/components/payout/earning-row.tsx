@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
-import { Column, Row } from '@/components/ui/stack';
+import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
@@ -21,22 +21,23 @@ export function EarningRow({ booking }: { booking: PayoutBooking }): ReactElemen
       onPress={() => navigation.navigate('BookingDetail', { bookingId: id })}
       style={styles.row}
     >
-      <Column isFlexible>
-        <Text weight="medium" numberOfLines={2}>
+      <Row gap="sm">
+        <Text weight="medium" numberOfLines={2} style={styles.name}>
           {formatName({ nameAr: propertyNameAr, nameEn: propertyNameEn })}
         </Text>
-        <Row gap="xs" justify="space-between" isWrapping>
-          <Text variant="caption" color="secondary">
-            {joinDetails(formatShortDateRange(startDate, endDate), isolateLtr(ref))}
-          </Text>
-          <Text weight="semibold">{formatMoney(amount)}</Text>
-        </Row>
-      </Column>
-      <Icon name="forward" color="secondary" />
+        <Icon name="forward" color="secondary" />
+      </Row>
+      <Row gap="xs" justify="space-between" isWrapping>
+        <Text variant="caption" color="secondary">
+          {joinDetails(formatShortDateRange(startDate, endDate), isolateLtr(ref))}
+        </Text>
+        <Text weight="semibold">{formatMoney(amount)}</Text>
+      </Row>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
+  row: { gap: spacing.xxs, paddingVertical: spacing.md },
+  name: { flex: 1 },
 });

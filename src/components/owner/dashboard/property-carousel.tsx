@@ -16,7 +16,7 @@ import { radii, spacing } from '@/constants/theme';
 import { usePropertyName } from '@/hooks/use-property-name';
 import type { OwnerProperty } from '@/store/api';
 
-export const TILE_PHOTO_SIZE = { width: 156, height: 124 };
+export const TILE_PHOTO_SIZE = { width: 160, height: 124 };
 const MAX_TILE_COUNT = 6;
 
 function PropertyTile({ property }: { property: OwnerProperty }): ReactElement {
