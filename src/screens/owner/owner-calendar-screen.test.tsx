@@ -158,7 +158,7 @@ it('shows the dates of the property chosen in the switcher', async () => {
   await pressButton('Al Hajar Rest House');
   await fireEventAsync.press(screen.getByRole('radio', { name: 'Al Falaj Farm' }));
 
-  expect(await screen.findByText('2 nights booked · prices in OMR')).toBeOnTheScreen();
+  expect(await screen.findByText('2 nights booked · Prices in OMR')).toBeOnTheScreen();
 });
 
 it('shows no other calendar while the page of the requested property loads', async () => {
