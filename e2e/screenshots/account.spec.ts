@@ -90,6 +90,9 @@ test('passkeys', async ({ api, app, t }) => {
 
   await app.getButton(t('account:passkeys.add')).click();
   await expect(app.getText('Browser preview')).toBeVisible();
+  await captureScreen(app, 'passkeys-added');
+
+  await expect(app.getText(t('account:passkeys.added'))).not.toBeInViewport();
   await captureScreen(app, 'passkeys');
   await captureOffline(app, 'passkeys-offline-cached');
 

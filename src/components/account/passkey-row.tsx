@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { useFormat } from '@/hooks/use-format';
+import { useIsOnline } from '@/hooks/use-is-online';
 import type { Passkey } from '@/store/api';
 import { getMuscatDate } from '@/utils/dates';
 
@@ -15,6 +16,7 @@ interface PasskeyRowProps {
 export function PasskeyRow({ passkey, onRemove }: PasskeyRowProps): ReactElement {
   const { t } = useTranslation('account');
   const { formatLongDate } = useFormat();
+  const isOnline = useIsOnline();
   const name = passkey.name || t('passkeys.unnamed');
   const date = formatLongDate(getMuscatDate(passkey.lastUsedAt ?? passkey.createdAt));
   return (
@@ -29,6 +31,7 @@ export function PasskeyRow({ passkey, onRemove }: PasskeyRowProps): ReactElement
           variant="plain"
           color="danger"
           label={t('passkeys.removeLabel', { name })}
+          disabled={!isOnline}
           onPress={onRemove}
         />
       }

@@ -7,7 +7,7 @@ import { Seal } from './seal';
 import { Column } from './stack';
 import { Text } from './text';
 
-const SEAL_SIZE = 72;
+export const INTRO_SEAL_SIZE = 72;
 
 interface ScreenIntroProps {
   icon: IconName;
@@ -20,7 +20,7 @@ interface ScreenIntroProps {
 export function ScreenIntro({ icon, tone, title, subtitle }: ScreenIntroProps): ReactElement {
   return (
     <Column gap="md" align="center">
-      <Seal icon={icon} tone={tone} size={SEAL_SIZE} />
+      <Seal icon={icon} tone={tone} size={INTRO_SEAL_SIZE} />
       <Column gap="xs">
         <Text role="heading" variant="title" isCentered>
           {title}

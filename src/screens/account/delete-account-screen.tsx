@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DeletionForm } from '@/components/account/deletion-form';
 import { BlockingBookings, MissingBankAccount } from '@/components/account/deletion-obstacles';
-import { ListGroupSkeleton } from '@/components/account/list-group-skeleton';
+import { IntroListSkeleton } from '@/components/account/intro-list-skeleton';
 import { OfflineBanner } from '@/components/state/offline-banner';
 import { QueryState } from '@/components/state/query-state';
 import { Header } from '@/components/ui/header';
@@ -25,8 +25,8 @@ export function DeleteAccountScreen(): ReactElement {
   const query = useGetDeletionCheckQuery();
   return (
     <Screen header={<Header title={t('deletion.title')} />}>
-      {query.currentData && <OfflineBanner message={t('offline')} />}
-      <QueryState query={query} skeleton={<ListGroupSkeleton />}>
+      {query.currentData && <OfflineBanner message={t('deletion.offline')} />}
+      <QueryState query={query} skeleton={<IntroListSkeleton rowCount={4} />}>
         {renderDeletionStep}
       </QueryState>
     </Screen>

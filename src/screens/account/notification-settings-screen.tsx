@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroupSkeleton } from '@/components/account/list-group-skeleton';
 import { PushPermissionCard } from '@/components/account/push-permission-card';
+import { SwitchGroupSkeleton } from '@/components/account/switch-group-skeleton';
 import { OfflineBanner } from '@/components/state/offline-banner';
 import { QueryState } from '@/components/state/query-state';
 import { Header } from '@/components/ui/header';
@@ -55,12 +55,15 @@ function NotificationSwitches({ settings }: { settings: NotificationSettings }):
 }
 
 export function NotificationSettingsScreen(): ReactElement {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'notification']);
   const query = useGetNotificationSettingsQuery();
   return (
-    <Screen header={<Header title={t('notifications.title')} />}>
+    <Screen header={<Header title={t('notification:settings')} />}>
       {query.currentData && <OfflineBanner message={t('offline')} />}
-      <QueryState query={query} skeleton={<ListGroupSkeleton />}>
+      <QueryState
+        query={query}
+        skeleton={<SwitchGroupSkeleton rowCount={GUEST_CATEGORIES.length} />}
+      >
         {(settings) => <NotificationSwitches settings={settings} />}
       </QueryState>
     </Screen>

@@ -2,7 +2,9 @@ import { apiMock, getRequestBodies } from '@test/api-mock';
 import { buildUser } from '@test/builders/user';
 import { renderScreen } from '@test/render';
 import { createMockServices } from '@test/services';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { connectionLost } from '@/store/actions';
 
 import { PasskeysScreen } from './passkeys-screen';
 
@@ -12,8 +14,9 @@ async function renderPasskeys(services = createMockServices()) {
   apiMock.onGet('/me/passkeys').reply(200, { items: [passkey] });
   apiMock.onPost('/me/passkey-options').reply(200, { challengeId: 'challenge-1', options: {} });
   apiMock.onPost('/me/passkeys').reply(200, passkey);
-  renderScreen(PasskeysScreen, { user: buildUser(), services });
+  const result = renderScreen(PasskeysScreen, { user: buildUser(), services });
   await screen.findByText('Old phone');
+  return result;
 }
 
 function getAddButton() {
@@ -55,6 +58,25 @@ test('disables adding on a phone without passkey support', async () => {
   await renderPasskeys(services);
 
   expect(getAddButton()).toBeDisabled();
+});
+
+test('offers only a retry when the list fails to load', async () => {
+  apiMock.onGet('/me/passkeys').reply(500);
+
+  renderScreen(PasskeysScreen, { user: buildUser() });
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Add a passkey' })).toBeNull();
+});
+
+test('disables removal while offline', async () => {
+  const { store } = await renderPasskeys();
+
+  act(() => {
+    store.dispatch(connectionLost());
+  });
+
+  expect(screen.getByRole('button', { name: 'Remove Old phone' })).toBeDisabled();
 });
 
 test('removes a passkey after a confirmation', async () => {

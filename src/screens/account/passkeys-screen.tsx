@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroupSkeleton } from '@/components/account/list-group-skeleton';
+import { IntroListSkeleton } from '@/components/account/intro-list-skeleton';
 import { PasskeyRow } from '@/components/account/passkey-row';
 import { RemovePasskeySheet } from '@/components/account/remove-passkey-sheet';
 import { OfflineBanner } from '@/components/state/offline-banner';
@@ -59,20 +59,22 @@ export function PasskeysScreen(): ReactElement {
     <Screen
       header={<Header title={t('passkeys.title')} />}
       footer={
-        <ActionBar>
-          <Button
-            label={t('passkeys.add')}
-            icon="plus"
-            isBusy={isAdding}
-            disabled={!isOnline || !isSupported}
-            onPress={addPasskey}
-          />
-        </ActionBar>
+        query.currentData && (
+          <ActionBar>
+            <Button
+              label={t('passkeys.add')}
+              icon="plus"
+              isBusy={isAdding}
+              disabled={!isOnline || !isSupported}
+              onPress={addPasskey}
+            />
+          </ActionBar>
+        )
       }
     >
       {query.currentData && <OfflineBanner message={t('offline')} />}
       {!isSupported && <Notice tone="neutral" message={t('passkeys.unsupported')} />}
-      <QueryState query={query} skeleton={<ListGroupSkeleton />}>
+      <QueryState query={query} skeleton={<IntroListSkeleton rowCount={1} />}>
         {renderPasskeys}
       </QueryState>
       <RemovePasskeySheet

@@ -5,16 +5,15 @@ import { OfflineBanner } from '@/components/state/offline-banner';
 import { PagedListView } from '@/components/state/paged-list-view';
 import { NewTicketBar } from '@/components/support/new-ticket-bar';
 import { TicketCard } from '@/components/support/ticket-card';
+import { TicketCardSkeleton } from '@/components/support/ticket-card-skeleton';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
-import { Skeleton } from '@/components/ui/skeleton';
 import { usePagedList } from '@/hooks/use-paged-list';
 import type { RootScreenProps } from '@/navigation/types';
 import { useTicketPagesInfiniteQuery } from '@/store/api';
 
 const SKELETON_CARD_COUNT = 3;
-const SKELETON_CARD_HEIGHT = 128;
 
 export function SupportScreen({ navigation }: RootScreenProps<'Support'>): ReactElement {
   const { t } = useTranslation('support');
@@ -31,7 +30,7 @@ export function SupportScreen({ navigation }: RootScreenProps<'Support'>): React
       <PagedListView
         list={list}
         skeleton={Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
-          <Skeleton key={index} height={SKELETON_CARD_HEIGHT} />
+          <TicketCardSkeleton key={index} />
         ))}
         renderItem={({ item }) => <TicketCard ticket={item} />}
         ListEmptyComponent={
