@@ -91,7 +91,7 @@ test('conversation', async ({ api, app, guest, language, owner, t }) => {
 
   await api.sendRequest('DELETE', '/v1/me', { session: owner });
   await setAirplaneMode(app, false);
-  await expect(app.getButton(t('chat:resend'))).toBeVisible();
+  await expect(app.getButton(t('actions.delete'))).toBeVisible();
   await captureScreen(app, 'conversation-refused');
 });
 

@@ -57,7 +57,22 @@ describe('startChatSender', () => {
 
     acknowledge({ error: { code: 'invalid_input', message: 'Check the form.', fields } });
 
-    expect(listQueue()).toMatchObject([{ text: 'First', refusal: 'Use fewer characters.' }]);
+    expect(listQueue()).toMatchObject([
+      { text: 'First', refusal: { reason: 'Use fewer characters.' } },
+    ]);
+  });
+
+  it.each([
+    ['invalid_input', true],
+    ['not_found', true],
+    ['recipient_deleted', true],
+    ['rate_limited', false],
+  ])('records a refusal for %s with isPermanent %s', (code, isPermanent) => {
+    const { acknowledge, listQueue } = startSending('First');
+
+    acknowledge({ error: { code, message: 'Refused.' } });
+
+    expect(listQueue()).toMatchObject([{ refusal: { isPermanent } }]);
   });
 
   it('sends a refused message again when the user retries it', () => {

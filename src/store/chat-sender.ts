@@ -13,6 +13,7 @@ import type { AppStore } from './create-store';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 15_000;
 const RETRY_DELAY_MS = 3000;
+const PERMANENT_ERROR_CODES = ['invalid_input', 'not_found', 'recipient_deleted'];
 
 /**
  * Sends the queued messages and read receipts over one connection, until the returned function is
@@ -48,7 +49,9 @@ export function startChatSender(store: AppStore, socket: SocketClient): () => vo
     } else if (error.code === 'unauthenticated') {
       dispatch(sessionExpired());
     } else {
-      dispatch(messageRefused({ clientId, refusal: error.fields?.[0]?.message ?? error.message }));
+      const reason = error.fields?.[0]?.message ?? error.message;
+      const isPermanent = PERMANENT_ERROR_CODES.includes(error.code);
+      dispatch(messageRefused({ clientId, refusal: { reason, isPermanent } }));
       sendNextMessage();
     }
   }

@@ -3,9 +3,16 @@ import { randomUUID } from 'expo-crypto';
 
 import type { MessageInput, ReadReceiptInput } from '@/services/socket-client';
 
+export interface Refusal {
+  /** The server's message, for display. */
+  reason: string;
+  /** True if the server would refuse the same message again. */
+  isPermanent: boolean;
+}
+
 export interface QueuedMessage extends MessageInput {
-  /** The server's reason, for display. A refused message is skipped until the user retries it. */
-  refusal?: string;
+  /** A refused message is skipped until the user retries it. */
+  refusal?: Refusal;
 }
 
 type Draft = Omit<MessageInput, 'clientId'>;
@@ -22,7 +29,7 @@ interface ChatState {
 
 const initialState: ChatState = { drafts: {}, queuedMessages: [], queuedReceipts: [] };
 
-function setRefusal(state: ChatState, clientId: string, refusal: string | undefined): void {
+function setRefusal(state: ChatState, clientId: string, refusal: Refusal | undefined): void {
   const message = state.queuedMessages.find((queued) => queued.clientId === clientId);
   if (message) {
     message.refusal = refusal;
@@ -43,7 +50,7 @@ export const chatSlice = createSlice({
         delete state.drafts[payload.conversationId];
       },
     },
-    messageRefused: (state, { payload }: MessageAction<{ refusal: string }>) =>
+    messageRefused: (state, { payload }: MessageAction<{ refusal: Refusal }>) =>
       setRefusal(state, payload.clientId, payload.refusal),
     messageRetried: (state, { payload }: MessageAction) =>
       setRefusal(state, payload.clientId, undefined),

@@ -25,7 +25,7 @@ export const MessageItem = memo(function MessageItem({
         {row.refusal === undefined ? (
           row.isLastOfGroup && <MessageCaption status={row.status} time={row.time} />
         ) : (
-          <MessageRefusal clientId={row.clientId} reason={row.refusal} />
+          <MessageRefusal clientId={row.clientId} {...row.refusal} />
         )}
       </Bubble>
       {row.containsIban && (

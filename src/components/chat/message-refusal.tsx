@@ -6,15 +6,18 @@ import { IconText } from '@/components/ui/icon-text';
 import { LinkButton } from '@/components/ui/link-button';
 import { Column, Row } from '@/components/ui/stack';
 import { spacing } from '@/constants/theme';
-import { messageDequeued, messageRetried } from '@/store/chat-slice';
+import { messageDequeued, messageRetried, type Refusal } from '@/store/chat-slice';
 import { useAppDispatch } from '@/store/hooks';
 
-interface MessageRefusalProps {
+interface MessageRefusalProps extends Refusal {
   clientId: string;
-  reason: string;
 }
 
-export function MessageRefusal({ clientId, reason }: MessageRefusalProps): ReactElement {
+export function MessageRefusal({
+  clientId,
+  reason,
+  isPermanent,
+}: MessageRefusalProps): ReactElement {
   const { t } = useTranslation(['chat', 'common']);
   const dispatch = useAppDispatch();
   return (
@@ -28,7 +31,9 @@ export function MessageRefusal({ clientId, reason }: MessageRefusalProps): React
           color="secondary"
           onPress={() => dispatch(messageDequeued({ clientId }))}
         />
-        <LinkButton label={t('resend')} onPress={() => dispatch(messageRetried({ clientId }))} />
+        {!isPermanent && (
+          <LinkButton label={t('resend')} onPress={() => dispatch(messageRetried({ clientId }))} />
+        )}
       </Row>
     </Column>
   );

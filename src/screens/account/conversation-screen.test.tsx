@@ -59,9 +59,9 @@ async function sendText(text: string) {
   await userEvent.press(screen.getByRole('button', { name: 'Send' }));
 }
 
-function renderRefusedMessage() {
+function renderRefusedMessage(refusal = { reason: 'Slow down.', isPermanent: false }) {
   const queued = messageQueued({ conversationId, text: 'Hello' });
-  const refused = messageRefused({ clientId: queued.payload.clientId, refusal: 'Slow down.' });
+  const refused = messageRefused({ clientId: queued.payload.clientId, refusal });
   return renderConversation({ actions: [queued, refused] });
 }
 
@@ -184,6 +184,13 @@ describe('messages', () => {
     await userEvent.press(screen.getByRole('button', { name: 'Send again' }));
 
     expect(screen.getByText('Sending')).toBeVisible();
+  });
+
+  it('offers no retry after a permanent refusal', async () => {
+    await renderRefusedMessage({ reason: 'The account is deleted.', isPermanent: true });
+
+    expect(screen.getByRole('button', { name: 'Delete' })).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Send again' })).toBeNull();
   });
 
   it('deletes a refused message', async () => {
