@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryState } from '@/components/state/query-state';
 import { Button } from '@/components/ui/button';
+import { IconText } from '@/components/ui/icon-text';
 import { OptionList } from '@/components/ui/option-list';
 import { RowSkeletons } from '@/components/ui/row-skeletons';
 import { SkeletonGroup } from '@/components/ui/skeleton';
@@ -35,6 +36,7 @@ export function BookingOptions({ bookingId, onChange }: BookingChoiceProps): Rea
       description: joinDetails(formatShortDateRange(startDate, endDate), isolateLtr(ref)),
       icon: propertyTypeIcons[property.type],
     }));
+  const hasNoBookings = bookingOptions.length === 0 && !ownerList.isFetching;
   const skeleton = (
     <SkeletonGroup>
       <RowSkeletons rowCount={3} />
@@ -51,6 +53,7 @@ export function BookingOptions({ bookingId, onChange }: BookingChoiceProps): Rea
             value={bookingId}
             onChange={onChange}
           />
+          {hasNoBookings && <IconText icon="info" text={t('form.noBookingsYet')} />}
           {lists.some((list) => list.hasNextPage) && (
             <Button
               label={t('form.olderBookings')}

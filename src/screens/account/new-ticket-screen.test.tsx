@@ -84,6 +84,15 @@ test.each([
   expect(await screen.findByText(expectedError)).toBeVisible();
 });
 
+test('says when there is no booking to link', async () => {
+  apiMock.onGet('/bookings').reply(200, { items: [] });
+  renderForm();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Booking (optional)' }));
+
+  expect(await screen.findByText('You have no bookings yet.')).toBeOnTheScreen();
+});
+
 test('lets an owner link a booking of their property', async () => {
   const property = buildPropertySummary({ nameEn: 'Al Falaj Farm' });
   apiMock.onGet('/bookings').reply(200, { items: [buildBookingSummary()] });
