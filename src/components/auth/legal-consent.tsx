@@ -40,7 +40,7 @@ export function LegalConsent(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  consent: { marginTop: spacing.xs },
+  consent: { marginTop: spacing.sm },
   links: { flexShrink: 1 },
   // The margin cancels the padding, which widens the target but not the gaps between the words.
   link: {
