@@ -228,8 +228,8 @@
   capacity: 4
   bedroomCount: 1
   bathroomCount: 1
-  priceWeekday: 22000
-  priceWeekend: 28000
+  priceWeekday: 31000
+  priceWeekend: 37000
   bookingMode: instant
   cancelPolicy: flexible
   amenities: [sea_view, beach_access, fire_pit, barbecue, kitchen, air_conditioning, parking]
@@ -497,8 +497,8 @@
   capacity: 5
   bedroomCount: 1
   bathroomCount: 1
-  priceWeekday: 18000
-  priceWeekend: 24000
+  priceWeekday: 24000
+  priceWeekend: 32000
   bookingMode: instant
   cancelPolicy: flexible
   amenities: [sea_view, beach_access, barbecue, fire_pit, kitchen, air_conditioning, parking]
@@ -547,8 +547,8 @@
   capacity: 6
   bedroomCount: 3
   bathroomCount: 2
-  priceWeekday: 28000
-  priceWeekend: 34000
+  priceWeekday: 35000
+  priceWeekend: 41000
   familiesOnly: true
   licenceNumber: L2408731
   bookingMode: instant
@@ -571,8 +571,8 @@
   capacity: 10
   bedroomCount: 3
   bathroomCount: 2
-  priceWeekday: 28000
-  priceWeekend: 42000
+  priceWeekday: 26000
+  priceWeekend: 40000
   dayUsePriceWeekday: 18000
   dayUsePriceWeekend: 25000
   familiesOnly: true
@@ -783,8 +783,8 @@
   capacity: 4
   bedroomCount: 1
   bathroomCount: 1
-  priceWeekday: 26000
-  priceWeekend: 30000
+  priceWeekday: 27000
+  priceWeekend: 35000
   bookingMode: instant
   cancelPolicy: flexible
   amenities: [mountain_view, wifi, kitchen, air_conditioning, parking]
@@ -878,7 +878,7 @@
   bedroomCount: 3
   bathroomCount: 2
   priceWeekday: 25000
-  priceWeekend: 32000
+  priceWeekend: 33000
   bookingMode: instant
   cancelPolicy: flexible
   amenities: [sea_view, beach_access, fire_pit, barbecue, catering]
