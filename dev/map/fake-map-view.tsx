@@ -14,13 +14,15 @@ const IDLE_DELAY_MS = 100;
 const WHEEL_DELTA_PER_ZOOM_LEVEL = 300;
 
 /** Like the real map, it has no tiles when it mounts without a network. */
-function useOfflineError(onError?: () => void): void {
+function useHasTiles(onError?: () => void): boolean {
+  const [hasTiles] = useState(navigator.onLine);
   const reportError = useEffectEvent(() => onError?.());
   useEffect(() => {
-    if (!navigator.onLine) {
+    if (!hasTiles) {
       reportError();
     }
-  }, []);
+  }, [hasTiles]);
+  return hasTiles;
 }
 
 /** An illustrative SVG map of Oman. Drag to pan; pinch or use the wheel to zoom. */
@@ -38,7 +40,7 @@ export function FakeMapView({
   const [projection, setProjection] = useState({ ...initialCamera, width: 0, height: 0 });
   const idleProjection = useDebouncedValue(projection, IDLE_DELAY_MS);
   const reportViewport = useEffectEvent(() => onViewportChange?.(getViewport(idleProjection)));
-  useOfflineError(onError);
+  const hasTiles = useHasTiles(onError);
 
   useEffect(() => {
     if (idleProjection.width > 0) {
@@ -93,7 +95,7 @@ export function FakeMapView({
     >
       <GestureDetector gesture={gesture} touchAction={isInteractive ? 'none' : 'auto'}>
         <View style={StyleSheet.absoluteFill}>
-          <OmanDrawing projection={projection} />
+          {hasTiles && <OmanDrawing projection={projection} />}
         </View>
       </GestureDetector>
       {markers.map(({ id, position, anchor = 'center', isSelected, element }) => {
@@ -112,7 +114,7 @@ export function FakeMapView({
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden' },
+  frame: { overflow: 'hidden', backgroundColor: colors.skeleton },
   center: { position: 'absolute', transform: [{ translateX: '-50%' }, { translateY: '-50%' }] },
   bottom: { position: 'absolute', transform: [{ translateX: '-50%' }, { translateY: '-100%' }] },
   attribution: {

@@ -27,8 +27,11 @@ test('map of a search', async ({ app, t }) => {
   await app.launch();
   await searchNextWeekend(app, 'OM-DA');
   await expect(getCompareBoxes(app).first()).toBeVisible();
-  await failRequests(app, CARDS_PATH);
   await app.getButton(t('search:results.showMap')).click();
+  await expect(getPricePins(app).first()).toBeVisible();
+  await captureOffline(app, 'map-offline-cached');
+
+  await failRequests(app, CARDS_PATH);
   await getPricePins(app).first().click();
   await expect(app.getButton(t('actions.retry'))).toBeVisible();
   await captureScreen(app, 'map-card-error');
@@ -37,7 +40,6 @@ test('map of a search', async ({ app, t }) => {
   await app.getButton(t('actions.retry')).click();
   await expect(getPropertyCards(app)).toBeVisible();
   await captureScreen(app, 'map-selected');
-  await captureOffline(app, 'map-offline-cached');
 
   await stallRequests(app, CARDS_PATH);
   await reopenMap(app);

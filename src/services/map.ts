@@ -55,7 +55,7 @@ export interface MapViewProps {
 
 export type MapViewComponent = ComponentType<MapViewProps>;
 
-export const MUSCAT_CAMERA: MapCamera = { center: { lat: 23.55, lng: 58.3 }, zoom: 8 };
+export const MUSCAT_CAMERA: MapCamera = { center: { lat: 23.55, lng: 58.3 }, zoom: 7.8 };
 
 export const OMAN_CAMERA: MapCamera = { center: { lat: 21.3, lng: 56.6 }, zoom: 4.8 };
 

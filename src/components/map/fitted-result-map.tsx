@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { MUSCAT_CAMERA, OMAN_BOUNDS } from '@/services/map';
@@ -8,6 +9,8 @@ import { useListMapPinsQuery } from '@/store/api';
 import { fitCamera } from '@/utils/mercator';
 import type { SearchCriteria } from '@/utils/search-criteria';
 
+import { MapControls } from './map-controls';
+import { PinsLoadingNotice } from './map-notice';
 import { ResultMap } from './result-map';
 import { useUncoveredArea } from './use-uncovered-area';
 
@@ -17,6 +20,7 @@ import { useUncoveredArea } from './use-uncovered-area';
  */
 export function FittedResultMap({ criteria }: { criteria: SearchCriteria }): ReactElement {
   const { height } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
   const area = useUncoveredArea();
   const [initialCriteria] = useState(criteria);
   const hasLocation = Boolean(initialCriteria.governorate ?? initialCriteria.q);
@@ -26,9 +30,12 @@ export function FittedResultMap({ criteria }: { criteria: SearchCriteria }): Rea
 
   if (hasLocation && !pinList && !error) {
     return (
-      <SkeletonGroup style={StyleSheet.absoluteFill}>
-        <Skeleton height={height} radius={0} />
-      </SkeletonGroup>
+      <>
+        <SkeletonGroup style={StyleSheet.absoluteFill}>
+          <Skeleton height={height} radius={0} />
+        </SkeletonGroup>
+        <MapControls bottomInset={bottom} notice={<PinsLoadingNotice />} />
+      </>
     );
   }
   const initialCamera = pinList?.items.length ? fitCamera(pinList.items, area) : MUSCAT_CAMERA;

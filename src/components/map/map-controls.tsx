@@ -19,7 +19,8 @@ export const MAP_CONTROLS_HEIGHT = sizes.touchTarget + ATTRIBUTION_HEIGHT;
 interface MapControlsProps {
   bottomInset: number;
   notice: ReactNode;
-  onLocate: (position: MapPosition) => void;
+  /** Without it, the locate button is hidden. */
+  onLocate?: (position: MapPosition) => void;
 }
 
 export function MapControls({ bottomInset, notice, onLocate }: MapControlsProps): ReactElement {
@@ -30,7 +31,7 @@ export function MapControls({ bottomInset, notice, onLocate }: MapControlsProps)
   async function locateUser(): Promise<void> {
     const position = await userLocation.requestPosition();
     if (position) {
-      onLocate(position);
+      onLocate?.(position);
     }
   }
 
@@ -46,7 +47,7 @@ export function MapControls({ bottomInset, notice, onLocate }: MapControlsProps)
           onPress={() => navigation.goBack()}
           style={shadows.floating}
         />
-        {userLocation.isAvailable && (
+        {onLocate && userLocation.isAvailable && (
           <IconButton icon="locate" label={t('map.locate')} onPress={locateUser} />
         )}
       </Row>

@@ -7,6 +7,11 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import type { QueryResult } from '@/hooks/use-paged-list';
 import type { MapPinList } from '@/store/api';
 
+export function PinsLoadingNotice(): ReactElement {
+  const { t } = useTranslation('search');
+  return <Notice icon="search" message={t('map.loading')} />;
+}
+
 interface MapNoticeProps {
   pinsQuery: QueryResult<MapPinList> & { isLoading: boolean };
   hasMapError: boolean;
@@ -40,7 +45,7 @@ export function MapNotice({
     );
   }
   if (pinsQuery.isLoading) {
-    return <Notice icon="search" message={t('map.loading')} />;
+    return <PinsLoadingNotice />;
   }
   if (pinsQuery.error) {
     return (

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { CardPrice, CardTotal, type PropertyCardProps } from '@/components/search/card-price';
 import { PhotoActions } from '@/components/search/photo-actions';
 import { Badge } from '@/components/ui/badge';
-import { Thumbnail } from '@/components/ui/photo';
+import { Photo } from '@/components/ui/photo';
 import { Rating } from '@/components/ui/rating';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { Column, Row } from '@/components/ui/stack';
@@ -27,7 +27,7 @@ export function PinCard({ property, criteria }: PropertyCardProps): ReactElement
   return (
     <View>
       <Touchable role="link" onPress={() => openProperty(property, criteria)} style={styles.card}>
-        <Thumbnail uri={cover?.url} blurhash={cover?.blurhash} size={PHOTO_SIZE} />
+        <Photo uri={cover?.url} blurhash={cover?.blurhash} style={styles.photo} />
         <Column isFlexible justify="space-between">
           <Row justify="space-between" isWrapping>
             <Badge label={t(`vocabulary:propertyType.${property.type}`)} />
@@ -73,6 +73,7 @@ export function PinCardSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.lg },
+  photo: { width: PHOTO_SIZE, minHeight: PHOTO_SIZE, borderRadius: radii.row },
   photoArea: {
     position: 'absolute',
     start: 0,

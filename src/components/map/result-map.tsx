@@ -22,7 +22,7 @@ import { MapControls } from './map-controls';
 import { MapNotice } from './map-notice';
 import { PinMarker } from './pin-marker';
 import { PinSheet } from './pin-sheet';
-import { useUncoveredArea } from './use-uncovered-area';
+import { useAreaAboveControls, useUncoveredArea } from './use-uncovered-area';
 
 const NEARBY_ZOOM = 9;
 
@@ -49,6 +49,7 @@ export function ResultMap({ criteria, initialCamera }: ResultMapProps): ReactEle
   const [hasMapError, setHasMapError] = useState(false);
   const [reloadCount, setReloadCount] = useState(0);
   const bottomInset = selectedId ? sheetHeight : bottom;
+  const areaAboveControls = useAreaAboveControls(bottomInset);
 
   // Unlike `currentData`, `data` keeps the previous pins on the map while a new viewport loads.
   const pinsQuery = useListMapPinsQuery(viewport ? { ...criteria, ...viewport.bounds } : skipToken);
@@ -81,8 +82,12 @@ export function ResultMap({ criteria, initialCamera }: ResultMapProps): ReactEle
     }
   }
 
-  const markers = clusters.map((cluster) => {
+  const markers = clusters.flatMap((cluster) => {
     const isSelected = cluster.pins.some((pin) => pin.id === selectedId);
+    // The controls and the attribution would cover this marker.
+    if (!isSelected && viewport && isBelowArea(cluster.position, viewport, areaAboveControls)) {
+      return [];
+    }
     const element = (
       <PinMarker pins={cluster.pins} isSelected={isSelected} onPress={() => openCluster(cluster)} />
     );
@@ -105,12 +110,15 @@ export function ResultMap({ criteria, initialCamera }: ResultMapProps): ReactEle
       <MapControls
         bottomInset={bottomInset}
         notice={
-          <MapNotice
-            pinsQuery={pinsQuery}
-            hasMapError={hasMapError}
-            onReloadMap={reloadMap}
-            onShowOman={() => mapRef.current?.moveCamera(OMAN_CAMERA)}
-          />
+          // Above the pin sheet, a notice would cover the selected pin.
+          !selectedId && (
+            <MapNotice
+              pinsQuery={pinsQuery}
+              hasMapError={hasMapError}
+              onReloadMap={reloadMap}
+              onShowOman={() => mapRef.current?.moveCamera(OMAN_CAMERA)}
+            />
+          )
         }
         onLocate={showUserPosition}
       />
