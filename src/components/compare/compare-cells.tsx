@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { iconSizes } from '@/constants/theme';
+import { iconSizes, spacing } from '@/constants/theme';
 
 interface TextCellProps {
   text: string;
@@ -20,7 +21,7 @@ export function TextCell({
   isLarge = false,
 }: TextCellProps): ReactElement {
   return (
-    <Column accessible>
+    <Column accessible style={!isLarge && styles.padded}>
       <Text
         variant={isLarge ? 'caption' : 'footnote'}
         weight={isLarge || isBest ? 'bold' : 'medium'}
@@ -83,3 +84,7 @@ export function BooleanCell({ value }: { value: boolean }): ReactElement {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  padded: { paddingHorizontal: spacing.xs },
+});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/stack';
@@ -10,15 +10,13 @@ import { CompareGridRow } from './compare-grid';
 import { type ComparisonProps, useComparisonRows } from './use-comparison-rows';
 
 export function CompareRows({ properties, criteria }: ComparisonProps): ReactElement[] {
-  // With large text, an icon would leave too little width for one word of its label.
-  const hasIcons = useWindowDimensions().fontScale <= 1;
   return useComparisonRows({ properties, criteria }).map(
     ({ label, icon, renderCell }, rowIndex) => (
       <CompareGridRow
         key={label}
         label={
           <Row gap="xs">
-            {icon && hasIcons && <Icon name={icon} size={iconSizes.sm} color="secondary" />}
+            {icon && <Icon name={icon} size={iconSizes.sm} color="secondary" />}
             <Text variant="footnote" weight="medium" color="secondary" style={styles.label}>
               {label}
             </Text>

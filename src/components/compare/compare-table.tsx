@@ -10,8 +10,10 @@ import { Text } from '@/components/ui/text';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useBarOffset } from '@/hooks/use-bottom-inset';
 import { useFormat } from '@/hooks/use-format';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useOpenProperty } from '@/hooks/use-open-property';
 import { useSearchSummary } from '@/hooks/use-search-summary';
+import { joinDetails } from '@/utils/text';
 
 import { COMPARE_PHOTO_HEIGHT, CompareGridRow } from './compare-grid';
 import { CompareRows } from './compare-rows';
@@ -29,7 +31,8 @@ export function CompareTable({ properties, criteria, onRemove }: CompareTablePro
   const { when, who } = useSearchSummary(criteria);
   const openProperty = useOpenProperty();
   const barOffset = useBarOffset();
-  const summaryLines = [t('vocabulary:count.places', { count: properties.length }), when, who];
+  const isLargeText = useIsLargeText();
+  const summaryParts = [t('vocabulary:count.places', { count: properties.length }), when, who];
 
   const photos = properties.map(({ card }) => (
     <View key={card.id}>
@@ -69,7 +72,7 @@ export function CompareTable({ properties, criteria, onRemove }: CompareTablePro
           cells={photos}
           label={
             <Text variant="footnote" weight="medium" color="secondary">
-              {summaryLines.filter(Boolean).join('\n')}
+              {isLargeText ? joinDetails(...summaryParts) : summaryParts.filter(Boolean).join('\n')}
             </Text>
           }
         />

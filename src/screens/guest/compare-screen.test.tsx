@@ -83,6 +83,13 @@ describe('CompareScreen', () => {
     expect(screen.getByText('Pick two places to compare')).toBeOnTheScreen();
   });
 
+  it('has no Clear button without a selection', async () => {
+    renderScreen(CompareScreen);
+    await screen.findByText('Pick two places to compare');
+
+    expect(screen.queryByRole('button', { name: 'Clear' })).not.toBeOnTheScreen();
+  });
+
   it('deselects a property that is no longer published', async () => {
     const store = await renderComparison({}, ['manor', 'unpublished', 'farm']);
 

@@ -20,6 +20,7 @@ export function CompareScreen({ navigation }: RootScreenProps<'Compare'>): React
   const dispatch = useAppDispatch();
   const criteria = useSearchCriteria();
   const query = useComparedProperties(criteria);
+  const hasSelection = query.currentData?.length !== 0;
 
   function clearComparison(): void {
     navigation.goBack();
@@ -32,7 +33,11 @@ export function CompareScreen({ navigation }: RootScreenProps<'Compare'>): React
       header={
         <Header
           title={t('compare.title')}
-          end={<LinkButton label={t('common:actions.clear')} onPress={clearComparison} />}
+          end={
+            hasSelection && (
+              <LinkButton label={t('common:actions.clear')} onPress={clearComparison} />
+            )
+          }
         />
       }
     >
