@@ -13,6 +13,12 @@ export interface HomeFeed {
   query: QueryResult<PropertyCardList>;
 }
 
+export function isFeedEmptyOrFailed({ query }: HomeFeed): boolean {
+  return query.currentData
+    ? query.currentData.items.length === 0
+    : Boolean(query.error) && !query.isFetching;
+}
+
 function useFeed(search: Search): HomeFeed {
   const query = useSearchPropertiesQuery({
     ...search.criteria,

@@ -1,11 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ChipRow } from '@/components/ui/chip';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { spacing } from '@/constants/theme';
-import type { HomeFeed } from '@/hooks/use-home-feeds';
+import { type HomeFeed, isFeedEmptyOrFailed } from '@/hooks/use-home-feeds';
 import type { Search } from '@/store/search-slice';
 
 import { HomeSection } from './home-section';
@@ -15,22 +15,15 @@ interface PosterSectionProps {
   title: string;
   feed: HomeFeed;
   onSeeAll: (search: Search) => void;
-  /** Replaces the section when `feed` is empty or has failed. */
-  fallback?: ReactElement;
 }
 
-export function PosterSection({
-  title,
-  feed: { query, search },
-  onSeeAll,
-  fallback,
-}: PosterSectionProps): ReactNode {
+export function PosterSection({ title, feed, onSeeAll }: PosterSectionProps): ReactElement | null {
   const { t } = useTranslation();
+  const { query, search } = feed;
   const properties = query.currentData?.items;
-  const hasFailed = !properties && Boolean(query.error) && !query.isFetching;
 
-  if (hasFailed || properties?.length === 0) {
-    return fallback;
+  if (isFeedEmptyOrFailed(feed)) {
+    return null;
   }
   return (
     <HomeSection title={title} actionLabel={t('actions.seeAll')} onAction={() => onSeeAll(search)}>

@@ -10,6 +10,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { propertyTypeIcons } from '@/constants/property-icons';
 import { getAccentTone, sizes, spacing } from '@/constants/theme';
 import { propertyTypes } from '@/constants/vocabulary';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import type { PropertyType } from '@/store/api';
 
 export function TypeShortcuts({
@@ -18,9 +19,10 @@ export function TypeShortcuts({
   onSelect: (type: PropertyType) => void;
 }): ReactElement {
   const { t } = useTranslation('vocabulary');
+  const isLargeText = useIsLargeText();
   return (
     <FullBleed>
-      <ChipRow>
+      <ChipRow gap={isLargeText ? 'lg' : 'sm'}>
         {propertyTypes.map((type, index) => (
           <Touchable
             key={type}

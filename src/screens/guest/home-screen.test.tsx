@@ -56,6 +56,15 @@ describe('HomeScreen', () => {
     expect(await screen.findByLabelText('List your place')).toBeOnTheScreen();
   });
 
+  it('hides the type shortcuts when the listings fail to load', async () => {
+    apiMock.onGet('/properties').reply(500);
+
+    renderScreen(HomeScreen);
+    await screen.findByLabelText('Retry');
+
+    expect(screen.queryByLabelText('Farms')).not.toBeOnTheScreen();
+  });
+
   it('loads the listings on retry', async () => {
     apiMock.onGet('/properties').reply(500);
     renderScreen(HomeScreen);

@@ -13,7 +13,7 @@ import { QueryState } from '@/components/state/query-state';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
-import { useHomeFeeds } from '@/hooks/use-home-feeds';
+import { isFeedEmptyOrFailed, useHomeFeeds } from '@/hooks/use-home-feeds';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { useRequireSignIn } from '@/hooks/use-require-sign-in';
 import { useSearchSheet } from '@/hooks/use-search-sheet';
@@ -90,19 +90,16 @@ export function HomeScreen({
         }
       />
       {feeds.newest.query.currentData && <OfflineBanner message={t('results.offline')} />}
-      <TypeShortcuts
-        onSelect={(type) => startSearch({ criteria: { governorate, type: [type] } })}
-      />
-      <PosterSection
-        title={t('home.newest')}
-        feed={feeds.newest}
-        onSeeAll={startSearch}
-        fallback={
-          <QueryState query={{ ...feeds.newest.query, refetch: refetchFeeds }} skeleton={null}>
-            {() => <NoListingsState />}
-          </QueryState>
-        }
-      />
+      {isFeedEmptyOrFailed(feeds.newest) ? (
+        <QueryState query={{ ...feeds.newest.query, refetch: refetchFeeds }} skeleton={null}>
+          {() => <NoListingsState />}
+        </QueryState>
+      ) : (
+        <TypeShortcuts
+          onSelect={(type) => startSearch({ criteria: { governorate, type: [type] } })}
+        />
+      )}
+      <PosterSection title={t('home.newest')} feed={feeds.newest} onSeeAll={startSearch} />
       <RecentSearches onSelect={(criteria) => startSearch({ criteria })} />
       <PosterSection
         title={t('home.availableThisWeekend')}
