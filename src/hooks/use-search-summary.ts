@@ -5,6 +5,8 @@ import { joinDetails } from '@/utils/text';
 
 import { useFormat } from './use-format';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface SearchSummary {
   where?: string;
   when?: string;
@@ -33,6 +35,6 @@ export function useSearchSummary(criteria: SearchCriteria): SearchSummary {
     when,
     who,
     title: joinDetails(q, scope) || t('summary.anywhere'),
-    subtitle: joinDetails(when ?? t('summary.anyDates'), who),
+    subtitle: joinDetails(when ?? t('summary.anyDates'), who?.replace(' ', NO_BREAK_SPACE)),
   };
 }

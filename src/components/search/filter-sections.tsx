@@ -65,6 +65,7 @@ export function RatingFilter({ criteria, onChange }: CriteriaEditorProps): React
             key={rating}
             icon="star"
             label={t('filters.minRating', { rating })}
+            accessibilityLabel={t('filters.ratedAtLeast', { rating })}
             isSelected={isSelected}
             onPress={() => onChange({ minRating: isSelected ? undefined : rating })}
           />

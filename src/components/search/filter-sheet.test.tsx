@@ -57,7 +57,7 @@ describe('FilterSheet', () => {
       'Farms',
       'Increase Guests',
       'Increase Bedrooms',
-      '4.5 and up',
+      'Rated 4.5 and up',
       'Majlis',
       'Dhofar',
     ]) {

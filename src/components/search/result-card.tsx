@@ -47,7 +47,7 @@ export const ResultCard = memo(function ResultCard({
       >
         <CardPhotos propertyId={property.id} photos={property.photos} />
         <Column gap="xxs" style={styles.text}>
-          <Row gap="md">
+          <Row gap="md" align="flex-start">
             <Row gap="xs" isFlexible>
               <Text variant="subheading" numberOfLines={2} style={styles.name}>
                 {format.formatName(property)}
@@ -58,7 +58,9 @@ export const ResultCard = memo(function ResultCard({
                 </View>
               )}
             </Row>
-            <Rating average={property.ratingAvg} count={property.ratingCount} />
+            <View style={styles.rating}>
+              <Rating average={property.ratingAvg} count={property.ratingCount} />
+            </View>
           </Row>
           <Text variant="label" color="secondary">
             {details}
@@ -86,4 +88,6 @@ const styles = StyleSheet.create({
   card: { paddingBottom: spacing.section },
   text: { paddingTop: spacing.sm },
   name: { flexShrink: 1 },
+  // Centres the rating on the first line of the name.
+  rating: { paddingTop: spacing.xxs },
 });

@@ -6,7 +6,7 @@ import { PagedListFooter } from '@/components/state/paged-list-footer';
 import { QueryState } from '@/components/state/query-state';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { Column, Row } from '@/components/ui/stack';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useListContentStyle } from '@/hooks/use-list-content-style';
 import type { PagedList } from '@/hooks/use-paged-list';
 import type { PropertyCard } from '@/store/api';
@@ -29,11 +29,19 @@ function CardSkeleton(): ReactElement {
   );
 }
 
-function ListSkeleton(): ReactElement {
+function ListSkeleton({ hasHeader }: { hasHeader: boolean }): ReactElement {
   return (
-    <SkeletonGroup gap="section" style={styles.skeleton}>
-      <CardSkeleton />
-      <CardSkeleton />
+    <SkeletonGroup gap="none" style={styles.skeleton}>
+      {hasHeader && (
+        <Row justify="space-between" style={styles.headerSkeleton}>
+          <Skeleton width="22%" />
+          <Skeleton width="30%" />
+        </Row>
+      )}
+      <Column gap="section">
+        <CardSkeleton />
+        <CardSkeleton />
+      </Column>
     </SkeletonGroup>
   );
 }
@@ -65,7 +73,7 @@ export function ResultList({ list, criteria, header, emptyState }: ResultListPro
         // The skeleton does not scroll, but disabling a pull in progress would strand its spinner.
         scrollEnabled={refreshing || !list.isFetching}
       >
-        <QueryState query={list} skeleton={<ListSkeleton />}>
+        <QueryState query={list} skeleton={<ListSkeleton hasHeader={header !== undefined} />}>
           {() => emptyState}
         </QueryState>
       </ScrollView>
@@ -90,5 +98,6 @@ export function ResultList({ list, criteria, header, emptyState }: ResultListPro
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1 },
-  skeleton: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  skeleton: { paddingHorizontal: spacing.gutter },
+  headerSkeleton: { height: sizes.touchTarget },
 });

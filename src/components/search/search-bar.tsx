@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.button - 2 * sizes.hairline,
+    paddingVertical: spacing.xs,
     paddingStart: spacing.lg,
     paddingEnd: spacing.sm,
   },

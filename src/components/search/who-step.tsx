@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { ListGroup } from '@/components/ui/list-row';
@@ -23,13 +24,14 @@ export function WhoStep({ criteria, onChange }: CriteriaEditorProps): ReactEleme
       </Text>
       <Row role="radiogroup" aria-label={t('sheet.who.groupSizes')} gap="sm" isWrapping>
         {GROUP_SIZES.map((guests) => (
-          <Chip
-            key={guests}
-            role="radio"
-            label={t('vocabulary:count.guests', { count: guests })}
-            isSelected={criteria.guests === guests}
-            onPress={() => onChange({ guests })}
-          />
+          <View key={guests} style={styles.groupSize}>
+            <Chip
+              role="radio"
+              label={t('vocabulary:count.guests', { count: guests })}
+              isSelected={criteria.guests === guests}
+              onPress={() => onChange({ guests })}
+            />
+          </View>
         ))}
       </Row>
       <ListGroup>
@@ -38,3 +40,7 @@ export function WhoStep({ criteria, onChange }: CriteriaEditorProps): ReactEleme
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  groupSize: { flexGrow: 1, minWidth: '31%' },
+});
