@@ -67,5 +67,5 @@ export function BlockButtons({
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, paddingHorizontal: spacing.sm },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 });

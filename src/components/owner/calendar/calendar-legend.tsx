@@ -6,6 +6,7 @@ import { Scribble } from '@/components/ui/scribble';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { sizes, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import type { OccupancyKind } from '@/utils/owner-calendar';
 
 import { occupancyStyles } from './occupancy-bar';
@@ -14,8 +15,9 @@ import { SeasonalMark } from './seasonal-mark';
 const OCCUPANCY_KINDS: OccupancyKind[] = ['confirmed', 'hold', 'external', 'completed'];
 
 function LegendItem({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <Row gap="xs" style={styles.item}>
+    <Row gap="xs" style={[styles.item, isLargeText && styles.wideItem]}>
       <Column align="center" style={styles.symbol}>
         {children}
       </Column>
@@ -48,6 +50,7 @@ export function CalendarLegend(): ReactElement {
 
 const styles = StyleSheet.create({
   item: { minWidth: '30%', paddingEnd: spacing.sm },
+  wideItem: { minWidth: '48%' },
   symbol: { width: sizes.mark },
   swatch: { width: spacing.lg, height: spacing.md },
 });

@@ -41,7 +41,7 @@ export function SelectionPanel({
 
   return (
     <Column gap="sm" style={[styles.panel, { paddingBottom }]}>
-      <Row aria-live="polite" gap="xs" justify="space-between" isWrapping style={styles.summary}>
+      <Row aria-live="polite" gap="sm" justify="space-between" isWrapping style={styles.summary}>
         <Text variant="subheading">{formatDateRange(selection.fromDate, selection.toDate)}</Text>
         <Text variant="caption" color="secondary">
           {dateCount === 1 ? t('selection.extendHint') : t('selection.count', { count: dateCount })}
@@ -55,7 +55,7 @@ export function SelectionPanel({
           size="small"
           disabled={!isOnline}
           onPress={onSetPrice}
-          style={styles.flexible}
+          style={styles.action}
         />
         <Button
           label={t('legend.external')}
@@ -64,7 +64,7 @@ export function SelectionPanel({
           size="small"
           disabled={!isOnline || summary.hasBooking}
           onPress={onAddBooking}
-          style={styles.flexible}
+          style={styles.action}
         />
       </Row>
       <Row gap="sm">
@@ -75,7 +75,7 @@ export function SelectionPanel({
           style={styles.clear}
         />
         {summary.hasBooking ? (
-          <Text variant="caption" color="warning" style={styles.flexible}>
+          <Text variant="caption" color="warning" style={styles.notice}>
             {t('selection.hasBooking')}
           </Text>
         ) : (
@@ -101,6 +101,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   summary: { marginBottom: spacing.xs },
-  flexible: { flex: 1, paddingHorizontal: spacing.sm },
+  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
+  notice: { flex: 1, paddingHorizontal: spacing.sm },
   clear: { minWidth: '30%' },
 });
