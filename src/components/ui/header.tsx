@@ -13,6 +13,8 @@ interface HeaderProps {
   title?: string;
   /** Replaces the centred title. */
   children?: ReactNode;
+  /** Whether the content is centred on the screen. By default, only `title` is. */
+  isCentered?: boolean;
   end?: ReactNode;
   backIcon?: 'back' | 'close';
   onBack?: () => void;
@@ -21,6 +23,7 @@ interface HeaderProps {
 export function Header({
   title,
   children,
+  isCentered = !children,
   end,
   backIcon = 'back',
   onBack,
@@ -48,7 +51,7 @@ export function Header({
             </Text>
           ) : null)}
       </Row>
-      <Row gap="sm" justify="flex-end" style={!children && styles.end}>
+      <Row gap="sm" justify="flex-end" style={isCentered && styles.end}>
         {end}
       </Row>
     </Row>

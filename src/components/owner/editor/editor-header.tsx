@@ -28,7 +28,7 @@ export function EditorHeader({ editor, publishing }: EditorHeaderProps): ReactEl
   );
 
   return (
-    <Header backIcon="close" end={menu}>
+    <Header backIcon="close" isCentered end={menu}>
       <Row gap="sm" justify="center" isFlexible>
         <Text role="heading" variant="subheading" numberOfLines={1} style={styles.title}>
           {formatName({ nameAr, nameEn }) || t('title.new')}
