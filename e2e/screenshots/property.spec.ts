@@ -8,6 +8,7 @@ import { setAirplaneMode } from '../support/network';
 import { sendStaffRequest } from '../support/staff';
 import { buildFullListing, createReviews, OVERSIZED_HALL } from './booking-samples';
 import { captureScreen } from './capture';
+import { captureSheet } from './capture-sheet';
 import { captureOffline, captureQueryStates } from './capture-states';
 import { scrollToTop } from './scroll';
 
@@ -50,10 +51,9 @@ test('property sheets', async ({ api, app, owner, t }) => {
   await app.launch({ route: ['PropertyDetail', { propertyId }] });
 
   await app.getButton(t('actions.share')).click();
-  await captureScreen(app, 'property-share-sheet');
-  await app.getButton(t('property:share.copyLink')).click();
+  await captureSheet(app, 'property-share-sheet');
   await app.getButton(t('property:amenities.seeAll', { total: amenities.length })).click();
-  await captureScreen(app, 'property-amenities-sheet');
+  await captureSheet(app, 'property-amenities-sheet');
 });
 
 test('a hall with the longest name, the highest price, 30 photos and no reviews', async ({

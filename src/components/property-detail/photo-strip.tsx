@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import type { Photo } from '@/store/api';
 
-const VISIBLE_COUNT = 5;
+export const THUMBNAIL_COUNT = 5;
 
 interface PhotoStripProps {
   photos: Photo[];
@@ -19,12 +19,12 @@ interface PhotoStripProps {
 /** Thumbnails of the active photo and its neighbours. */
 export function PhotoStrip({ photos, activeIndex, onSelect }: PhotoStripProps): ReactElement {
   const { t } = useTranslation('property');
-  const centeredStartIndex = activeIndex - Math.floor(VISIBLE_COUNT / 2);
-  const startIndex = Math.max(Math.min(centeredStartIndex, photos.length - VISIBLE_COUNT), 0);
+  const centeredStartIndex = activeIndex - Math.floor(THUMBNAIL_COUNT / 2);
+  const startIndex = Math.max(Math.min(centeredStartIndex, photos.length - THUMBNAIL_COUNT), 0);
 
   return (
     <Row role="tablist" gap="xs" justify="center">
-      {photos.slice(startIndex, startIndex + VISIBLE_COUNT).map((photo, offset) => {
+      {photos.slice(startIndex, startIndex + THUMBNAIL_COUNT).map((photo, offset) => {
         const index = startIndex + offset;
         return (
           <Touchable

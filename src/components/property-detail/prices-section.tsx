@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { FieldRow } from '@/components/ui/field-row';
 import { LabelledValue } from '@/components/ui/labelled-value';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Column, Row } from '@/components/ui/stack';
@@ -28,20 +29,20 @@ function PriceTable({
   return (
     <Column gap="md">
       <SectionHeader title={t(`prices.title.${stayType}`)} detail={detail} />
-      <Row gap="sm" align="stretch">
-        <Row isFlexible align="flex-end" style={styles.cell}>
+      <FieldRow>
+        <Row style={styles.cell}>
           <LabelledValue
             label={t(`prices.${weekendKind}.weekday`)}
             value={formatMoney(prices.priceWeekday)}
           />
         </Row>
-        <Row isFlexible align="flex-end" style={styles.cell}>
+        <Row style={styles.cell}>
           <LabelledValue
             label={t(`prices.${weekendKind}.weekend`)}
             value={formatMoney(prices.priceWeekend)}
           />
         </Row>
-      </Row>
+      </FieldRow>
     </Column>
   );
 }

@@ -7,11 +7,11 @@ import type { CarouselRef } from 'react-native-reanimated-carousel';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PhotoCarousel } from '@/components/property/photo-carousel';
+import { GallerySkeleton } from '@/components/property-detail/gallery-skeleton';
 import { PhotoStrip } from '@/components/property-detail/photo-strip';
 import { PropertyLoader } from '@/components/property-detail/property-loader';
 import { ZoomablePhoto } from '@/components/property-detail/zoomable-photo';
 import { Header } from '@/components/ui/header';
-import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
@@ -43,7 +43,7 @@ function Gallery({ property, initialIndex }: GalleryProps): ReactElement {
   return (
     <Column gap="md" isFlexible style={[styles.gallery, insetStyle]}>
       {isFocused && <StatusBar style="light" />}
-      <Header backIcon="close">
+      <Header backIcon="close" isCentered>
         <Column isFlexible>
           <Text role="heading" variant="subheading" color="inverse" isCentered numberOfLines={1}>
             {formatName(property)}
@@ -74,13 +74,8 @@ function Gallery({ property, initialIndex }: GalleryProps): ReactElement {
 
 export function GalleryScreen({ route }: RootScreenProps<'Gallery'>): ReactElement {
   const { propertyId, photoIndex = 0 } = route.params;
-  const skeleton = (
-    <SkeletonGroup>
-      <Skeleton aspectRatio={1} />
-    </SkeletonGroup>
-  );
   return (
-    <PropertyLoader propertyId={propertyId} skeleton={skeleton}>
+    <PropertyLoader propertyId={propertyId} skeleton={<GallerySkeleton />}>
       {(property) => (
         <Gallery
           property={property}

@@ -14,6 +14,7 @@ import { PropertyDescription } from '@/components/property-detail/property-descr
 import { PropertyLoader } from '@/components/property-detail/property-loader';
 import { PropertyOverview } from '@/components/property-detail/property-overview';
 import { PropertyPage } from '@/components/property-detail/property-page';
+import { PropertySkeleton } from '@/components/property-detail/property-skeleton';
 import { ReviewsSection } from '@/components/property-detail/reviews-section';
 import { ShareButton } from '@/components/property-detail/share-button';
 import { TermsSection } from '@/components/property-detail/terms-section';
@@ -24,15 +25,14 @@ import { LinkButton } from '@/components/ui/link-button';
 import { Notice } from '@/components/ui/notice';
 import { PersonRow } from '@/components/ui/person-row';
 import { SectionHeader } from '@/components/ui/section-header';
-import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { Column } from '@/components/ui/stack';
-import { spacing } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/use-current-user';
 import { useRequireSignIn } from '@/hooks/use-require-sign-in';
 import { useRouteStay } from '@/hooks/use-route-stay';
 import { useStayQuote } from '@/hooks/use-stay-quote';
 import type { RootScreenProps } from '@/navigation/types';
 import type { Property } from '@/store/api';
+import { getFirstName } from '@/utils/first-name';
 import { isolateText } from '@/utils/text';
 
 type ScreenProps = RootScreenProps<'PropertyDetail'>;
@@ -91,7 +91,7 @@ function PropertyDetail({
         <PropertyOverview property={property} />
         <PersonRow
           name={property.ownerName}
-          title={t('owner.title', { name: isolateText(property.ownerName) })}
+          title={t('owner.title', { name: isolateText(getFirstName(property.ownerName)) })}
           detail={t('owner.hint')}
         >
           {!isOwnListing && <ChatButton conversationInput={{ propertyId }} />}
@@ -124,18 +124,8 @@ function PropertyDetail({
 }
 
 export function PropertyDetailScreen(props: ScreenProps): ReactElement {
-  const skeleton = (
-    <SkeletonGroup gap="lg">
-      <Skeleton aspectRatio={1.25} />
-      <Skeleton width="70%" height={spacing.xl} />
-      <Skeleton width="50%" />
-      <Skeleton aspectRatio={5} />
-      <Skeleton />
-      <Skeleton width="80%" />
-    </SkeletonGroup>
-  );
   return (
-    <PropertyLoader propertyId={props.route.params.propertyId} skeleton={skeleton}>
+    <PropertyLoader propertyId={props.route.params.propertyId} skeleton={<PropertySkeleton />}>
       {(property) => <PropertyDetail key={property.id} property={property} {...props} />}
     </PropertyLoader>
   );
