@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { Sheet } from '@/components/ui/sheet';
@@ -27,14 +28,19 @@ export function FakeTimePicker({
     <Sheet isOpen={isOpen} title={title} onClose={onClose}>
       <Row gap="sm" isWrapping>
         {HOURLY_TIMES.map((time) => (
-          <Chip
-            key={time}
-            label={formatTime(time)}
-            isSelected={time === value}
-            onPress={() => selectTime(time)}
-          />
+          <View key={time} style={styles.cell}>
+            <Chip
+              label={formatTime(time)}
+              isSelected={time === value}
+              onPress={() => selectTime(time)}
+            />
+          </View>
         ))}
       </Row>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  cell: { flexBasis: '40%', flexGrow: 1 },
+});

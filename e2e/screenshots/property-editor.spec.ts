@@ -95,13 +95,17 @@ test('photo uploads', async ({ api, app, owner, t }) => {
   await captureSheet(app, 'editor-unsaved-offline');
 });
 
-test('a pin without a map or the location permission', async ({ app, owner, t }) => {
-  await app.launch({ session: owner, route: ['PropertyEditor'], deniedPermission: 'location' });
+test('a pin without a map', async ({ app, owner, t }) => {
+  await app.launch({ session: owner, route: ['PropertyEditor'] });
   await setAirplaneMode(app, true);
   await openEditorStep(app, 'location');
   await app.getText(t('editor:location.mapFailed')).scrollIntoViewIfNeeded();
   await captureScreen(app, 'editor-map-failed');
+});
 
+test('a pin without the location permission', async ({ app, owner, t }) => {
+  await app.launch({ session: owner, route: ['PropertyEditor'], deniedPermission: 'location' });
+  await openEditorStep(app, 'location');
   await app.getButton(t('editor:location.myLocation')).click();
   await app.getButton(t('actions.openSettings')).scrollIntoViewIfNeeded();
   await captureScreen(app, 'editor-location-denied');

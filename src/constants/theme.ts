@@ -28,6 +28,7 @@ export const colors = {
   background: '#FFFFFF',
   inverse: '#FFFFFF',
   inverseMuted: 'rgba(255, 255, 255, 0.7)',
+  inverseTrack: 'rgba(255, 255, 255, 0.35)',
   scrim: 'rgba(17, 24, 39, 0.65)',
   transparent: 'transparent',
 } as const;

@@ -88,6 +88,12 @@ describe('a new property', () => {
 });
 
 describe('a published listing', () => {
+  it('shows a hint about saving instead of skipping fields', async () => {
+    await openEditor();
+
+    expect(screen.getByText('Changes apply once you save.')).toBeOnTheScreen();
+  });
+
   it('is not saved by a step change', async () => {
     await openEditor();
 

@@ -34,7 +34,7 @@ export function AmenitiesStep(): ReactElement {
       <StepHeading
         title={t('amenities.title')}
         hint={t('amenities.hint')}
-        detail={selectedCount > 0 ? t('amenities.selected', { selectedCount }) : undefined}
+        detail={selectedCount > 0 ? t('amenities.selected', { count: selectedCount }) : undefined}
       />
       <Row gap="sm" align="stretch" isWrapping>
         {amenities.map((amenity, index) => (

@@ -42,12 +42,15 @@ function TypeField(): ReactElement {
   );
 }
 
-export function BasicsStep(): ReactElement {
+export function BasicsStep({ isDraft }: { isDraft: boolean }): ReactElement {
   const { t } = useTranslation('editor');
   const { clearErrors, control } = usePropertyFormContext();
   return (
     <>
-      <StepHeading title={t('basics.title')} hint={t('basics.hint')} />
+      <StepHeading
+        title={t('basics.title')}
+        hint={t(isDraft ? 'basics.draftHint' : 'basics.listingHint')}
+      />
       <TypeField />
       <FormSection title={t('basics.name')}>
         <FormTextField

@@ -35,7 +35,7 @@ export function PhotosStep({ photoState }: { photoState: EditorPhotos }): ReactE
       <StepHeading
         title={t('photos.title')}
         hint={t('photos.hint', PHOTO_LIMITS)}
-        detail={uploadedCount > 0 ? t('photos.uploaded', { uploadedCount }) : undefined}
+        detail={uploadedCount > 0 ? t('photos.uploaded', { count: uploadedCount }) : undefined}
       />
       <FieldError message={errors.root?.mediaIds?.message} />
       {photos.length > 0 && (

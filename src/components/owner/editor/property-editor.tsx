@@ -31,7 +31,7 @@ export function PropertyEditor({
   const { changeStep, form, photoState, property, scrollRef, showFieldErrors, step } = editor;
 
   const stepContents: Record<EditorStep, ReactElement> = {
-    basics: <BasicsStep />,
+    basics: <BasicsStep isDraft={editor.isDraft} />,
     location: <LocationStep />,
     amenities: <AmenitiesStep />,
     prices: <PricesStep />,

@@ -12,7 +12,7 @@ import type { OwnerProperty } from '@/store/api';
 import { type EditorStep, editorSteps, getStepStatus, type StepStatus } from '@/utils/editor-steps';
 
 export const STEP_SEAL_SIZE = 36;
-const MIN_STEP_WIDTH = 50;
+const MIN_STEP_WIDTH = '16%';
 
 export const stepIcons: Record<EditorStep, IconName> = {
   basics: 'homeFilled',
@@ -78,7 +78,7 @@ export function Stepper({ currentStep, property, onSelect }: StepperProps): Reac
               isCentered
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={fontScaleLimits.fixed}
+              maxFontSizeMultiplier={fontScaleLimits.repeated}
               style={styles.label}
             >
               {t(`steps.${step}`)}
@@ -93,7 +93,7 @@ export function Stepper({ currentStep, property, onSelect }: StepperProps): Reac
 const styles = StyleSheet.create({
   // With wider gutters, the longest label would not fit its step on a small phone.
   stepper: { paddingHorizontal: spacing.xxs, paddingTop: spacing.sm, paddingBottom: spacing.md },
-  // A step is at least as wide as its label, because equal widths are too narrow at 130% text.
+  // Steps have nearly equal widths, and the remainder goes to the longest labels.
   step: {
     flexGrow: 1,
     flexShrink: 1,

@@ -31,7 +31,7 @@ export function UploadOverlay({ photoId, onRetry }: UploadOverlayProps): ReactEl
         <Text variant="label" weight="medium" color="inverse" isCentered>
           {label}
         </Text>
-        <ProgressBar progress={progress} label={label} color="inverse" trackColor="secondary" />
+        <ProgressBar progress={progress} label={label} color="inverse" trackColor="inverseTrack" />
       </Column>
     );
   }

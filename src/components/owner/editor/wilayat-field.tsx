@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow } from '@/components/ui/field-row';
 import { SelectField } from '@/components/ui/select-field';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -35,7 +34,7 @@ export function WilayatField({
 
   return (
     <Column gap="xs">
-      <FieldRow>
+      <Column gap="md">
         <SelectField
           label={t('location.wilayat')}
           value={formatLocation({ wilayat: location?.wilayat })}
@@ -49,7 +48,7 @@ export function WilayatField({
           placeholder={t('choose')}
           onPress={() => setIsSheetOpen(true)}
         />
-      </FieldRow>
+      </Column>
       <Text variant="caption" color="secondary">
         {t('location.wilayatHint')}
       </Text>
