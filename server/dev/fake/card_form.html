@@ -32,7 +32,7 @@
       radial-gradient(circle at var(--end-edge) top, #ffffff14 156px, transparent 157px), var(--primary);
   }
   .summary strong { display: block; font-size: 32px; line-height: 1.3; }
-  .summary footer { display: flex; justify-content: space-between; margin-top: 12px; padding-top: 12px; border-top: 1px dashed #ffffff66; font-size: 14px; }
+  .summary footer { display: flex; align-items: baseline; justify-content: space-between; margin-top: 12px; padding-top: 12px; border-top: 1px dashed #ffffff66; font-size: 14px; }
   form { display: grid; grid-template-columns: 1fr 1fr; gap: 16px 12px; }
   form > .wide { grid-column: 1 / -1; }
   label { display: block; margin-bottom: 4px; font-size: 14px; font-weight: 600; }

@@ -22,7 +22,7 @@
     a:active { opacity: .65; }
     .secondary { color: #5b6472; }
     .button {
-      display: block; margin-top: 16px; padding: 14px 24px; border-radius: 26px; line-height: 24px;
+      display: block; margin-top: 16px; padding: 14px 24px; border-radius: 999px; line-height: 24px;
       color: #fff; background: #035df9; font-weight: 600; text-align: center; text-decoration: none;
     }
     .button.tinted { color: #035df9; background: #f0f5ff; }

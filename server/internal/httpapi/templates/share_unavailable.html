@@ -1,6 +1,7 @@
 {{define "head"}}
   <style>
     main { padding-top: 8vh; text-align: center; text-wrap: balance; }
+    .button { margin-top: 24px; }
   </style>
 {{end}}
 

@@ -1,5 +1,5 @@
 {{define "text"}}
-<p class="secondary">Deletion takes effect at once and can't be undone. You can register again later with the same number, as a new account.</p>
+<p class="secondary">Deletion takes effect at once and can’t be undone. You can register again later with the same number, as a new account.</p>
 
 <h2>How to delete it</h2>
 <ol>
@@ -20,11 +20,12 @@
 
 <h2>What stays</h2>
 <ul>
-  <li>Your reviews, under the name "Former guest".</li>
+  <li>Your reviews, under the name “Former guest”.</li>
   <li>Records of bookings, payments and payouts, with the description of the property, but without your name or number.</li>
-  <li>Copies of tickets already emailed to our support team, which you can ask us to remove, and backups until they expire.</li>
+  <li>Copies of tickets already emailed to our support team, which you can ask us to remove.</li>
+  <li>Backups, until they expire.</li>
 </ul>
 
 <h2>Help</h2>
-<p>If you can't use the app, write to us and we'll help:</p>
+<p>If you can’t use the app, write to us and we’ll help:</p>
 {{end}}
