@@ -38,7 +38,7 @@ require (
 	github.com/paulmach/orb v0.14.0
 	github.com/peterldowns/pgtestdb v0.1.1
 	github.com/pressly/goose/v3 v3.30.2
-	github.com/redis/go-redis/v9 v9.24.0
+	github.com/redis/go-redis/v9 v9.20.1 // from v9.23.0, it adds 5 MB to the binary and seconds to the build of each importer
 	github.com/segmentio/encoding v0.5.4
 	github.com/sideshow/apns2 v0.25.0
 	github.com/stretchr/testify v1.12.1
