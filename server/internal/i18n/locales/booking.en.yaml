@@ -17,7 +17,7 @@ payment.refusal.card_expired: This card has expired. Try another card.
 payment.refusal.authentication_failed: Your bank couldn't confirm it was you. Try again with a new code.
 
 payment.return.title: Taking you back to Areesh
-payment.return.hint: Your booking and its payment are waiting in the app. You can close this page.
+payment.return.hint: See your booking and its payment status in the app. You can close this page.
 payment.return.reference: Booking reference
 payment.return.action: Open Areesh
 

@@ -12,10 +12,10 @@ error.type_required: اختر نوع المكان
 error.name_required: أضف اسمًا بالعربية أو الإنجليزية
 error.pin_required: حدّد الموقع على الخريطة
 error.capacity_required: حدّد عدد الضيوف الذي يتسع له المكان
-error.price_required: أضف سعرًا أكبر من صفر لأيام الأسبوع
+error.price_required: أضف سعرًا أكبر من صفر لوسط الأسبوع
 error.check_in_time_required: اختر وقت الدخول
 error.check_out_time_required: اختر وقت الخروج
-error.day_use_price_required: أضف سعر أيام الأسبوع للحجز بدون مبيت
+error.day_use_price_required: أضف سعر وسط الأسبوع للحجز بدون مبيت
 error.day_use_end_time_required: اختر وقت انتهاء الحجز بدون مبيت
 error.too_few_photos: أضف 3 صور على الأقل
 error.too_many_photos: الحد الأقصى 30 صورة
