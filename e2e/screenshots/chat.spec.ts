@@ -92,7 +92,12 @@ test('conversation', async ({ api, app, guest, language, owner, t }) => {
   await api.sendRequest('DELETE', '/v1/me', { session: owner });
   await setAirplaneMode(app, false);
   await expect(app.getButton(t('actions.delete'))).toBeVisible();
+  await expect(app.getText(t('chat:peerDeleted'))).toBeVisible();
   await captureScreen(app, 'conversation-refused');
+
+  await app.getButton(t('actions.delete')).click();
+  await expect(app.getButton(t('actions.delete'))).toBeHidden();
+  await captureScreen(app, 'conversation-peer-deleted');
 });
 
 test('a conversation that the owner has read', async ({

@@ -3097,7 +3097,16 @@ components:
 
     Conversation:
       type: object
-      required: [id, propertyId, guestId, ownerId, property, pricingUnit, peerName, unreadCount]
+      required:
+        - id
+        - propertyId
+        - guestId
+        - ownerId
+        - property
+        - pricingUnit
+        - peerName
+        - isPeerDeleted
+        - unreadCount
       properties:
         id: { type: string, format: uuid }
         propertyId: { type: string, format: uuid }
@@ -3112,6 +3121,9 @@ components:
         peerName:
           type: string
           description: The name of the other participant.
+        isPeerDeleted:
+          type: boolean
+          description: The other participant has deleted their account, so new messages are refused.
         peerReadAt:
           type: string
           format: date-time

@@ -1,9 +1,11 @@
-import { buildMessage } from '@test/builders/chat';
+import { apiMock } from '@test/api-mock';
+import { buildConversation, buildMessage } from '@test/builders/chat';
 import { buildUser } from '@test/builders/user';
 import { createTestStore } from '@test/store';
 
 import type { MessageAcknowledgement } from '@/services/socket-client';
 
+import { api } from './api';
 import { startChatSender } from './chat-sender';
 import { messageQueued, messageRetried, selectQueuedMessages } from './chat-slice';
 import { selectIsOnline } from './connection-slice';
@@ -73,6 +75,18 @@ describe('startChatSender', () => {
     acknowledge({ error: { code, message: 'Refused.' } });
 
     expect(listQueue()).toMatchObject([{ refusal: { isPermanent } }]);
+  });
+
+  it('refetches the open conversation after recipient_deleted', async () => {
+    apiMock.onGet('/conversations/conversation-1').reply(200, buildConversation());
+    const { acknowledge, store } = startSending('First');
+    store.dispatch(api.endpoints.getConversation.initiate({ id: 'conversation-1' }));
+    await jest.advanceTimersByTimeAsync(1000);
+
+    acknowledge({ error: { code: 'recipient_deleted', message: 'Refused.' } });
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(apiMock.history.get).toHaveLength(2);
   });
 
   it('sends a refused message again when the user retries it', () => {

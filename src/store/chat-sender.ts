@@ -1,6 +1,7 @@
 import type { MessageAcknowledgement, SocketClient } from '@/services/socket-client';
 
 import { connectionLost, sessionExpired } from './actions';
+import { refetchSubscribedQueries } from './api/refetch';
 import { cacheMessage } from './chat-cache';
 import {
   messageDequeued,
@@ -52,6 +53,10 @@ export function startChatSender(store: AppStore, socket: SocketClient): () => vo
       const reason = error.fields?.[0]?.message ?? error.message;
       const isPermanent = PERMANENT_ERROR_CODES.includes(error.code);
       dispatch(messageRefused({ clientId, refusal: { reason, isPermanent } }));
+      if (error.code === 'recipient_deleted') {
+        // No event announces an account deletion, so the cached `isPeerDeleted` may be stale.
+        dispatch(refetchSubscribedQueries(['Conversation']));
+      }
       sendNextMessage();
     }
   }

@@ -28,6 +28,7 @@ export function buildConversation(overrides: Partial<Conversation> = {}): Conver
     guestId: buildUser().id,
     ownerId: 'owner-1',
     peerName: 'Salim Al Abri',
+    isPeerDeleted: false,
     fromPrice: 40_000,
     pricingUnit: 'night',
     unreadCount: 0,

@@ -81,6 +81,7 @@ func (s *Server) toConversation(ctx context.Context, summary chat.Summary) api.C
 		Property:      s.toPropertySummary(summary.Property),
 		PricingUnit:   api.PricingUnit(summary.Property.PricingUnit),
 		PeerName:      getOwnerName(ctx, summary.Peer),
+		IsPeerDeleted: summary.Peer.DeletedAt != nil,
 		PeerReadAt:    summary.PeerReadAt,
 		LastMessageAt: summary.LastMessageAt,
 		UnreadCount:   summary.UnreadCount,

@@ -185,6 +185,16 @@ func TestErasureRemovesOnlyTheSendersText(t *testing.T) {
 	assert.Equal(t, "This message was deleted.", messages[1].Text)
 }
 
+func TestConversationReportsADeletedPeer(t *testing.T) {
+	t.Parallel()
+	app := apptest.StartWithConversation(t)
+	require.False(t, apptest.Decode[api.Conversation](app.Owner.Get(getConversationPath(app))).IsPeerDeleted)
+
+	require.NoError(t, app.DB.Model(&app.Guest.User).Update("deleted_at", app.Clock.Now()).Error)
+
+	assert.True(t, apptest.Decode[api.Conversation](app.Owner.Get(getConversationPath(app))).IsPeerDeleted)
+}
+
 func TestDeletedPeerIsNamedByRole(t *testing.T) {
 	t.Parallel()
 	app := apptest.StartWithConversation(t)

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { OfflineBanner } from '@/components/state/offline-banner';
+import { ActionBar } from '@/components/ui/action-bar';
 import { Avatar } from '@/components/ui/avatar';
 import { Header } from '@/components/ui/header';
+import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -23,6 +25,7 @@ export function ConversationView({ conversation }: { conversation: Conversation 
   const { t } = useTranslation('chat');
   const listRef = useRef<FlashListRef<MessageRow>>(null);
   const isGuest = conversation.guestId === useCurrentUser()?.id;
+  const { isPeerDeleted } = conversation;
 
   return (
     <Screen
@@ -41,18 +44,28 @@ export function ConversationView({ conversation }: { conversation: Conversation 
         </Header>
       }
       footer={
-        <MessageComposer
-          conversationId={conversation.id}
-          onQueued={() => listRef.current?.scrollToEnd({ animated: false })}
-        />
+        isPeerDeleted ? (
+          <ActionBar>
+            <Notice tone="neutral" icon="lock" message={t('peerDeleted')} />
+          </ActionBar>
+        ) : (
+          <MessageComposer
+            conversationId={conversation.id}
+            onQueued={() => listRef.current?.scrollToEnd({ animated: false })}
+          />
+        )
       }
     >
       <ConversationProperty conversation={conversation} isGuest={isGuest} />
-      <OfflineBanner hasGutter message={t('offline')} />
+      <OfflineBanner hasGutter message={isPeerDeleted ? undefined : t('offline')} />
       <MessageList
         listRef={listRef}
         conversation={conversation}
-        emptyState={<ConversationIntro conversationId={conversation.id} isGuest={isGuest} />}
+        emptyState={
+          isPeerDeleted ? null : (
+            <ConversationIntro conversationId={conversation.id} isGuest={isGuest} />
+          )
+        }
       />
     </Screen>
   );

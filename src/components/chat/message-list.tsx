@@ -39,7 +39,7 @@ function getRowType({ status }: MessageRow): string {
 
 interface MessageListProps {
   conversation: Conversation;
-  emptyState: ReactElement;
+  emptyState: ReactElement | null;
   listRef: RefObject<FlashListRef<MessageRow> | null>;
 }
 

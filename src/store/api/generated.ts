@@ -1722,6 +1722,8 @@ export type Conversation = {
   pricingUnit: PricingUnit;
   /** The name of the other participant. */
   peerName: string;
+  /** The other participant has deleted their account, so new messages are refused. */
+  isPeerDeleted: boolean;
   /** The other participant has read the messages created up to this instant. */
   peerReadAt?: string;
   lastMessage?: Message;
