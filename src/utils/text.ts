@@ -26,3 +26,8 @@ export function countCharacters(text: string): number {
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Joins the last two words with a no-break space, so that the last word never wraps alone. */
+export function joinLastWords(text: string): string {
+  return text.replace(/ (?=\S+$)/, '\u00a0');
+}

@@ -89,6 +89,7 @@ export function PaymentForm({ booking }: { booking: Booking }): ReactElement {
       <LinkButton
         label={t('payment.help')}
         icon="support"
+        justify="center"
         onPress={() =>
           navigation.navigate('NewTicket', { category: 'payment_technical', bookingId: booking.id })
         }

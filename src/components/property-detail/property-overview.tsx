@@ -11,6 +11,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { typography } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import type { Property } from '@/store/api';
 import { joinDetails } from '@/utils/text';
 
@@ -22,6 +23,9 @@ export const PropertyOverview = memo(function PropertyOverview({
   const { t } = useTranslation(['vocabulary', 'property']);
   const { formatLocation, formatName, formatTime } = useFormat();
   const { bedroomCount = 0, bathroomCount = 0 } = property;
+  const capacity = t('count.guests', { count: property.capacity });
+  // A time cannot wrap, and with large text it needs more than a third of the row.
+  const isLargeText = useIsLargeText();
 
   return (
     <Column gap="lg">
@@ -40,12 +44,12 @@ export const PropertyOverview = memo(function PropertyOverview({
       </Column>
       <Card padding="md" gap="md">
         <Row gap="xs" align="flex-start">
-          <LabelledValue
-            label={t('property:facts.capacity')}
-            value={t('count.guests', { count: property.capacity })}
-            isCentered
-          />
-          <Divider isVertical />
+          {!isLargeText && (
+            <>
+              <LabelledValue label={t('property:facts.capacity')} value={capacity} isCentered />
+              <Divider isVertical />
+            </>
+          )}
           <LabelledValue
             label={t('property:facts.checkIn')}
             value={formatTime(property.checkInTime)}
@@ -58,10 +62,11 @@ export const PropertyOverview = memo(function PropertyOverview({
             isCentered
           />
         </Row>
-        {bedroomCount + bathroomCount > 0 && (
+        {(isLargeText || bedroomCount + bathroomCount > 0) && (
           <>
             <Divider />
             <Row gap="sm" justify="space-evenly" isWrapping>
+              {isLargeText && <IconText icon="users" text={capacity} />}
               {bedroomCount > 0 && (
                 <IconText icon="bed" text={t('count.bedrooms', { count: bedroomCount })} />
               )}

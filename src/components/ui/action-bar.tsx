@@ -1,8 +1,9 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { colors, sizes, spacing } from '@/constants/theme';
+import { colors, fontScaleLimits, sizes, spacing } from '@/constants/theme';
 import { useBarOffset } from '@/hooks/use-bottom-inset';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 import { Column, Row } from './stack';
 import { Text } from './text';
@@ -14,7 +15,7 @@ interface ActionBarProps {
   isVertical?: boolean;
 }
 
-/** The footer of a screen or sheet. In a row, the summary and each child have equal widths. */
+/** The footer of a screen or sheet. In a row, the summary and the children share the width. */
 export function ActionBar({
   children,
   title,
@@ -22,6 +23,7 @@ export function ActionBar({
   isVertical = false,
 }: ActionBarProps): ReactElement {
   const barStyle = [styles.bar, { paddingBottom: useBarOffset() }];
+  const isLargeText = useIsLargeText();
 
   if (isVertical) {
     return (
@@ -33,8 +35,13 @@ export function ActionBar({
   return (
     <Row gap="md" style={barStyle}>
       {title ? (
-        <Column isFlexible aria-live="polite">
-          <Text variant="subheading" weight="bold" numberOfLines={2}>
+        <Column isFlexible aria-live="polite" style={isLargeText && styles.wideSummary}>
+          <Text
+            variant="subheading"
+            weight="bold"
+            numberOfLines={2}
+            maxFontSizeMultiplier={fontScaleLimits.fixed}
+          >
             {title}
           </Text>
           {subtitle ? (
@@ -57,4 +64,6 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
     backgroundColor: colors.background,
   },
+  // An amount cannot wrap, and with large text "OMR 10,499.999" needs more than half of the row.
+  wideSummary: { flex: 1.3 },
 });

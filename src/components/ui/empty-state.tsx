@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
+import { joinLastWords } from '@/utils/text';
 
 import { Button } from './button';
 import { EmptyIllustration } from './empty-illustration';
@@ -33,8 +34,10 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const isShortWindow = useIsShortWindow();
+  // The limit gives the state the same width in containers with and without gutters.
+  const maxWidth = useWindowDimensions().width - 2 * spacing.gutter;
   return (
-    <Column gap="lg" align="center" justify="center" style={styles.state}>
+    <Column gap="lg" align="center" justify="center" style={[styles.state, { maxWidth }]}>
       <EmptyIllustration
         icon={icon}
         size={ILLUSTRATION_SIZES[isShortWindow ? 'short' : 'regular']}
@@ -44,7 +47,7 @@ export function EmptyState({
           {title}
         </Text>
         <Text color="secondary" isCentered>
-          {hint}
+          {joinLastWords(hint)}
         </Text>
       </Column>
       <Column gap="xs" style={styles.actions}>
@@ -58,7 +61,7 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, padding: spacing.gutter },
+  state: { flexGrow: 1, alignSelf: 'center', width: '100%', padding: spacing.gutter },
   text: { alignSelf: 'stretch' },
   actions: { minWidth: MIN_ACTION_WIDTH, marginTop: spacing.sm },
 });

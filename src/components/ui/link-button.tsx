@@ -12,6 +12,8 @@ interface LinkButtonProps {
   onPress: () => void;
   icon?: IconName;
   color?: ColorName;
+  /** The position of the label in a touch target that is wider than it. */
+  justify?: 'center' | 'flex-end';
   isUnderlined?: boolean;
   disabled?: boolean;
   accessibilityLabel?: string;
@@ -22,6 +24,7 @@ export function LinkButton({
   onPress,
   icon,
   color = 'primary',
+  justify = 'flex-end',
   isUnderlined = false,
   disabled,
   accessibilityLabel = label,
@@ -31,7 +34,7 @@ export function LinkButton({
       aria-label={accessibilityLabel}
       disabled={disabled}
       onPress={() => onPress()}
-      style={styles.link}
+      style={[styles.link, { justifyContent: justify }]}
     >
       {icon && <Icon name={icon} color={color} />}
       <Text
@@ -50,7 +53,6 @@ const styles = StyleSheet.create({
   link: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.sm,
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,

@@ -115,6 +115,7 @@ function PropertyDetail({
         <LinkButton
           label={t('report')}
           icon="flag"
+          justify="center"
           color="secondary"
           onPress={() => requireSignIn(openReportForm)}
         />
