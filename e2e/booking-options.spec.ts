@@ -55,7 +55,7 @@ test('a waiting guest is notified when taken dates become free', async ({
   await app.launch({ session: guest, route: ['Booking', { propertyId, ...stay }] });
 
   await app.getButton('Tell me if these dates free up').click();
-  await expect(app.getText('We’ll tell you if these dates free up.')).toBeVisible();
+  await expect(app.getText("We'll tell you if these dates free up.")).toBeVisible();
   await api.cancelBooking(otherGuest, otherBooking.id);
 
   await expect

@@ -32,7 +32,7 @@ test("an owner's cancellation refunds the total with the fee", async ({
   await app.launch({ session: owner, route: ['BookingDetail', { bookingId: booking.id }] });
 
   await app.getButton('Cancel booking').click();
-  await expect(getAmountRow(app, 'The guest’s refund', 105_000)).toBeVisible();
+  await expect(getAmountRow(app, "The guest's refund", 105_000)).toBeVisible();
   await app.getButton('Yes, cancel booking').click();
 
   await expect(app.getText('OMR 105.000 refunded')).toBeVisible();

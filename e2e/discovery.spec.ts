@@ -77,8 +77,8 @@ test('a family searches, compares two properties and saves one', async ({ api, a
 
   await searchNextWeekend(app, 'OM-DA');
   await expect(getPropertyCards(app)).toHaveText([
-    /Al Falaj Farm.*OMR 63\.000 total/,
-    /Al Sidra Rest House.*OMR 105\.000 total/,
+    /Al Falaj Farm.*OMR\s63\.000 total/,
+    /Al Sidra Rest House.*OMR\s105\.000 total/,
   ]);
 
   await getCompareBoxes(app).first().click();

@@ -36,7 +36,7 @@ test('acceptance 9: a second review of a booking is refused', async ({
 
   await app.getButton('Submit review').click();
 
-  await expect(app.getHeading('You’ve already reviewed this stay')).toBeVisible();
+  await expect(app.getHeading("You've already reviewed this stay")).toBeVisible();
   const rating = await api.sendRequest('GET', `/v1/properties/${propertyId}/rating`);
   expect(rating).toMatchObject({ ratingAvg: 4, ratingCount: 1 });
 });

@@ -14,15 +14,23 @@ import { captureOffline, captureQueryStates } from './capture-states';
 
 const TEXTS = {
   en: {
-    question: 'My card was charged, but I need a receipt with my company’s name. Can you send one?',
+    question: "My card was charged, but I need a receipt with my company's name. Can you send one?",
     answer: 'Of course. Tell us the name as it should appear, and we will send it today.',
     suggestion: 'Please add a filter for places with a heated pool.',
+    review: {
+      authorName: 'Ahmed',
+      text: 'The beach was crowded, and the chalet was much further from the sea than the photos suggest.',
+    },
     report: 'This review is about another place.',
   },
   ar: {
     question: 'خُصم المبلغ من بطاقتي، وأحتاج إلى إيصال باسم شركتي. هل يمكنكم إرساله؟',
     answer: 'بكل سرور. اكتبي لنا الاسم كما تريدينه وسنرسله اليوم.',
     suggestion: 'أرجو إضافة خيار للبحث عن الأماكن التي فيها مسبح مُدفّأ.',
+    review: {
+      authorName: 'أحمد',
+      text: 'كان الشاطئ مزدحمًا، والشاليه أبعد عن البحر بكثير مما يبدو في الصور.',
+    },
     report: 'هذا التقييم يتحدث عن مكان آخر.',
   },
 };
@@ -96,7 +104,13 @@ test('booking sheet states', async ({ app, guest, t }) => {
 });
 
 test('a review report', async ({ app, guest, language, t }) => {
-  await app.launch({ session: guest, route: ['NewTicket', { reviewId: randomUUID() }] });
+  const review = {
+    ...TEXTS[language].review,
+    id: randomUUID(),
+    stars: 2,
+    createdAt: '2026-12-12T08:00:00Z',
+  };
+  await app.launch({ session: guest, route: ['NewTicket', { review }] });
   await app.getTextField(t('support:report.review.text')).fill(TEXTS[language].report);
   await captureScreen(app, 'new-ticket-review-report');
 

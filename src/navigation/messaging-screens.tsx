@@ -7,7 +7,7 @@ import { NewTicketScreen } from '@/screens/account/new-ticket-screen';
 import { NotificationsScreen } from '@/screens/account/notifications-screen';
 import { SupportScreen } from '@/screens/account/support-screen';
 import { TicketScreen } from '@/screens/account/ticket-screen';
-import type { TicketInput } from '@/store/api';
+import type { Review, TicketInput } from '@/store/api';
 
 import { RootStack, Tabs } from './navigators';
 
@@ -15,7 +15,8 @@ export type MessagingParamList = {
   Conversation: { conversationId: string };
   Notifications: undefined;
   Support: undefined;
-  NewTicket: Partial<Omit<TicketInput, 'clientId'>> | undefined;
+  /** `review` is the reported review. The API has no operation that reads one by its id. */
+  NewTicket: Partial<Omit<TicketInput, 'clientId' | 'reviewId'> & { review: Review }> | undefined;
   Ticket: { ticketId: string };
 };
 

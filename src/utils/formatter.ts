@@ -11,6 +11,7 @@ import { formatAmount, formatCompactAmount, groupThousands } from './money';
 
 const MINUTES_PER_HOUR = 60;
 
+/** A no-break space joins each number to its currency, month, day period or unit. */
 export interface Formatter {
   /** "OMR 105.000" */
   formatMoney: (baisa: number) => string;
@@ -103,7 +104,7 @@ export function createFormatter(
       t('format.money', { amount: groupThousands(formatCompactAmount(baisa)) }),
     formatDate: (date) => formatDatePattern(date, t('format.medium.date')),
     formatShortDate: (date) => formatDatePattern(date, t('format.short.date')),
-    formatLongDate: (date) => formatDatePattern(date, 'd MMMM yyyy'),
+    formatLongDate: (date) => formatDatePattern(date, 'd\u00a0MMMM yyyy'),
     formatMonth: (date) => formatDatePattern(date, 'MMMM yyyy'),
     formatDateRange: (startDate, endDate) => formatRange(startDate, endDate, 'medium'),
     formatShortDateRange: (startDate, endDate) => formatRange(startDate, endDate, 'short'),

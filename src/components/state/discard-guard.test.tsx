@@ -6,7 +6,7 @@ import { Text } from 'react-native';
 
 import { DiscardGuard } from './discard-guard';
 
-const QUESTION = 'Discard what you wrote?';
+const QUESTION = 'Discard what you entered?';
 
 function renderForm(hasUnsavedInput = true) {
   renderWithProviders(
@@ -36,7 +36,7 @@ test('asks after a back swipe, which iOS cancels and reports', () => {
 
 test.each([
   ['Discard', 'Tabs'],
-  ['Keep writing', 'Tested'],
+  ['Keep editing', 'Tested'],
 ])('"%s" ends on the route %s', async (label, expectedRouteName) => {
   renderForm();
   pressHardwareBack();

@@ -3,12 +3,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PropertyHeading } from '@/components/booking/property-heading';
+import { ReviewContent } from '@/components/review/review-content';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
-import { useGetPropertyQuery } from '@/store/api';
+import { type Review, useGetPropertyQuery } from '@/store/api';
 
-/** Says who reads a report, below the reported listing if there is one. */
-export function ReportIntro({ propertyId }: { propertyId?: string }): ReactElement {
+interface ReportIntroProps {
+  propertyId?: string;
+  review?: Review;
+}
+
+/** Shows the reported listing or review, and says who reads the report. */
+export function ReportIntro({ propertyId, review }: ReportIntroProps): ReactElement {
   const { t } = useTranslation('support');
   const property = useGetPropertyQuery(propertyId ? { id: propertyId } : skipToken).currentData;
   return (
@@ -16,6 +22,11 @@ export function ReportIntro({ propertyId }: { propertyId?: string }): ReactEleme
       {property && (
         <Card padding="md">
           <PropertyHeading property={property} />
+        </Card>
+      )}
+      {review && (
+        <Card padding="md">
+          <ReviewContent review={review} numberOfLines={2} />
         </Card>
       )}
       <Notice icon="shield" message={t('report.privacy')} />

@@ -6,13 +6,20 @@ import { createDeferredReply } from '@test/deferred-reply';
 import { getCurrentRoute, renderScreen } from '@test/render';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import type { TicketInput } from '@/store/api';
+import type { Review, TicketInput } from '@/store/api';
 
 import { NewTicketScreen } from './new-ticket-screen';
 
 const { text } = buildTicket();
+const review = {
+  id: 'review-1',
+  authorName: 'Ahmed',
+  stars: 1,
+  text: 'The pool was empty.',
+  createdAt: '2027-03-01T08:00:00Z',
+};
 
-function renderForm(params?: Partial<TicketInput>, user = buildUser()) {
+function renderForm(params?: Partial<TicketInput & { review: Review }>, user = buildUser()) {
   apiMock.onPost('/support/tickets').reply(200, { ticket: buildTicket(), replies: [] });
   renderScreen(NewTicketScreen, { params, user });
 }
@@ -111,13 +118,27 @@ test('lets an owner link a booking of their property', async () => {
 test.each([
   [{ bookingId: 'a' }, 'Your message'],
   [{ propertyId: 'a' }, 'What is wrong with this listing?'],
-  [{ reviewId: 'a' }, 'What is wrong with this review?'],
 ])('sends the route parameter %j', async (params, label) => {
   renderForm(params);
 
   await submitText(text, label);
 
   expect(await waitForInputs(1)).toMatchObject([params]);
+});
+
+test('shows the reported review', async () => {
+  renderForm({ review });
+
+  expect(await screen.findByText('Ahmed')).toBeVisible();
+  expect(screen.getByText('The pool was empty.')).toBeVisible();
+});
+
+test('sends the id of the reported review', async () => {
+  renderForm({ review });
+
+  await submitText(text, 'What is wrong with this review?');
+
+  expect(await waitForInputs(1)).toMatchObject([{ reviewId: 'review-1' }]);
 });
 
 test('repeats the clientId when a ticket is sent again after a timeout', async () => {
@@ -144,5 +165,5 @@ test('asks before going back discards the text', async () => {
 
   await userEvent.press(screen.getByRole('button', { name: 'Back' }));
 
-  expect(await screen.findByText('Discard what you wrote?')).toBeVisible();
+  expect(await screen.findByText('Discard what you entered?')).toBeVisible();
 });

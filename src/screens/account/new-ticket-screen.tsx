@@ -21,8 +21,9 @@ export function NewTicketScreen({
   route: { params = {} },
 }: RootScreenProps<'NewTicket'>): ReactElement {
   const { t } = useTranslation('support');
-  const reportKind = getReportKind(params);
-  const { form, submitTicket } = useTicketForm(params, (ticketId) => {
+  const initialInput = { ...params, reviewId: params.review?.id };
+  const reportKind = getReportKind(initialInput);
+  const { form, submitTicket } = useTicketForm(initialInput, (ticketId) => {
     reportSuccess(t('form.submitted'));
     // `replace` acts on the focused screen, which is another one if the user has gone back.
     if (navigation.isFocused()) {
@@ -39,7 +40,7 @@ export function NewTicketScreen({
     >
       <OfflineBanner message={t('form.offline')} />
       {reportKind ? (
-        <ReportIntro propertyId={params.propertyId} />
+        <ReportIntro propertyId={params.propertyId} review={params.review} />
       ) : (
         <Controller
           control={control}

@@ -140,7 +140,7 @@ test('leaving with a typed note asks first', async () => {
 
   fireEvent.press(screen.getByLabelText('Back'));
 
-  expect(screen.getByText('Discard what you wrote?')).toBeOnTheScreen();
+  expect(screen.getByText('Discard what you entered?')).toBeOnTheScreen();
 });
 
 async function submitAtChangedPrice() {

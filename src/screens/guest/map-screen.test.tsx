@@ -129,7 +129,7 @@ describe('MapScreen', () => {
 
     fireEvent(map, 'error');
 
-    expect(screen.getByText('The map isn’t available')).toBeOnTheScreen();
+    expect(screen.getByText("The map isn't available")).toBeOnTheScreen();
   });
 
   it('hides the notice while a card is open', async () => {
@@ -138,7 +138,7 @@ describe('MapScreen', () => {
     await pressButton('OMR 40');
     await screen.findByText('Al Hajar Rest House');
 
-    expect(screen.queryByText('The map isn’t available')).not.toBeOnTheScreen();
+    expect(screen.queryByText("The map isn't available")).not.toBeOnTheScreen();
   });
 
   it('clears the tile error on retry', async () => {
@@ -146,7 +146,7 @@ describe('MapScreen', () => {
 
     fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
 
-    expect(screen.queryByText('The map isn’t available')).toBeNull();
+    expect(screen.queryByText("The map isn't available")).toBeNull();
   });
 
   it('shows a notice when the viewport has no matches', async () => {

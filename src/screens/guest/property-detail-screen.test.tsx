@@ -140,7 +140,7 @@ test('a share sheet that fails to open is reported', async () => {
   fireEvent.press(screen.getByLabelText('Share'));
   fireEvent.press(screen.getByText('Send to family and friends'));
 
-  expect(await screen.findByText('We couldn’t share the link.')).toBeOnTheScreen();
+  expect(await screen.findByText("We couldn't share the link.")).toBeOnTheScreen();
 });
 
 test('a map that failed to load mounts again on retry', async () => {

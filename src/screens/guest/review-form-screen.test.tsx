@@ -80,13 +80,13 @@ test('a reviewed booking has no form', async () => {
 
   renderForm();
 
-  expect(await screen.findByText('You’ve already reviewed this stay')).toBeOnTheScreen();
+  expect(await screen.findByText("You've already reviewed this stay")).toBeOnTheScreen();
 });
 
 test('a booking that was cached before check-out is not refused while it reloads', async () => {
   mockBooking({ status: 'confirmed' });
   const { store } = renderForm();
-  await screen.findByText('This stay can’t be reviewed');
+  await screen.findByText("This stay can't be reviewed");
   apiMock.onGet(BOOKING_PATH).reply(createDeferredReply().handler);
 
   await act(async () => store.dispatch(api.util.invalidateTags(['Booking'])));

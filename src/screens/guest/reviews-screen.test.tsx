@@ -45,6 +45,6 @@ test('reporting opens a complaint about the review', async () => {
 
   expect(getCurrentRoute()).toEqual({
     name: 'NewTicket',
-    params: { category: 'complaint', reviewId: 'review-Ahmed' },
+    params: { category: 'complaint', review: buildReview('Ahmed') },
   });
 });
