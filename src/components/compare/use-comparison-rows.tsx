@@ -46,7 +46,8 @@ function usePriceRows({ properties, criteria }: ComparisonProps): ComparisonRow[
         const unit = t(`compare.perUnit.${getPricedStayType(card, criteria)}`);
         return (
           <TextCell
-            text={formatPrice(card.price)}
+            // A column can be too narrow for the currency and the amount on one line.
+            text={formatPrice(card.price).replace('\u00a0', ' ')}
             note={isBest ? t('compare.lowestPrice') : unit}
             isBest={isBest}
             isLarge
