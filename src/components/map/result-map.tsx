@@ -22,7 +22,7 @@ import { MapControls } from './map-controls';
 import { MapNotice } from './map-notice';
 import { PinMarker } from './pin-marker';
 import { PinSheet } from './pin-sheet';
-import { useAreaAboveControls, useUncoveredArea } from './use-uncovered-area';
+import { useUncoveredArea } from './use-uncovered-area';
 
 const NEARBY_ZOOM = 9;
 
@@ -49,7 +49,6 @@ export function ResultMap({ criteria, initialCamera }: ResultMapProps): ReactEle
   const [hasMapError, setHasMapError] = useState(false);
   const [reloadCount, setReloadCount] = useState(0);
   const bottomInset = selectedId ? sheetHeight : bottom;
-  const areaAboveControls = useAreaAboveControls(bottomInset);
 
   // Unlike `currentData`, `data` keeps the previous pins on the map while a new viewport loads.
   const pinsQuery = useListMapPinsQuery(viewport ? { ...criteria, ...viewport.bounds } : skipToken);
@@ -82,12 +81,8 @@ export function ResultMap({ criteria, initialCamera }: ResultMapProps): ReactEle
     }
   }
 
-  const markers = clusters.flatMap((cluster) => {
+  const markers = clusters.map((cluster) => {
     const isSelected = cluster.pins.some((pin) => pin.id === selectedId);
-    // The controls and the attribution would cover this marker.
-    if (!isSelected && viewport && isBelowArea(cluster.position, viewport, areaAboveControls)) {
-      return [];
-    }
     const element = (
       <PinMarker pins={cluster.pins} isSelected={isSelected} onPress={() => openCluster(cluster)} />
     );

@@ -27,10 +27,3 @@ export function useUncoveredArea(): MapArea {
     offsetY: (top - bottom) / 2,
   };
 }
-
-/** Returns the area in which a marker's centre keeps the marker above controls at `bottomInset`. */
-export function useAreaAboveControls(bottomInset: number): MapArea {
-  const { width, height } = useWindowDimensions();
-  const bottom = bottomInset + MAP_CONTROLS_HEIGHT + MARKER_SIZE.height / 2;
-  return { width, height: height - bottom, offsetY: -bottom / 2 };
-}

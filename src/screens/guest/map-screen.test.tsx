@@ -3,11 +3,9 @@ import { buildComparedProperty, buildMapPin } from '@test/builders/property-card
 import { pressButton } from '@test/interactions';
 import { renderScreen } from '@test/render';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { MUSCAT_CAMERA } from '@/services/map';
 import { criteriaChanged } from '@/store/search-slice';
-import { getWorldSize, projectPosition, unprojectPoint } from '@/utils/mercator';
 import type { SearchCriteria } from '@/utils/search-criteria';
 
 import { MapScreen } from './map-screen';
@@ -19,12 +17,6 @@ async function renderMap(criteria: SearchCriteria = {}) {
   const map = await screen.findByTestId('map');
   await act(async () => fireEvent(map, 'viewportChange', { ...MUSCAT_CAMERA, bounds }));
   return screen.UNSAFE_getByType(services.MapView);
-}
-
-function getPositionAboveBottomEdge(distance: number) {
-  const { x, y } = projectPosition(MUSCAT_CAMERA.center);
-  const offsetY = Dimensions.get('window').height / 2 - distance;
-  return unprojectPoint({ x, y: y + offsetY / getWorldSize(MUSCAT_CAMERA.zoom) });
 }
 
 async function applyFarmFilter() {
@@ -85,19 +77,6 @@ describe('MapScreen', () => {
     await screen.findByText('OMR 40');
 
     expect(apiMock.history.get.at(-1)?.params).toEqual({ type: ['farm'], ...bounds });
-  });
-
-  it('omits a pin that the controls would cover', async () => {
-    const items = [
-      buildMapPin({ id: 'visible', price: 40_000, ...getPositionAboveBottomEdge(180) }),
-      buildMapPin({ id: 'covered', price: 35_000, ...getPositionAboveBottomEdge(60) }),
-    ];
-    apiMock.onGet('/search/pins').reply(200, { items });
-
-    await renderMap();
-    await screen.findByText('OMR 40');
-
-    expect(screen.queryByText('OMR 35')).not.toBeOnTheScreen();
   });
 
   it('shows the card of a tapped pin', async () => {
