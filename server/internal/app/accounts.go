@@ -21,6 +21,7 @@ func (a *App) wireAuth() error {
 		SMS:        a.SMS,
 		WebAuthn:   relyingParty,
 		SigningKey: a.Config.SigningKey,
+		Viewers:    auth.NewViewerCache(),
 	}
 	a.scheduleJob("delete_expired_credentials", "@every 10m", a.Auth.DeleteExpiredCredentials)
 	return nil

@@ -23,6 +23,7 @@ type Service struct {
 	SMS        sms.Sender
 	WebAuthn   *webauthn.WebAuthn
 	SigningKey []byte
+	Viewers    *ViewerCache
 }
 
 // DeleteExpiredCredentials removes the sessions, codes and challenges that can

@@ -7,10 +7,10 @@ import (
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"areesh/server/internal/apperror"
-	"areesh/server/internal/database"
 	"areesh/server/internal/event"
 	"areesh/server/internal/model"
 )
@@ -52,19 +52,22 @@ func (s *Service) Authenticate(ctx context.Context, token string) (model.Session
 	if err != nil {
 		return model.Session{}, apperror.ErrUnauthenticated.WithDetail("parse session token: %v", err)
 	}
-	session, err := database.ScanOne(s.DB.WithContext(ctx).Table("sessions").Where("id = ?", claims.ID), bindSessionColumns)
-	if errors.Is(err, apperror.ErrNotFound) {
+	// The token has every field of the session, so only its row's existence is checked.
+	result := s.DB.WithContext(ctx).Exec("SELECT FROM sessions WHERE id = ? AND user_id = ?", claims.ID, claims.Subject)
+	if result.Error != nil {
+		return model.Session{}, fmt.Errorf("select session %s: %w", claims.ID, result.Error)
+	}
+	if result.RowsAffected == 0 {
 		return model.Session{}, apperror.ErrUnauthenticated.WithDetail("session %s is revoked", claims.ID)
 	}
-	return session, err
-}
-
-func bindSessionColumns(session *model.Session) database.Columns {
-	return database.Columns{{"id", &session.ID}, {"user_id", &session.UserID}, {"expires_at", &session.ExpiresAt}}
+	sessionID, sessionErr := uuid.Parse(claims.ID)
+	userID, userErr := uuid.Parse(claims.Subject)
+	return model.Session{ID: sessionID, UserID: userID, ExpiresAt: claims.ExpiresAt.Time}, errors.Join(sessionErr, userErr)
 }
 
 // SignOut revokes a session and closes its socket. A foreign key removes its push token.
 func (s *Service) SignOut(ctx context.Context, session model.Session) error {
+	defer s.Viewers.Purge()
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := tx.Delete(&session).Error; err != nil {
 			return fmt.Errorf("delete session %s: %w", session.ID, err)

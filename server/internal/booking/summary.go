@@ -12,10 +12,13 @@ import (
 )
 
 const (
+	// PostgreSQL omits a left join whose columns are not selected.
 	relatedTables = `JOIN properties ON properties.id = property_id
 		JOIN users AS guest ON guest.id = guest_id
-		JOIN users AS owner ON owner.id = bookings.owner_id`
-	isReviewedColumn = "bookings.status = 'completed' AND EXISTS (SELECT FROM reviews WHERE booking_id = bookings.id)"
+		LEFT JOIN users AS owner ON owner.id = bookings.owner_id`
+	// Deleting an account unpublishes its properties, so the owner of a published one is not read.
+	ownerDeletedAtColumn = "(SELECT deleted_at FROM users WHERE properties.status <> 'published' AND id = bookings.owner_id)"
+	isReviewedColumn     = "bookings.status = 'completed' AND EXISTS (SELECT FROM reviews WHERE booking_id = bookings.id)"
 )
 
 // Summary is a row of a booking list. Only AllowedActions and the fields of bindSummaryColumns are set.
@@ -60,7 +63,7 @@ func bindRelatedColumns(summary *Summary) database.Columns {
 	return property.BindSummaryColumns(&summary.Property).Merge(database.Columns{
 		{"guest.display_name", &summary.Guest.DisplayName},
 		{"guest.deleted_at", &summary.Guest.DeletedAt},
-		{"owner.deleted_at", &summary.Owner.DeletedAt},
+		{ownerDeletedAtColumn, &summary.Owner.DeletedAt},
 		{isReviewedColumn, &summary.IsReviewed},
 	})
 }

@@ -12,22 +12,20 @@ import (
 	"areesh/server/internal/property"
 )
 
+// These fragments read the columns of "properties" and of joinRequest.
 const (
-	requestJoin = "CROSS JOIN (SELECT ?::uuid AS viewer_id, ?::date AS first_date, ?::date AS last_date) request"
+	fromRequestedDays = "FROM blocked_days WHERE blocked_days.property_id = properties.id AND date BETWEEN first_date AND last_date"
+	whereOverlapping  = "WHERE property_id = properties.id AND from_date <= last_date AND to_date >= first_date"
 
 	unavailableDatesColumn = `to_json(ARRAY(
-		SELECT date FROM blocked_days
-		WHERE property_id = properties.id AND date BETWEEN first_date AND last_date AND hold_guest_id IS DISTINCT FROM viewer_id
-		ORDER BY date
+		SELECT date ` + fromRequestedDays + ` AND hold_guest_id IS DISTINCT FROM viewer_id ORDER BY date
 	))`
 
 	// The keys are the fields of model.SeasonalRate.
 	seasonalRatesColumn = `to_json(ARRAY(
 		SELECT json_build_object('ID', id, 'Sequence', sequence, 'FromDate', from_date, 'ToDate', to_date,
 			'Label', label, 'Price', price, 'DayUsePrice', day_use_price, 'MinNights', min_nights)
-		FROM seasonal_rates
-		WHERE property_id = properties.id AND from_date <= last_date AND to_date >= first_date
-		ORDER BY sequence DESC
+		FROM seasonal_rates ` + whereOverlapping + ` ORDER BY sequence DESC
 	))`
 )
 
@@ -60,7 +58,7 @@ func ListUnavailableDates(db *gorm.DB, viewerID, propertyID uuid.UUID, dateRange
 // loadAvailability reads a property's availability in one statement, or returns property.ErrNotFound
 // unless query selects the property. viewerID is uuid.Nil for an anonymous caller.
 func loadAvailability(query *gorm.DB, viewerID, propertyID uuid.UUID, dateRange model.DateRange) (Availability, error) {
-	query = query.Joins(requestJoin, viewerID, dateRange.FromDate, dateRange.ToDate)
+	query = joinRequest(query, viewerID, dateRange)
 	availability, err := property.ScanProperty(query, propertyID, func(row *Availability) database.Columns {
 		return property.BindQuoteColumns(&row.listing).Merge(database.Columns{
 			{unavailableDatesColumn, database.ScanJSON(&row.UnavailableDates)},
@@ -69,4 +67,9 @@ func loadAvailability(query *gorm.DB, viewerID, propertyID uuid.UUID, dateRange 
 	})
 	availability.PriceList = pricing.NewPriceList(availability.listing, availability.seasonalRates)
 	return availability, err
+}
+
+func joinRequest(query *gorm.DB, viewerID uuid.UUID, dateRange model.DateRange) *gorm.DB {
+	return query.Joins("CROSS JOIN (SELECT ?::uuid AS viewer_id, ?::date AS first_date, ?::date AS last_date) request",
+		viewerID, dateRange.FromDate, dateRange.ToDate)
 }

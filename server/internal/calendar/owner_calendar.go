@@ -2,27 +2,35 @@ package calendar
 
 import (
 	"context"
-	"errors"
-	"fmt"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
-	"areesh/server/internal/apperror"
+	"areesh/server/internal/database"
 	"areesh/server/internal/model"
 	"areesh/server/internal/pricing"
 	"areesh/server/internal/property"
 )
 
-// calendarDaysQuery has one row for each booking, and one for each other unavailable date.
-const calendarDaysQuery = `
-	SELECT date, external_booking_id IS NOT NULL AS is_external, booking_id AS id, status, stay_type,
-		start_date, end_date, display_name AS guest_display_name, deleted_at AS guest_deleted_at
-	FROM blocked_days
-	LEFT JOIN bookings ON bookings.id = booking_id
-	LEFT JOIN users ON users.id = guest_id
-	WHERE blocked_days.property_id = ? AND date BETWEEN ? AND ? AND (booking_id IS NULL OR date = greatest(start_date, ?))
-	ORDER BY date`
+// These columns need joinRequest. Their JSON keys are the fields of the types in OwnerCalendar.
+const (
+	blockedDatesColumn = `to_json(ARRAY(
+		SELECT date ` + fromRequestedDays + ` AND booking_id IS NULL AND external_booking_id IS NULL ORDER BY date
+	))`
+
+	bookingsColumn = `to_json(ARRAY(
+		SELECT json_build_object('ID', bookings.id, 'Status', status, 'StayType', stay_type, 'StartDate', start_date,
+			'EndDate', end_date, 'Guest', json_build_object('DisplayName', display_name, 'DeletedAt', deleted_at))
+		FROM bookings JOIN users ON users.id = guest_id
+		WHERE bookings.id = ANY(ARRAY(SELECT booking_id ` + fromRequestedDays + `))
+		ORDER BY start_date
+	))`
+
+	externalBookingsColumn = `to_json(ARRAY(
+		SELECT json_build_object('ID', id, 'PropertyID', property_id, 'FromDate', from_date, 'ToDate', to_date,
+			'GuestName', guest_name, 'Phone', phone, 'Amount', amount, 'Note', note, 'CreatedAt', created_at)
+		FROM external_bookings ` + whereOverlapping + ` ORDER BY from_date
+	))`
+)
 
 // OwnerCalendar is what an owner's calendar shows for a date range.
 type OwnerCalendar struct {
@@ -40,14 +48,7 @@ type OccupyingBooking struct {
 
 	ID     uuid.UUID
 	Status model.BookingStatus
-	Guest  model.User `gorm:"embedded;embeddedPrefix:guest_"`
-}
-
-// calendarDay is a row of calendarDaysQuery. Booking is the zero value on a date that the owner blocked.
-type calendarDay struct {
-	Date       model.Date
-	IsExternal bool
-	Booking    OccupyingBooking `gorm:"embedded"`
+	Guest  model.User
 }
 
 // GetOwnerCalendar returns the calendar of a property of ownerID.
@@ -55,41 +56,19 @@ func (s *Service) GetOwnerCalendar(ctx context.Context, ownerID, propertyID uuid
 	if err := checkRangeLength(dateRange); err != nil {
 		return OwnerCalendar{}, err
 	}
-	db := s.DB.WithContext(ctx)
-	availability, err := loadAvailability(db.Where("owner_id = ?", ownerID), ownerID, propertyID, dateRange)
-	if errors.Is(err, property.ErrNotFound) {
-		err = apperror.ErrNotFound.WithDetail("user %s does not own property %s", ownerID, propertyID)
-	}
+	var listing model.Property
+	query := joinRequest(s.DB.WithContext(ctx), ownerID, dateRange).Table("properties").Where("id = ? AND owner_id = viewer_id", propertyID)
+	result, err := database.ScanOne(query, func(row *OwnerCalendar) database.Columns {
+		return property.BindQuoteColumns(&listing).Merge(database.Columns{
+			{blockedDatesColumn, database.ScanJSON(&row.BlockedDates)},
+			{bookingsColumn, database.ScanJSON(&row.Bookings)},
+			{externalBookingsColumn, database.ScanJSON(&row.ExternalBookings)},
+			{seasonalRatesColumn, database.ScanJSON(&row.SeasonalRates)},
+		})
+	})
 	if err != nil {
 		return OwnerCalendar{}, err
 	}
-	result, err := loadCalendarEntries(db, propertyID, dateRange)
-	result.Prices, result.SeasonalRates = availability.PriceList.ListDatePrices(dateRange), availability.seasonalRates
-	return result, err
-}
-
-// loadCalendarEntries returns a calendar that has the blocks, bookings and external bookings of dateRange.
-func loadCalendarEntries(db *gorm.DB, propertyID uuid.UUID, dateRange model.DateRange) (OwnerCalendar, error) {
-	var days []calendarDay
-	if err := db.Raw(calendarDaysQuery, propertyID, dateRange.FromDate, dateRange.ToDate, dateRange.FromDate).Scan(&days).Error; err != nil {
-		return OwnerCalendar{}, fmt.Errorf("select calendar days of property %s: %w", propertyID, err)
-	}
-	result, hasExternalBookings := OwnerCalendar{BlockedDates: []model.Date{}}, false
-	for _, day := range days {
-		switch {
-		case day.IsExternal:
-			hasExternalBookings = true
-		case day.Booking.ID == uuid.Nil:
-			result.BlockedDates = append(result.BlockedDates, day.Date)
-		default:
-			result.Bookings = append(result.Bookings, day.Booking)
-		}
-	}
-
-	if hasExternalBookings {
-		if err := filterOverlapping(db, propertyID, dateRange).Order("from_date").Find(&result.ExternalBookings).Error; err != nil {
-			return OwnerCalendar{}, fmt.Errorf("select external bookings of property %s: %w", propertyID, err)
-		}
-	}
+	result.Prices = pricing.NewPriceList(listing, result.SeasonalRates).ListDatePrices(dateRange)
 	return result, nil
 }

@@ -2,11 +2,11 @@ package database
 
 import (
 	"database/sql"
-	"encoding/json"
 	"fmt"
 	"slices"
 	"strings"
 
+	"github.com/segmentio/encoding/json"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 

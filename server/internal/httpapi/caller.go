@@ -23,20 +23,32 @@ const (
 // authenticate checks the bearer token and stores the caller in c.
 func (s *Server) authenticate(c *gin.Context, level accessLevel) error {
 	token := getBearerToken(c)
-	if level == accessPublic || (level == accessOptionalUser && token == "") {
+	switch level {
+	case accessPublic:
 		return nil
-	}
-	if level == accessStaff {
+	case accessOptionalUser:
+		return s.identifyViewer(c, token)
+	case accessStaff:
 		staffToken, err := s.Staff.Authenticate(c.Request.Context(), token)
 		c.Set(staffTokenKey, staffToken)
 		return err
+	default:
+		session, err := s.Auth.Authenticate(c.Request.Context(), token)
+		c.Set(sessionKey, session)
+		return err
 	}
-	session, err := s.Auth.Authenticate(c.Request.Context(), token)
-	c.Set(sessionKey, session)
-	// An expired session must not prevent browsing.
-	if level == accessOptionalUser && errors.Is(err, apperror.ErrUnauthenticated) {
+}
+
+func (s *Server) identifyViewer(c *gin.Context, token string) error {
+	if token == "" {
 		return nil
 	}
+	viewerID, err := s.Auth.IdentifyViewer(c.Request.Context(), token)
+	// An expired session must not prevent browsing.
+	if errors.Is(err, apperror.ErrUnauthenticated) {
+		return nil
+	}
+	c.Set(sessionKey, model.Session{UserID: viewerID})
 	return err
 }
 

@@ -59,6 +59,10 @@ func Translate(locale model.Locale, messageID string, params Params) string {
 
 // MatchLocale returns the supported locale that best fits an Accept-Language header.
 func MatchLocale(acceptLanguage string) model.Locale {
+	// The app sends exactly one of these, and matching is slow.
+	if locale := model.Locale(acceptLanguage); locale == model.LocaleArabic || locale == model.LocaleEnglish {
+		return locale
+	}
 	tag, _ := language.MatchStrings(matcher, acceptLanguage)
 	base, _ := tag.Base()
 	return model.Locale(base.String())

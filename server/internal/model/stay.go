@@ -35,7 +35,7 @@ func (r DateRange) CountDates() int {
 
 // ListDates returns the dates of the range in ascending order.
 func (r DateRange) ListDates() []Date {
-	var dates []Date
+	dates := make([]Date, 0, max(r.CountDates(), 0))
 	for date := r.FromDate; !date.After(r.ToDate); date = date.AddDays(1) {
 		dates = append(dates, date)
 	}

@@ -17,7 +17,7 @@ const (
 	// redisTimeout bounds the delay that a Redis outage adds to a request.
 	redisTimeout = time.Second
 
-	maxReservationSize = 10
+	maxReservationSize = 30
 	maxCachedKeyCount  = 10_000
 )
 
