@@ -5,6 +5,7 @@ LOCK TABLE properties;
 DROP TABLE search_entries;
 DROP VIEW computed_search_entries;
 
+-- PostgreSQL decodes a row from its first column, so the columns that exclude the most rows come first.
 CREATE VIEW computed_search_entries AS
 SELECT id,
        -- Bit n, counted from the lowest, is set for the nth value of the type amenity.
@@ -16,6 +17,7 @@ SELECT id,
        from_price::integer, price_weekday::integer, coalesce(price_weekend, price_weekday)::integer AS price_weekend,
        -- Bit n of booked_dates and seasonal_dates, counted from 1, is the date calendar_origin + n.
        calendar_origin,
+       (SELECT search_vector FROM property_words WHERE property_id = properties.id),
        -- Holds are left out, because they change often and are free for their guest.
        (
            SELECT coalesce(bit_or(B'1'::bit(367) >> (date - calendar_origin - 1)), B'0')::bit(367) FROM blocked_days
@@ -36,8 +38,7 @@ SELECT id,
        bedroom_count,
        least(from_price, (
            SELECT min(price) FROM seasonal_rates WHERE property_id = properties.id AND to_date > calendar_origin
-       ))::integer AS lowest_price,
-       (SELECT search_vector FROM property_words WHERE property_id = properties.id)
+       ))::integer AS lowest_price
 FROM properties, LATERAL (
     -- The last date in use is within the booking horizon, so every date up to the origin is in the past.
     SELECT coalesce(max(last_date), 'epoch') - 367 AS calendar_origin FROM (

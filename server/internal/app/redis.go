@@ -29,5 +29,7 @@ func newRedisClient(url string) (*redis.Client, error) {
 	options.DialerRetries = 1
 	// One immediate retry replaces a stale pooled connection. -1 means no backoff.
 	options.MaxRetries, options.MinRetryBackoff = 1, -1
+	// Commands and replies are short, and the default buffers take 64 kB for each connection.
+	options.ReadBufferSize, options.WriteBufferSize = 4<<10, 4<<10
 	return redis.NewClient(options), nil
 }

@@ -3,9 +3,11 @@ package httpapi_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"areesh/server/api"
 	"areesh/server/internal/model"
@@ -72,4 +74,25 @@ func TestPreviewOfAnIncompleteDraftNamesWhatIsMissing(t *testing.T) {
 	owner := apptest.Start(t).SignInAsNewUser()
 
 	getListing(owner, createDraft(owner, apptest.JSON{}).ID).RequireFieldError("type", "type_required")
+}
+
+func TestSignOutEndsTheOwnersPreview(t *testing.T) {
+	t.Parallel()
+	_, owner, draft := startWithListing(t, fixture.AsDraft)
+	getListing(owner, draft.ID).RequireStatus(http.StatusOK)
+
+	owner.Post("/auth/logout", nil).RequireStatus(http.StatusNoContent)
+
+	getListing(owner, draft.ID).RequireStatus(http.StatusNotFound)
+}
+
+func TestRevocationByAnotherInstanceEndsTheOwnersPreviewWithinAMinute(t *testing.T) {
+	t.Parallel()
+	app, owner, draft := startWithListing(t, fixture.AsDraft)
+	getListing(owner, draft.ID).RequireStatus(http.StatusOK)
+	require.NoError(t, app.DB.Exec("DELETE FROM sessions").Error)
+
+	app.Clock.Advance(time.Minute)
+
+	getListing(owner, draft.ID).RequireStatus(http.StatusNotFound)
 }

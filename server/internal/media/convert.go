@@ -24,14 +24,15 @@ const (
 
 // Size is a stored size of a photo.
 type Size struct {
-	name    string
-	maxEdge int
+	name       string
+	fileSuffix string
+	maxEdge    int
 }
 
 // The stored sizes.
 var (
-	SizeGallery = Size{name: "gallery", maxEdge: 1600}
-	SizeCard    = Size{name: "card", maxEdge: 800}
+	SizeGallery = Size{name: "gallery", fileSuffix: "-gallery.jpg", maxEdge: 1600}
+	SizeCard    = Size{name: "card", fileSuffix: "-card.jpg", maxEdge: 800}
 
 	sizesLargestFirst = []Size{SizeGallery, SizeCard}
 )

@@ -84,7 +84,7 @@ func (s *Service) storeImage(ctx context.Context, ownerID uuid.UUID, converted c
 
 // GetURL returns the absolute URL of one size of an upload.
 func (s *Service) GetURL(mediaID uuid.UUID, size Size) string {
-	return s.BaseURL + "/" + getFileName(mediaID, size)
+	return s.BaseURL + "/" + mediaID.String() + size.fileSuffix
 }
 
 // OpenFile returns the file whose name ends a URL from GetURL, or apperror.ErrNotFound.
@@ -100,5 +100,5 @@ func (s *Service) OpenFile(ctx context.Context, fileName string) (io.ReadCloser,
 }
 
 func getFileName(mediaID uuid.UUID, size Size) string {
-	return mediaID.String() + "-" + size.name + ".jpg"
+	return mediaID.String() + size.fileSuffix
 }
