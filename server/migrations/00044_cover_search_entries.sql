@@ -13,7 +13,8 @@ SELECT id,
            SELECT coalesce(bit_or(1::bigint << (array_position(enum_range(NULL::amenity), code) - 1)), 0)
            FROM unnest(amenities::amenity[]) AS code
        ) AS amenity_bits,
-       published_at, rating_avg, lat, lng, rating_count::integer, capacity, families_only, thursday_is_weekend,
+       published_at, rating_avg, lat, lng, rating_count::integer, capacity,
+       pricing_unit = 'night' AS is_nightly, families_only, thursday_is_weekend,
        from_price::integer, price_weekday::integer, coalesce(price_weekend, price_weekday)::integer AS price_weekend,
        -- Bit n of booked_dates and seasonal_dates, counted from 1, is the date calendar_origin + n.
        calendar_origin,
@@ -23,7 +24,7 @@ SELECT id,
            SELECT coalesce(bit_or(B'1'::bit(367) >> (date - calendar_origin - 1)), B'0')::bit(367) FROM blocked_days
            WHERE property_id = properties.id AND reason <> 'hold' AND date > calendar_origin
        ) AS booked_dates,
-       pricing_unit, type COLLATE "C", governorate COLLATE "C", wilayat COLLATE "C",
+       type COLLATE "C", governorate COLLATE "C", wilayat COLLATE "C",
        (
            SELECT coalesce(bit_or(B'1'::bit(367) >> (day_number - 1)), B'0')::bit(367)
            FROM seasonal_rates, generate_series(from_date - calendar_origin, to_date - calendar_origin) AS day_number
@@ -59,14 +60,14 @@ ALTER TABLE search_entries
 
 -- Without text, a search by governorate can read this index alone, whatever its filters and order.
 CREATE INDEX search_entries_region_index ON search_entries (governorate, type, published_at, id) INCLUDE (
-    amenity_bits, rating_avg, lat, lng, rating_count, capacity, families_only, thursday_is_weekend,
-    from_price, price_weekday, price_weekend, calendar_origin, booked_dates, pricing_unit, wilayat, seasonal_dates,
+    amenity_bits, rating_avg, lat, lng, rating_count, capacity, is_nightly, families_only, thursday_is_weekend,
+    from_price, price_weekday, price_weekend, calendar_origin, booked_dates, wilayat, seasonal_dates,
     check_out_offset, day_use_end_offset, day_use_price_weekday, day_use_price_weekend, bedroom_count
 );
 -- So does a nationwide search in the default order, which skips most rows in a holiday week.
 CREATE INDEX search_entries_newest_index ON search_entries (published_at, id) INCLUDE (
-    amenity_bits, rating_avg, lat, lng, rating_count, capacity, families_only, thursday_is_weekend,
-    from_price, price_weekday, price_weekend, calendar_origin, booked_dates, pricing_unit, wilayat, seasonal_dates,
+    amenity_bits, rating_avg, lat, lng, rating_count, capacity, is_nightly, families_only, thursday_is_weekend,
+    from_price, price_weekday, price_weekend, calendar_origin, booked_dates, wilayat, seasonal_dates,
     governorate, type, check_out_offset, day_use_end_offset, day_use_price_weekday, day_use_price_weekend, bedroom_count
 );
 CREATE INDEX search_entries_region_rating_index ON search_entries (governorate, type, rating_avg, rating_count, id);

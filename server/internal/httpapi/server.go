@@ -3,22 +3,17 @@
 package httpapi
 
 import (
-	"compress/gzip"
 	"fmt"
 	"net/http"
 
 	"github.com/gin-gonic/gin"
 	"github.com/jonboulle/clockwork"
-	"github.com/klauspost/compress/gzhttp"
 	"gorm.io/gorm"
 
 	"areesh/server/api"
 	"areesh/server/internal/apperror"
 	"areesh/server/internal/config"
 )
-
-// Compressing a smaller response saves at most two packets, and no round trip.
-const minCompressedLength = 4 << 10
 
 // Server implements the operations of the contract.
 type Server struct {
@@ -52,17 +47,6 @@ func NewRouter(server *Server) (http.Handler, error) {
 	server.registerPageRoutes(engine.Group("", server.admitPageRequest))
 	server.registerOperations(engine.Group(api.BasePath, server.admitOperationRequest(operations)))
 	return compressResponses(engine)
-}
-
-// compressResponses takes a compressor only to write a body. Gin's gzip
-// middleware holds one, of 1.2 MB, for the whole of every request.
-func compressResponses(handler http.Handler) (http.Handler, error) {
-	wrap, err := gzhttp.NewWrapper(
-		gzhttp.MinSize(minCompressedLength), gzhttp.CompressionLevel(gzip.BestSpeed), gzhttp.EnableZstd(false))
-	if err != nil {
-		return nil, fmt.Errorf("configure compression: %w", err)
-	}
-	return wrap(handler), nil
 }
 
 // registerOperations replaces the generated error handlers, which send err.Error() to the client.

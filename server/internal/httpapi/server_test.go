@@ -2,6 +2,7 @@ package httpapi_test
 
 import (
 	"net/http"
+	"runtime"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -45,4 +46,17 @@ func TestLargeResponseIsCompressed(t *testing.T) {
 	request.Header.Set("Accept-Encoding", "gzip")
 
 	require.Equal(t, "gzip", client.Send(request).Header.Get("Content-Encoding"))
+}
+
+// The client asks for gzip and decompresses, which verifies the checksum.
+func TestParallelResponsesShareTheCompressors(t *testing.T) {
+	t.Parallel()
+	app := apptest.Start(t)
+	client := app.NewClient()
+
+	responses := apptest.SendInParallel(3*runtime.GOMAXPROCS(0), func(int) *apptest.Response { return client.GetURL(app.URL + "/terms") })
+
+	for _, response := range responses {
+		require.Contains(t, string(response.Body), "</html>")
+	}
 }

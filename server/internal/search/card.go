@@ -12,7 +12,7 @@ import (
 // cardJoin adds the card columns that a search entry lacks, to only the rows of one page.
 // With OFFSET, the planner considers no other way to join.
 const cardJoin = `CROSS JOIN LATERAL (
-	SELECT name_ar, name_en, licence_verified_at, card_images, amenities FROM properties WHERE id = page.id OFFSET 0
+	SELECT name_ar, name_en, pricing_unit, licence_verified_at, card_images, amenities FROM properties WHERE id = page.id OFFSET 0
 ) card`
 
 // Card is a search result. Its Property has only the fields of property.BindCardColumns.

@@ -70,10 +70,6 @@ func (f Filter) validate(now time.Time) error {
 
 // applyAttributes adds every condition except text and availability.
 func (f Filter) applyAttributes(query *gorm.DB) *gorm.DB {
-	requiredUnit := model.PricingUnitNight
-	if f.StayType == model.StayTypeEvent {
-		requiredUnit = model.PricingUnitEvent
-	}
 	conditions := []struct {
 		isActive bool
 		sql      string
@@ -82,7 +78,7 @@ func (f Filter) applyAttributes(query *gorm.DB) *gorm.DB {
 		{len(f.Types) > 0, "type IN ?", f.Types},
 		{f.Governorate != "", "governorate = ?", f.Governorate},
 		{f.Wilayat != "", "wilayat = ?", f.Wilayat},
-		{f.StayType != "", "pricing_unit = ?", requiredUnit},
+		{f.StayType != "", "is_nightly = ?", f.StayType != model.StayTypeEvent},
 		{f.GuestCount > 0, "capacity >= ?", f.GuestCount},
 		{f.MinPrice > 0, f.getPriceSQL() + " >= ?", f.MinPrice},
 		{f.MaxPrice != nil, f.getPriceSQL() + " <= ?", f.MaxPrice},

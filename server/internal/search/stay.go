@@ -71,7 +71,7 @@ func (f Filter) applyDates(query *gorm.DB, now time.Time) *gorm.DB {
 	isDayUse := f.StayType == model.StayTypeDayUse
 	// The night of the last bookable date would end after the horizon.
 	if !isDayUse && overnightStay.EndDate.DaysSince(model.GetMuscatDate(now)) > model.BookingHorizonDays {
-		query = query.Where("pricing_unit = ?", model.PricingUnitEvent)
+		query = query.Where("NOT is_nightly")
 	}
 	dates := f.getDates().ListDates()
 	return query.Joins(searchJoin+" ?",

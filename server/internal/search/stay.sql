@@ -2,15 +2,17 @@
 -- form of calendar.LoadQuote, and TestSearchAgreesWithAnInMemorySearch compares the two.
 -- applyDates supplies the columns of "search".
 
-CROSS JOIN LATERAL (SELECT pricing_unit = 'night' AND NOT search.is_day_use AS is_overnight) kind
+-- The count of booked dates excludes most unavailable properties before any other table is read.
+JOIN LATERAL (SELECT is_nightly AND NOT search.is_day_use AS is_overnight) kind ON CASE WHEN is_overnight
+    THEN bit_count(substring(booked_dates FROM search.first_date - calendar_origin FOR search.night_count)) = 0
+    ELSE bit_count(substring(booked_dates FROM search.first_date - calendar_origin FOR search.date_count)) < search.date_count
+END
 
--- An overnight stay starts on the first date, and any other stay on any of the dates. The count
--- of booked dates excludes most unavailable properties before any other table is read.
-JOIN LATERAL (
+-- An overnight stay starts on the first date, and any other stay on any of the dates.
+CROSS JOIN LATERAL (
     SELECT CASE WHEN is_overnight THEN search.night_count ELSE 1 END AS stay_length,
            CASE WHEN is_overnight THEN 1 ELSE search.date_count END AS candidate_count
-) lengths ON bit_count(substring(booked_dates FROM search.first_date - calendar_origin FOR candidate_count + stay_length - 1))
-    < candidate_count
+) lengths
 
 -- The first bookable stay, with its regular prices.
 CROSS JOIN LATERAL (
