@@ -70,16 +70,19 @@ func getStatus(t *testing.T, url string) int {
 	return response.StatusCode
 }
 
-func TestProductionServerBecomesReady(t *testing.T) {
+// The subtests share a server, because it replaces the default logger of the process.
+func TestProductionServer(t *testing.T) {
 	t.Parallel()
+	origin := startServer(t)
 
-	assert.Equal(t, http.StatusOK, getStatus(t, startServer(t)+"/readyz"))
-}
-
-func TestProductionServerHasNoDevRoutes(t *testing.T) {
-	t.Parallel()
-
-	assert.Equal(t, http.StatusNotFound, getStatus(t, startServer(t)+"/dev/clock"))
+	t.Run("is ready", func(t *testing.T) {
+		t.Parallel()
+		assert.Equal(t, http.StatusOK, getStatus(t, origin+"/readyz"))
+	})
+	t.Run("has no dev routes", func(t *testing.T) {
+		t.Parallel()
+		assert.Equal(t, http.StatusNotFound, getStatus(t, origin+"/dev/clock"))
+	})
 }
 
 func TestProductionBinaryImportsNoDevOrTestPackage(t *testing.T) {
