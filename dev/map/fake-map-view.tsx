@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useS
 import { StyleSheet, Text, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { colors, fonts, spacing } from '@/constants/theme';
+import { colors, fonts, radii, spacing } from '@/constants/theme';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import type { MapViewProps } from '@/services/map';
 import { MAP_ZOOM_RANGE } from '@/utils/mercator';
@@ -120,6 +120,9 @@ const styles = StyleSheet.create({
   attribution: {
     position: 'absolute',
     right: spacing.md,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.mark,
+    backgroundColor: colors.background,
     fontFamily: fonts.regular,
     fontSize: 10,
     color: colors.secondary,
