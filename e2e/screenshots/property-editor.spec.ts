@@ -29,6 +29,8 @@ test('a new property', async ({ app, owner, t }) => {
 
   await openEditorStep(app, 'location');
   await app.getButton(t('editor:location.coordinates')).click();
+  // Focusing the field while the sheet is opening makes the browser scroll the sheet's container.
+  await expect(app.getButton(t('editor:location.placePin'))).toBeInViewport({ ratio: 1 });
   await app.getTextField(t('editor:location.coordinatesLabel')).fill('25.2048, 55.2708');
   await captureScreen(app, 'editor-coordinates');
   await app.getButton(t('editor:location.placePin')).click();
