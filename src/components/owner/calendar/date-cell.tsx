@@ -18,6 +18,8 @@ import { SeasonalMark } from './seasonal-mark';
 export const CELL_HEIGHT = 61;
 const DAY_NUMBER_SIZE = 28;
 const SCRIBBLE_OPACITY = 0.6;
+/** At 130% text, a longer amount fills the whole cell width of a 360-point screen. */
+const MAX_SCALABLE_AMOUNT_LENGTH = 4;
 
 interface DateCellProps {
   date: string;
@@ -40,6 +42,7 @@ export function DateCell({
   const { formatDatePattern, formatPrice } = useFormat();
   const { isBlocked, occupancy, price, seasonalLabel } = details;
   const hasPrice = price !== undefined && isEditable && !isBlocked && !occupancy;
+  const shortAmount = hasPrice ? formatShortAmount(price) : '';
 
   function getTextColor(defaultColor: ColorName): ColorName {
     if (!isEditable) {
@@ -87,10 +90,10 @@ export function DateCell({
               color={getTextColor(seasonalLabel ? 'orange' : 'secondary')}
               numberOfLines={1}
               adjustsFontSizeToFit
+              allowFontScaling={shortAmount.length <= MAX_SCALABLE_AMOUNT_LENGTH}
               maxFontSizeMultiplier={fontScaleLimits.fixed}
-              style={styles.amount}
             >
-              {formatShortAmount(price)}
+              {shortAmount}
             </Text>
             {seasonalLabel ? <SeasonalMark /> : null}
           </View>
@@ -121,6 +124,4 @@ const styles = StyleSheet.create({
   today: { borderWidth: sizes.hairline, borderColor: colors.text },
   scribble: { position: 'absolute', opacity: SCRIBBLE_OPACITY },
   price: { alignItems: 'center', maxWidth: '100%', marginTop: spacing.xxs },
-  // Five digits then fit the cell of a 360-point screen at 130% text.
-  amount: { letterSpacing: -0.6 },
 });
