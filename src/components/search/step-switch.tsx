@@ -78,7 +78,7 @@ export function StepSwitch({ step: activeStep, values, onChange }: StepSwitchPro
               variant="subheading"
               color={isActive ? 'inverse' : stepColors[step]}
               isCentered
-              maxFontSizeMultiplier={fontScaleLimits.fixed}
+              maxFontSizeMultiplier={fontScaleLimits.repeated}
             >
               {t(`sheet.${step}.name`)}
             </Text>
