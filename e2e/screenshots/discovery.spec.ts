@@ -72,7 +72,10 @@ test('results', async ({ app, t }) => {
   await app.getButton(t('actions.close')).click();
 
   await app.getButton(t('search:filters.section.price')).click();
-  await app.getTextField(t('search:filters.maxPrice')).fill('1,500');
+  const maxPriceField = app.getTextField(t('search:filters.maxPrice'));
+  // Focusing a field that is still below the viewport scrolls the clipped frame of the sheet.
+  await expect(maxPriceField).toBeInViewport({ ratio: 1 });
+  await maxPriceField.fill('1,500');
   await captureScreen(app, 'results-price-invalid');
   await app.getButton(t('actions.close')).click();
 
