@@ -8,6 +8,7 @@ import { expect, test } from '../support/fixtures';
 import { REPOSITORY_ROOT } from '../support/paths';
 import { listSeriousViolations, listSmallTargets } from './accessibility';
 import { setFontScale } from './font-scale';
+import { keepListsAtEnd } from './scroll';
 import { takeStableScreenshot } from './stable-screenshot';
 import { SMALL_PHONE } from './viewports';
 
@@ -29,7 +30,7 @@ export async function captureScreen({ page }: AppDriver, name: string): Promise<
   expect.soft(await listSmallTargets(page), `small touch targets on ${name}`).toEqual([]);
 
   if (page.viewportSize()?.width === SMALL_PHONE.width) {
-    await setFontScale(page, LARGE_FONT_SCALE);
+    await keepListsAtEnd(page, () => setFontScale(page, LARGE_FONT_SCALE));
     await saveScreenshot(page, `${projectName}-large-text`, name);
     await setFontScale(page, 1);
   } else {
