@@ -104,7 +104,7 @@ func (s *Server) ServeSocket(writer http.ResponseWriter, request *http.Request, 
 }
 
 // handleSocket emits from the request's goroutine, which is otherwise idle. One more
-// goroutine for each socket would add a sixth to the server's memory.
+// goroutine would add about 6 kB to each socket.
 func (s *Server) handleSocket(request *http.Request, closed <-chan struct{}) {
 	if conn, isOpen := s.connections.find(request.Header.Get(connectionIDHeader)); isOpen {
 		conn.emitQueuedEvents(closed)
